@@ -14,19 +14,27 @@ export function getTermOn(lease, date) {
   return terms.filter((term) => term.effectiveDate <= date).pop() ?? terms[0];
 }
 
-/** Splits fromDate to toDate (inclusive) into one { term, startDate, endDate } per term in force. */
-export function splitByTerm(lease, fromDate, toDate) {
-  return getTerms(lease)
+/** Keeps the first term and each term in which one of fields differs from the previous term. */
+function removeRepeatedTerms(terms, fields) {
+  return terms.filter(
+    (term, index) =>
+      index === 0 || fields.some((field) => field in getTermChanges(terms[index - 1], term)),
+  );
+}
+
+/** Splits fromDate to toDate (inclusive) into one { value, startDate, endDate } per run of field. */
+export function splitByTermField(lease, field, fromDate, toDate) {
+  return removeRepeatedTerms(getTerms(lease), [field])
     .map((term, index, terms) => {
       const nextTerm = terms[index + 1];
-      const termEndDate = nextTerm ? addDaysToDate(nextTerm.effectiveDate, -1) : toDate;
+      const runEndDate = nextTerm ? addDaysToDate(nextTerm.effectiveDate, -1) : toDate;
       return {
-        term,
+        value: term[field],
         startDate: getLater(term.effectiveDate, fromDate),
-        endDate: getEarlier(termEndDate, toDate),
+        endDate: getEarlier(runEndDate, toDate),
       };
     })
-    .filter((part) => part.startDate <= part.endDate);
+    .filter((run) => run.startDate <= run.endDate);
 }
 
 /** Returns the fields of values that differ from term. Absent fields are left out. */
@@ -38,12 +46,14 @@ export function getTermChanges(term, values) {
 }
 
 /**
- * Adds or replaces the term that starts on effectiveDate. A later term keeps the fields that it
- * changed itself and inherits the others, so a new rent survives a planned change of tenants.
+ * Adds or replaces the term that starts on change.effectiveDate. A later term keeps the fields that
+ * it changed itself and inherits the others, so a new rent survives a planned change of tenants.
  */
-export function applyTermChanges(terms, effectiveDate, changes) {
+export function applyTermChange(terms, change) {
+  const effectiveDate = getLater(change.effectiveDate, terms[0].effectiveDate);
+  const currentTerm = getTermOn({ terms }, effectiveDate);
   const updatedTerms = terms.filter((term) => term.effectiveDate < effectiveDate);
-  updatedTerms.push({ ...getTermOn({ terms }, effectiveDate), ...changes, effectiveDate });
+  updatedTerms.push({ ...currentTerm, ...getTermChanges(currentTerm, change), effectiveDate });
 
   terms.forEach((term, index) => {
     if (term.effectiveDate <= effectiveDate) return;
@@ -53,7 +63,7 @@ export function applyTermChanges(terms, effectiveDate, changes) {
       effectiveDate: term.effectiveDate,
     });
   });
-  return updatedTerms;
+  return removeRepeatedTerms(updatedTerms, TERM_FIELDS);
 }
 
 /** Makes the term in force on startDate the first term, starting on that date. */

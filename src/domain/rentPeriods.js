@@ -11,7 +11,7 @@ import {
   getMonthEnd,
   getMonthStart,
 } from './dates';
-import { splitByTerm } from './leaseTerms';
+import { splitByTermField } from './leaseTerms';
 import { prorateCents, sumCents } from './money';
 
 /** The phone and the server derive the same id, so either can create the period. */
@@ -41,33 +41,37 @@ export function countOccupiedDays(startDate, endDate) {
   return countDaysBetween(startDate, endDate) + 1;
 }
 
-function getPeriodParts(lease, month) {
+function getPeriodDates(lease, month) {
   const monthEnd = getMonthEnd(month);
-  return splitByTerm(lease, getMonthStart(month), getEarlier(monthEnd, lease.endDate ?? monthEnd));
+  return {
+    periodStart: getLater(getMonthStart(month), lease.startDate),
+    periodEnd: getEarlier(monthEnd, lease.endDate ?? monthEnd),
+  };
 }
 
-/**
- * Returns the dates and amounts of lease for month, or null when month is outside the lease.
- * Each term's part of the rent and of the charges is rounded on its own, then the parts are added.
- */
+function splitPeriod(lease, month, field) {
+  const { periodStart, periodEnd } = getPeriodDates(lease, month);
+  return splitByTermField(lease, field, periodStart, periodEnd);
+}
+
+/** Each run of days at one amount is rounded on its own, then the runs are added. */
+function prorateTermField(lease, month, field) {
+  const monthDayCount = countDaysInMonth(month);
+  return splitPeriod(lease, month, field).reduce(
+    (totalCents, { value, startDate, endDate }) =>
+      totalCents + prorateCents(value, countOccupiedDays(startDate, endDate), monthDayCount),
+    0,
+  );
+}
+
+/** Returns the dates and amounts of lease for month, or null when month is outside the lease. */
 export function buildRentPeriod(lease, month) {
   if (!isMonthInLease(lease, month)) return null;
 
-  const parts = getPeriodParts(lease, month);
-  const monthDayCount = countDaysInMonth(month);
-  const partAmounts = parts.map(({ term, startDate, endDate }) => {
-    const dayCount = countOccupiedDays(startDate, endDate);
-    return {
-      rentCents: prorateCents(term.rentCents, dayCount, monthDayCount),
-      chargesCents: prorateCents(term.chargesCents, dayCount, monthDayCount),
-    };
-  });
-  const rentCents = sumCents(partAmounts, 'rentCents');
-  const chargesCents = sumCents(partAmounts, 'chargesCents');
-
+  const rentCents = prorateTermField(lease, month, 'rentCents');
+  const chargesCents = prorateTermField(lease, month, 'chargesCents');
   return {
-    periodStart: parts[0].startDate,
-    periodEnd: parts[parts.length - 1].endDate,
+    ...getPeriodDates(lease, month),
     dueDate: getDueDate(lease, month),
     rentCents,
     chargesCents,
@@ -76,8 +80,8 @@ export function buildRentPeriod(lease, month) {
 }
 
 /** Lists everyone in a term that touches month, in order of first appearance. */
-export function getPeriodTenantIds(lease, month) {
-  return [...new Set(getPeriodParts(lease, month).flatMap(({ term }) => term.tenantIds))];
+function getPeriodTenantIds(lease, month) {
+  return [...new Set(splitPeriod(lease, month, 'tenantIds').flatMap((run) => run.value))];
 }
 
 /** Returns the record that the server creates for a saved lease and month, or null outside it. */
