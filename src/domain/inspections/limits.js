@@ -1,0 +1,11 @@
+export const MAX_ROOMS = 60;
+export const MAX_ITEMS_PER_ROOM = 100;
+export const MAX_PHOTOS_PER_ITEM = 5;
+export const MAX_PHOTOS_PER_INSPECTION = 500;
+export const MAX_ATTACHED_PHOTOS = 30;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_COMMENT_LENGTH = 2000;
+export const MAX_ADDRESS_LENGTH = 500;
+export const MAX_KEY_COUNT = 99;
+export const MAX_QUANTITY = 999;
+export const MAX_METER_READING = 999_999_999;

@@ -1,0 +1,98 @@
+import { addDays, format, parseISO } from 'date-fns';
+
+import { isInventory } from './presets';
+import { getRoomProgress } from './progress';
+
+const ADDENDUM_REQUEST_DAYS = 10;
+
+/** Returns the last day on which the tenant may ask to complete the entry report. */
+export function getAddendumDeadline(entry) {
+  return format(addDays(parseISO(entry.date), ADDENDUM_REQUEST_DAYS), 'yyyy-MM-dd');
+}
+
+/** Returns the tenants of the term in force on `date`, or of the first term before the start. */
+export function getSigningTenantIds(lease, date) {
+  const startedTerms = lease.terms.filter((term) => term.effectiveDate <= date);
+  return (startedTerms.at(-1) ?? lease.terms[0]).tenantIds;
+}
+
+function listRoomBlockers(rooms) {
+  const blockers = rooms.every(isInventory) ? [{ code: 'noRoom' }] : [];
+  for (const room of rooms) {
+    const { itemCount, checkedCount } = getRoomProgress(room);
+    const location = { roomId: room.id, roomName: room.name };
+    if (itemCount === 0) blockers.push({ code: 'emptyRoom', ...location });
+    if (checkedCount < itemCount) {
+      const itemId = room.items.find((item) => !item.checked).id;
+      blockers.push({
+        code: 'uncheckedItems',
+        ...location,
+        itemId,
+        count: itemCount - checkedCount,
+      });
+    }
+  }
+  return blockers;
+}
+
+/**
+ * Lists what must be completed before the first signature.
+ * @returns {{ code: string, roomId?: string, roomName?: string, itemId?: string, count?: number }[]}
+ */
+export function listBlockers({ inspection, landlord, entry }) {
+  const blockers = [];
+  if (!landlord.fullName || !landlord.address) blockers.push({ code: 'profileIncomplete' });
+  if (entry && inspection.date < entry.date) blockers.push({ code: 'dateBeforeEntry' });
+  if (inspection.format === 'paper' && inspection.photoUrls.length === 0) {
+    blockers.push({ code: 'noPages' });
+  }
+  if (inspection.format === 'addendum' && !inspection.remarks.trim()) {
+    blockers.push({ code: 'noRemarks' });
+  }
+  if (inspection.format === 'full') blockers.push(...listRoomBlockers(inspection.rooms));
+  return blockers;
+}
+
+/** Lists the landlord and then each tenant, with their signature of `contentHash` or null. */
+export function listSigners(content, signatures, contentHash) {
+  const parties = [
+    { role: 'landlord', tenantId: null, name: content.landlord.name },
+    ...content.tenants.map(({ id, fullName }) => ({
+      role: 'tenant',
+      tenantId: id,
+      name: fullName,
+    })),
+  ];
+  return parties.map((party) => ({
+    ...party,
+    signature:
+      signatures.find(
+        (signature) =>
+          signature.tenantId === party.tenantId && signature.contentHash === contentHash,
+      ) ?? null,
+  }));
+}
+
+export function buildSignature({ signer, representative, file, contentHash, now }) {
+  return {
+    role: signer.role,
+    tenantId: signer.tenantId,
+    name: signer.name,
+    representative,
+    approved: true,
+    signedAt: now.toISOString(),
+    signedOn: format(now, 'yyyy-MM-dd'),
+    signedTime: format(now, 'HH:mm'),
+    signatureUrl: file.url,
+    sha256: file.sha256,
+    contentHash,
+  };
+}
+
+/** Adds `signature`, dropping the same party's earlier one and those of any other content. */
+export function addSignature(draft, signature) {
+  const otherSignatures = draft.signatures.filter(
+    (other) => other.contentHash === signature.contentHash && other.tenantId !== signature.tenantId,
+  );
+  return { ...draft, signatures: [...otherSignatures, signature] };
+}
