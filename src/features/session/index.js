@@ -1,0 +1,20 @@
+export { selectIsSessionExpired } from '../../sync';
+export {
+  finishOnboarding,
+  selectIsOnboarding,
+  selectPreferences,
+  selectServerConfig,
+  selectSessionStatus,
+  selectToken,
+} from './sessionSlice';
+export {
+  fetchServerConfig,
+  renewSession,
+  requestSignInCode,
+  restoreSession,
+  revokeEndedSession,
+  signOut,
+  startSession,
+  updatePreferences,
+  verifySignInCode,
+} from './sessionThunks';

@@ -1,0 +1,133 @@
+import { buildAuthorizationHeaders, setApiToken } from '../../api/client';
+import {
+  closeAccount,
+  eraseAccountData,
+  openAccount,
+  parseStoredJson,
+  requestSync,
+  selectLandlordId,
+} from '../../sync';
+import {
+  preferencesChanged,
+  restoreFailed,
+  selectPreferences,
+  selectToken,
+  serverConfigFetched,
+  sessionEnded,
+  sessionStarted,
+  tokenRenewed,
+} from './sessionSlice';
+
+const SESSION_KEY = 'session';
+const ENDED_SESSION_TOKEN_KEY = 'endedSessionToken';
+const PREFERENCES_KEY = 'preferences';
+
+function getAppLanguage(state, { locale }) {
+  return selectPreferences(state).language ?? locale.getLanguage();
+}
+
+function storeSession({ secureStore }, { token, landlordId }) {
+  return secureStore.setItem(SESSION_KEY, JSON.stringify({ token, landlordId }));
+}
+
+const openSession =
+  ({ token, landlordId, isNewAccount }) =>
+  async (dispatch, getState, { api }) => {
+    // The previous account closes first, so that its queue is never sent with this token.
+    await dispatch(openAccount(landlordId));
+    setApiToken(api, token);
+    dispatch(sessionStarted({ token, isNewAccount }));
+    dispatch(requestSync());
+  };
+
+export const restoreSession =
+  () =>
+  async (dispatch, getState, { adapters: { storage, secureStore } }) => {
+    try {
+      dispatch(preferencesChanged(parseStoredJson(await storage.getItem(PREFERENCES_KEY))));
+      const session = parseStoredJson(await secureStore.getItem(SESSION_KEY));
+      await dispatch(session ? openSession(session) : sessionEnded());
+    } catch {
+      dispatch(restoreFailed());
+    }
+  };
+
+/** Starts the session that a sign-in route replied with. */
+export const startSession =
+  (session) =>
+  async (dispatch, getState, { adapters }) => {
+    await storeSession(adapters, session);
+    await dispatch(openSession(session));
+  };
+
+export const requestSignInCode =
+  (email) =>
+  async (dispatch, getState, { adapters, api }) => {
+    await api.post('/auth/code/request', { email, language: getAppLanguage(getState(), adapters) });
+  };
+
+export const verifySignInCode =
+  ({ email, code }) =>
+  async (dispatch, getState, { adapters, api }) => {
+    const { data: session } = await api.post('/auth/code/verify', {
+      email,
+      code,
+      language: getAppLanguage(getState(), adapters),
+      timeZone: adapters.locale.getTimeZone(),
+    });
+    await dispatch(startSession(session));
+  };
+
+export const renewSession =
+  () =>
+  async (dispatch, getState, { adapters, api }) => {
+    const previousToken = selectToken(getState());
+    const { token } = (await api.post('/auth/renew')).data;
+    // The landlord can sign out while the request is in flight.
+    if (selectToken(getState()) !== previousToken) return;
+    await storeSession(adapters, { token, landlordId: selectLandlordId(getState()) });
+    setApiToken(api, token);
+    dispatch(tokenRenewed(token));
+  };
+
+/** Revokes the token of the last sign-out. It is kept for another try if the API is unreachable. */
+export const revokeEndedSession =
+  () =>
+  async (dispatch, getState, { adapters: { secureStore }, api }) => {
+    const token = await secureStore.getItem(ENDED_SESSION_TOKEN_KEY);
+    if (!token) return;
+    try {
+      await api.post('/auth/sign-out', undefined, { headers: buildAuthorizationHeaders(token) });
+    } catch (error) {
+      if (error.status !== 401) return;
+    }
+    await secureStore.removeItem(ENDED_SESSION_TOKEN_KEY);
+  };
+
+/** Ends the session and erases the account's records, queue and files from the phone. */
+export const signOut =
+  () =>
+  async (dispatch, getState, { adapters: { secureStore }, api }) => {
+    const landlordId = selectLandlordId(getState());
+    await secureStore.setItem(ENDED_SESSION_TOKEN_KEY, selectToken(getState()));
+    await secureStore.removeItem(SESSION_KEY);
+    dispatch(sessionEnded());
+    await dispatch(closeAccount());
+    setApiToken(api, null);
+    await dispatch(eraseAccountData(landlordId));
+    await dispatch(revokeEndedSession());
+  };
+
+export const updatePreferences =
+  (changedPreferences) =>
+  async (dispatch, getState, { adapters: { storage } }) => {
+    const preferences = { ...selectPreferences(getState()), ...changedPreferences };
+    await storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+    dispatch(preferencesChanged(preferences));
+  };
+
+export const fetchServerConfig =
+  () =>
+  async (dispatch, getState, { api }) => {
+    dispatch(serverConfigFetched((await api.get('/config')).data));
+  };

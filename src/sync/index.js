@@ -1,0 +1,51 @@
+export { closeAccount, eraseAccountData, openAccount } from './account';
+export { ensureLocalFile, getAccountFilePath, saveImageFile, saveSignatureFile } from './files';
+export { connectLiveUpdates } from './liveUpdates';
+export {
+  buildCreateOperation,
+  buildDeleteOperation,
+  buildUpdateOperation,
+  buildUploadOperation,
+  getChangedFields,
+  removeRecord,
+  upsertRecord,
+} from './operations';
+export {
+  cancelGroup,
+  discardOperation,
+  enqueueOperations,
+  releaseAllGroups,
+  releaseGroup,
+  retryOperation,
+  retryRejectedOperations,
+} from './queueThunks';
+export {
+  selectLandlord,
+  selectRecord,
+  selectRecords,
+  selectRecordsBy,
+  selectRecordsById,
+  selectSubscription,
+} from './recordSelectors';
+export { createSyncRuntime } from './runtime';
+export {
+  selectConflictCopyId,
+  selectHasLostOperations,
+  selectIsOnline,
+  selectIsSessionExpired,
+  selectLandlordId,
+  selectLoadState,
+  selectOperations,
+  selectPendingItems,
+  selectRecordRejection,
+  selectRecordSyncState,
+  selectResolvedId,
+  selectSyncErrorCode,
+  selectSyncVersion,
+  selectToday,
+  selectUploadProgress,
+} from './statusSelectors';
+export { StorageError } from './StorageError';
+export { parseStoredJson } from './storageKeys';
+export { refreshToday, requestSync, synchronize } from './syncLoop';
+export { lostOperationsAcknowledged, networkChanged, syncReducer } from './syncSlice';
