@@ -1,4 +1,4 @@
-"""Liquid filters. src/pdf/filters.js has the same set; contract/template-filters.json binds the two."""
+"""Liquid filters. src/pdf/filters.js is the twin; contract/template-filters.json binds them."""
 
 import re
 from collections.abc import Callable, Sequence
@@ -14,7 +14,8 @@ INITIAL_VOWEL_PATTERN = re.compile(r"[aeiouàâäéèêëîïôöùûüœæ]", r
 
 
 def format_money(language: str, cents: int) -> str:
-    return numbers.format_currency(Decimal(cents) / 100, "EUR", locale=LOCALES[language])
+    text = numbers.format_currency(Decimal(cents) / 100, "EUR", locale=LOCALES[language])
+    return text.replace("-", "\N{MINUS SIGN}")
 
 
 def format_decimal(language: str, value: float) -> str:
