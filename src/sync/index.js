@@ -48,4 +48,4 @@ export {
 export { StorageError } from './StorageError';
 export { parseStoredJson } from './storageKeys';
 export { refreshToday, requestSync, synchronize } from './syncLoop';
-export { lostOperationsAcknowledged, networkChanged, syncReducer } from './syncSlice';
+export { lostOperationsAcknowledged, networkChanged, syncErrorCleared, syncReducer } from './syncSlice';

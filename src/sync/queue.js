@@ -70,7 +70,12 @@ export function appendOperation(operations, operation) {
     // The merged operation goes last, because it can refer to uploads queued in between.
     return [
       ...exclude(operations, [previous]),
-      { ...operation, ...mergeRequests(previous, operation), method: previous.method, url: previous.url },
+      {
+        ...operation,
+        ...mergeRequests(previous, operation),
+        method: previous.method,
+        url: previous.url,
+      },
     ];
   }
   return [...operations, operation];

@@ -4,7 +4,12 @@
  * queue whole without needing a multi-key transaction, which iOS does not have.
  */
 import { writeOrThrow } from './StorageError';
-import { getAccountKeyPrefix, listKeys, parseStoredJson, STORAGE_FORMAT_VERSION } from './storageKeys';
+import {
+  getAccountKeyPrefix,
+  listKeys,
+  parseStoredJson,
+  STORAGE_FORMAT_VERSION,
+} from './storageKeys';
 
 const SEQUENCE_DIGIT_COUNT = 12;
 
@@ -45,10 +50,14 @@ export function createQueueStorage(storage, landlordId) {
       .map(([key, json]) => [parseStoredJson(json), key])
       .filter(([operation]) => Array.isArray(operation?.changes));
     keysByOperation = new Map(entries);
-    lastSequence = Number([...storedKeys, ...keys].sort().at(-1)?.slice(operationKeyPrefix.length) ?? 0);
+    lastSequence = Number(
+      [...storedKeys, ...keys].sort().at(-1)?.slice(operationKeyPrefix.length) ?? 0,
+    );
     await removeStaleKeys(storedKeys.filter((key) => !keys.includes(key)));
 
-    const operations = [...new Map(entries.map(([operation]) => [operation.id, operation])).values()];
+    const operations = [
+      ...new Map(entries.map(([operation]) => [operation.id, operation])).values(),
+    ];
     return {
       operations: isIndexCorrupt ? operations.map(flagForReview) : operations,
       hasLostOperations: entries.length < keys.length,
@@ -57,7 +66,10 @@ export function createQueueStorage(storage, landlordId) {
 
   async function save(operations) {
     const nextKeys = new Map(
-      operations.map((operation) => [operation, keysByOperation.get(operation) ?? createOperationKey()]),
+      operations.map((operation) => [
+        operation,
+        keysByOperation.get(operation) ?? createOperationKey(),
+      ]),
     );
     const newEntries = [...nextKeys]
       .filter(([operation]) => !keysByOperation.has(operation))

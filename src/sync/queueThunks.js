@@ -89,7 +89,9 @@ const requeueRejected = (isMatch) => async (dispatch) => {
     commitQueue(({ sync }) => {
       if (!sync.operations.some(shouldRequeue)) return null;
       const operations = sync.operations.map((operation) =>
-        shouldRequeue(operation) ? { ...operation, state: 'queued', rejection: undefined } : operation,
+        shouldRequeue(operation)
+          ? { ...operation, state: 'queued', rejection: undefined }
+          : operation,
       );
       return { operations };
     }),

@@ -4,7 +4,12 @@
  * ahead of it, and pulling again from the older version repairs them.
  */
 import { writeOrThrow } from './StorageError';
-import { getAccountKeyPrefix, listKeys, parseStoredJson, STORAGE_FORMAT_VERSION } from './storageKeys';
+import {
+  getAccountKeyPrefix,
+  listKeys,
+  parseStoredJson,
+  STORAGE_FORMAT_VERSION,
+} from './storageKeys';
 
 const EMPTY_COPY = { records: {}, version: null };
 

@@ -29,7 +29,8 @@ export function createSyncRuntime({ storage }) {
   let account = null;
   return {
     getAccount(landlordId) {
-      if (!landlordId) throw new Error('The sync layer needs an open account, but landlordId is null');
+      if (!landlordId)
+        throw new Error('The sync layer needs an open account, but landlordId is null');
       if (account?.landlordId !== landlordId) account = createAccountRuntime(storage, landlordId);
       return account;
     },

@@ -4,7 +4,12 @@ import { getErrorCode } from '../api/ApiError';
 import { pullChanges } from './pull';
 import { pushOperations } from './push';
 import { getAccountRuntime } from './runtime';
-import { selectIsOnline, selectIsSessionExpired, selectLandlordId, selectToday } from './statusSelectors';
+import {
+  selectIsOnline,
+  selectIsSessionExpired,
+  selectLandlordId,
+  selectToday,
+} from './statusSelectors';
 import { syncFailed, todayChanged } from './syncSlice';
 
 const FIRST_RETRY_DELAY_MS = 1_000;

@@ -5,6 +5,7 @@ export const accountClosed = createAction('sync/accountClosed');
 export const queueChanged = createAction('sync/queueChanged');
 export const pullApplied = createAction('sync/pullApplied');
 export const syncFailed = createAction('sync/syncFailed');
+export const syncErrorCleared = createAction('sync/syncErrorCleared');
 export const networkChanged = createAction('sync/networkChanged');
 export const todayChanged = createAction('sync/todayChanged');
 export const uploadProgressed = createAction('sync/uploadProgressed');
@@ -42,6 +43,8 @@ export function syncReducer(state = INITIAL_SYNC_STATE, { type, payload } = {}) 
       return { ...state, ...payload, error: null };
     case syncFailed.type:
       return { ...state, error: payload };
+    case syncErrorCleared.type:
+      return { ...state, error: null };
     case networkChanged.type:
       return { ...state, isOnline: payload };
     case todayChanged.type:

@@ -6,6 +6,7 @@ import {
   parseStoredJson,
   requestSync,
   selectLandlordId,
+  syncErrorCleared,
 } from '../../sync';
 import {
   preferencesChanged,
@@ -33,9 +34,14 @@ function storeSession({ secureStore }, { token, landlordId }) {
 const openSession =
   ({ token, landlordId, isNewAccount }) =>
   async (dispatch, getState, { api }) => {
-    // The previous account closes first, so that its queue is never sent with this token.
-    await dispatch(openAccount(landlordId));
+    const previousLandlordId = selectLandlordId(getState());
+    if (previousLandlordId !== landlordId) {
+      // The previous account closes first, so that its queue is never sent with this token.
+      if (previousLandlordId) dispatch(sessionEnded());
+      await dispatch(openAccount(landlordId));
+    }
     setApiToken(api, token);
+    dispatch(syncErrorCleared());
     dispatch(sessionStarted({ token, isNewAccount }));
     dispatch(requestSync());
   };
