@@ -1,0 +1,3 @@
+from quitus.cli import cli
+
+cli()

@@ -1,0 +1,88 @@
+"""Authentication and the transaction of every request.
+
+A write locks the landlord, replays its stored reply if it is a repeat, and commits on a 2xx
+reply. Any other reply is rolled back when Flask-SQLAlchemy closes the session.
+"""
+
+from collections.abc import Callable
+from typing import Any, TypeVar, cast
+
+from flask import Flask, Response, current_app, g, request
+
+from quitus.auth.sessions import authenticate_token
+from quitus.database import db
+from quitus.landlords.models import Landlord
+from quitus.sync.idempotency import find_stored_response, get_idempotency_key, store_response
+from quitus.sync.versions import lock_landlord
+
+ViewT = TypeVar("ViewT", bound=Callable[..., Any])
+
+WRITE_METHODS = {"POST", "PUT", "PATCH", "DELETE"}
+
+PUBLIC_VIEWS: set[Callable[..., Any]] = set()
+SELF_LOCKING_VIEWS: set[Callable[..., Any]] = set()
+
+
+def public(view: ViewT) -> ViewT:
+    """Serve `view` without a token. Apply it directly below the route decorator."""
+    PUBLIC_VIEWS.add(view)
+    return view
+
+
+def self_locking(view: ViewT) -> ViewT:
+    """Let `view` do slow work before it calls `lock_landlord`. It must be idempotent by itself.
+
+    Apply it directly below the route decorator.
+    """
+    SELF_LOCKING_VIEWS.add(view)
+    return view
+
+
+def get_current_landlord() -> Landlord:
+    return cast(Landlord, g.landlord)
+
+
+def get_bearer_token() -> str:
+    return (request.authorization and request.authorization.token) or ""
+
+
+def register_request_cycle(app: Flask) -> None:
+    app.before_request(begin_request)
+    app.after_request(commit_request)
+
+
+def begin_request() -> Response | None:
+    if request.endpoint is None or request.method == "OPTIONS":
+        return None
+    view = current_app.view_functions[request.endpoint]
+    if view in PUBLIC_VIEWS:
+        return None
+    g.landlord = authenticate_token(get_bearer_token())
+    if request.method not in WRITE_METHODS or view in SELF_LOCKING_VIEWS:
+        return None
+    return begin_write(g.landlord)
+
+
+def begin_write(landlord: Landlord) -> Response | None:
+    key = get_idempotency_key()
+    # Read the body first so that a slow client does not hold the lock.
+    request.get_data()
+    lock_landlord(landlord.id)
+    if key is None:
+        return None
+    stored_response = find_stored_response(landlord, key)
+    if stored_response is None:
+        g.new_idempotency_key = key
+    return stored_response
+
+
+def commit_request(response: Response) -> Response:
+    if request.method not in WRITE_METHODS or not 200 <= response.status_code < 300:
+        return response
+    if "new_idempotency_key" in g:
+        store_response(g.landlord, g.new_idempotency_key, response)
+    if "landlord" in g:
+        db.session.flush()
+        response.headers["Sync-Version"] = str(g.landlord.sync_version)
+    db.session.commit()
+    return response

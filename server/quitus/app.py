@@ -1,0 +1,44 @@
+from apiflask import APIFlask
+
+from quitus.adapters import Adapters
+from quitus.api.error_handlers import register_error_handlers
+from quitus.api.openapi import configure_openapi
+from quitus.api.request_cycle import register_request_cycle
+from quitus.database import db
+from quitus.discovery import import_package_modules
+from quitus.settings import Settings
+
+MAX_JSON_BODY_BYTES = 2 * 1024 * 1024
+
+
+def create_api() -> APIFlask:
+    """Build the routes alone, which is enough to export the OpenAPI file."""
+    app = APIFlask(
+        "quitus",
+        title="Quitus",
+        version="1.0.0",
+        spec_path=None,
+        docs_path=None,
+        static_folder=None,
+    )
+    app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
+    configure_openapi(app)
+    register_error_handlers(app)
+    register_request_cycle(app)
+    import_package_modules("models")
+    import_package_modules("schemas")
+    for module in import_package_modules("routes"):
+        app.register_blueprint(module.blueprint)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
+    app = create_api()
+    app.extensions.update(settings=settings, adapters=adapters)
+    app.config.update(
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+        # hide_parameters keeps users' data out of logged SQL errors.
+        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+    )
+    db.init_app(app)
+    return app

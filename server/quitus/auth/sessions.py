@@ -1,0 +1,66 @@
+"""Session tokens. Their expiry follows real time, not the injected clock."""
+
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import delete, select
+
+from quitus.auth.models import AuthSession
+from quitus.context import get_settings
+from quitus.database import db
+from quitus.errors import ApiError
+from quitus.landlords.models import Landlord
+from quitus.records import add_record
+
+TOKEN_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+
+class UnauthorizedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(401, "unauthorized", "Bearer token is missing, expired or revoked")
+
+
+def start_session(landlord: Landlord) -> str:
+    session = add_record(AuthSession(landlord_id=landlord.id, expires_at=get_token_expiry()))
+    return encode_token(landlord, session)
+
+
+def renew_session(landlord: Landlord, token: str) -> str:
+    session = db.session.get(AuthSession, decode_session_id(token))
+    if session is None:
+        raise UnauthorizedError
+    session.expires_at = get_token_expiry()
+    return encode_token(landlord, session)
+
+
+def revoke_session(token: str) -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.id == decode_session_id(token)))
+
+
+def authenticate_token(token: str) -> Landlord:
+    landlord = db.session.scalar(
+        select(Landlord).join(AuthSession).where(AuthSession.id == decode_session_id(token))
+    )
+    if landlord is None:
+        raise UnauthorizedError
+    return landlord
+
+
+def get_token_expiry() -> datetime:
+    return datetime.now(UTC) + TOKEN_LIFETIME
+
+
+def encode_token(landlord: Landlord, session: AuthSession) -> str:
+    claims = {"sub": landlord.auth_subject, "sid": str(session.id), "exp": session.expires_at}
+    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def decode_session_id(token: str) -> UUID:
+    secret_key = get_settings().secret_key.get_secret_value()
+    try:
+        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM], {"require": ["exp", "sid"]})
+    except (jwt.InvalidTokenError, UnicodeEncodeError) as error:
+        raise UnauthorizedError from error
+    return UUID(claims["sid"])

@@ -1,0 +1,37 @@
+from pathlib import Path
+
+import click
+from alembic import command
+
+from quitus.api.openapi import export_openapi
+from quitus.app import create_api
+from quitus.migrations import build_alembic_config, migrate_database
+
+database_url_option = click.option("--database-url", envvar="DATABASE_URL", required=True)
+
+
+@click.group()
+def cli() -> None:
+    """Administration commands of the Quitus server."""
+
+
+@cli.command("migrate")
+@database_url_option
+def apply_migrations(database_url: str) -> None:
+    """Upgrade the database to the latest revision."""
+    migrate_database(database_url)
+
+
+@cli.command("create-migration")
+@database_url_option
+@click.argument("message")
+def create_migration(database_url: str, message: str) -> None:
+    """Write a revision from the differences between the models and the database."""
+    command.revision(build_alembic_config(database_url), message, autogenerate=True)
+
+
+@cli.command("export-openapi")
+@click.argument("output_path", type=click.Path(path_type=Path), default="openapi.json")
+def write_openapi_file(output_path: Path) -> None:
+    """Write the OpenAPI file. No database or secret is needed."""
+    output_path.write_text(export_openapi(create_api()), encoding="utf-8")

@@ -1,0 +1,71 @@
+import hashlib
+from base64 import b64encode
+from pathlib import PurePosixPath
+from typing import IO
+from uuid import UUID, uuid4
+
+from quitus.context import get_adapters
+from quitus.documents.models import Document
+from quitus.errors import NotFoundError
+from quitus.files.models import FileExtension, StoredFile
+from quitus.landlords.models import Landlord
+from quitus.records import add_record, find_record
+
+CHUNK_BYTE_COUNT = 256 * 1024
+
+
+def store_file(
+    landlord: Landlord, file_id: UUID, extension: FileExtension, source: IO[bytes]
+) -> StoredFile:
+    """Store `source` unchanged, or return the file that already has `file_id`."""
+    existing_file = find_record(landlord, StoredFile, file_id)
+    if existing_file is not None:
+        return existing_file
+    digest = hashlib.sha256()
+    source.seek(0)
+    while chunk := source.read(CHUNK_BYTE_COUNT):
+        digest.update(chunk)
+    stored_file = StoredFile(
+        id=file_id,
+        landlord_id=landlord.id,
+        extension=extension,
+        sha256=digest.hexdigest(),
+        byte_count=source.tell(),
+    )
+    source.seek(0)
+    get_adapters().file_storage.write_file(landlord.id, stored_file.name, source)
+    return add_record(stored_file)
+
+
+def store_document_pdf(
+    landlord: Landlord, document: Document, source: IO[bytes], file_id: UUID | None = None
+) -> StoredFile:
+    """Return the document's final PDF: the first one stored. The caller holds the lock."""
+    if document.pdf_url is None:
+        document.pdf_url = store_file(landlord, file_id or uuid4(), "pdf", source).url
+    return get_file(landlord, document.pdf_url)
+
+
+def find_file(landlord: Landlord, url: str) -> StoredFile | None:
+    stored_file = find_record(landlord, StoredFile, UUID(PurePosixPath(url).stem))
+    return stored_file if stored_file and stored_file.url == url else None
+
+
+def get_file(landlord: Landlord, url: str) -> StoredFile:
+    stored_file = find_file(landlord, url)
+    if stored_file is None:
+        raise NotFoundError(f"File {url} does not exist")
+    return stored_file
+
+
+def open_file(stored_file: StoredFile) -> IO[bytes]:
+    return get_adapters().file_storage.open_file(stored_file.landlord_id, stored_file.name)
+
+
+def read_file(stored_file: StoredFile) -> bytes:
+    with open_file(stored_file) as source:
+        return source.read()
+
+
+def read_data_uri(stored_file: StoredFile) -> str:
+    return f"data:{stored_file.mime_type};base64,{b64encode(read_file(stored_file)).decode()}"

@@ -1,0 +1,58 @@
+from datetime import date
+from typing import Literal
+from uuid import UUID
+
+from pydantic import ConfigDict
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from quitus.api.schemas import Schema
+from quitus.column_types import TypedJson
+from quitus.database import SyncedRecord
+
+LeaseStatus = Literal["active", "ended"]
+
+
+class LeaseTerm(Schema):
+    """The rent, charges and tenants that apply from `effective_date` until the next term."""
+
+    model_config = ConfigDict(frozen=True)
+
+    effective_date: date
+    rent_cents: int
+    charges_cents: int
+    tenant_ids: list[UUID]
+
+
+class Lease(SyncedRecord):
+    __tablename__ = "leases"
+
+    property_id: Mapped[UUID] = mapped_column(ForeignKey("properties.id"), index=True)
+    start_date: Mapped[date]
+    end_date: Mapped[date | None]
+    due_day: Mapped[int]
+    notice_lead_days: Mapped[int] = mapped_column(default=5)
+    auto_send_notice: Mapped[bool] = mapped_column(default=False)
+    auto_send_receipt: Mapped[bool] = mapped_column(default=False)
+    status: Mapped[LeaseStatus] = mapped_column(default="active")
+    terms: Mapped[list[LeaseTerm]] = mapped_column(TypedJson(list[LeaseTerm]))
+    created_on: Mapped[date]
+    first_month: Mapped[str]
+    revision_date: Mapped[date | None]
+    revision_quarter: Mapped[int | None]
+    deposit_cents: Mapped[int | None]
+    deposit_received_on: Mapped[date | None]
+    keys_returned_on: Mapped[date | None]
+    exit_matches_entry: Mapped[bool | None]
+
+    @property
+    def rent_cents(self) -> int:
+        return self.terms[-1].rent_cents
+
+    @property
+    def charges_cents(self) -> int:
+        return self.terms[-1].charges_cents
+
+    @property
+    def tenant_ids(self) -> list[UUID]:
+        return self.terms[-1].tenant_ids

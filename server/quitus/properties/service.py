@@ -1,0 +1,38 @@
+from quitus.errors import ConflictError
+from quitus.landlords.models import Landlord
+from quitus.leases.models import Lease
+from quitus.properties.models import Property
+from quitus.properties.schemas import PropertyCreate, PropertyPatch
+from quitus.records import add_record, delete_record, find_record, list_records, update_record
+
+
+def create_property(landlord: Landlord, fields: PropertyCreate) -> Property:
+    existing_property = find_record(landlord, Property, fields.id)
+    return existing_property or add_record(Property(landlord_id=landlord.id, **dict(fields)))
+
+
+def update_property(landlord: Landlord, rental: Property, patch: PropertyPatch) -> Property:
+    if patch.archived:
+        reject_active_leases(landlord, list_property_leases(landlord, rental))
+    return update_record(rental, patch.get_changes())
+
+
+def delete_or_archive_property(landlord: Landlord, rental: Property) -> Property | None:
+    """Return the property if past leases, and so any documents, require archiving it."""
+    leases = list_property_leases(landlord, rental)
+    reject_active_leases(landlord, leases)
+    if leases:
+        return update_record(rental, {"archived": True})
+    delete_record(rental)
+    return None
+
+
+def list_property_leases(landlord: Landlord, rental: Property) -> list[Lease]:
+    return list_records(landlord, Lease, Lease.property_id == rental.id)
+
+
+def reject_active_leases(landlord: Landlord, leases: list[Lease]) -> None:
+    today = landlord.get_today()
+    for lease in leases:
+        if lease.end_date is None or lease.end_date >= today:
+            raise ConflictError("property_has_active_lease", f"Lease {lease.id} is active")

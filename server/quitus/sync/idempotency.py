@@ -1,0 +1,42 @@
+from flask import Response, request
+
+from quitus.database import db
+from quitus.errors import ApiError
+from quitus.landlords.models import Landlord
+from quitus.sync.models import IdempotentReply
+
+MAX_KEY_LENGTH = 200
+
+
+def get_idempotency_key() -> str | None:
+    key = request.headers.get("Idempotency-Key")
+    if key and (len(key) > MAX_KEY_LENGTH or not key.isprintable()):
+        message = f"Idempotency-Key must be at most {MAX_KEY_LENGTH} printable characters"
+        raise ApiError(400, "bad_request", message)
+    return key or None
+
+
+def get_request_line() -> str:
+    return f"{request.method} {request.path}"
+
+
+def find_stored_response(landlord: Landlord, key: str) -> Response | None:
+    reply = db.session.get(IdempotentReply, (landlord.id, key))
+    if reply is None:
+        return None
+    if reply.request_line != get_request_line():
+        message = f"Idempotency-Key was already used for {reply.request_line}"
+        raise ApiError(409, "idempotency_key_reused", message)
+    return Response(reply.body, reply.status_code, mimetype="application/json")
+
+
+def store_response(landlord: Landlord, key: str, response: Response) -> None:
+    db.session.add(
+        IdempotentReply(
+            landlord_id=landlord.id,
+            key=key,
+            request_line=get_request_line(),
+            status_code=response.status_code,
+            body=response.get_data(),
+        )
+    )

@@ -1,0 +1,94 @@
+"""Stamps each ORM write with the landlord's next sync version, and records deletions.
+
+Bulk UPDATE and DELETE statements and ON DELETE CASCADE bypass these listeners, so phones
+would not see their effect: change synced records through the session.
+"""
+
+from typing import Any, cast
+from uuid import UUID
+
+from blinker import Namespace
+from sqlalchemy import event, update
+from sqlalchemy.orm import Session, SessionTransaction
+
+from quitus.database import SyncedRecord, db
+from quitus.errors import NotFoundError
+from quitus.landlords.models import Landlord
+from quitus.sync.collections import get_collection_name
+from quitus.sync.models import Tombstone
+
+# Sent after each commit, with the landlord's id as the sender and `version` as an argument.
+version_committed = Namespace().signal("version_committed")
+
+
+def lock_landlord(landlord_id: UUID) -> Landlord:
+    """Serialize this transaction with the account's other writes. Call it before reading.
+
+    The lock makes sync_version order and document number order equal commit order.
+    """
+    landlord = db.session.get(
+        Landlord, landlord_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if landlord is None:
+        raise NotFoundError(f"Landlord {landlord_id} does not exist")
+    return landlord
+
+
+def get_allocated_versions(session: Session) -> dict[UUID, int]:
+    return cast(dict[UUID, int], session.info.setdefault("allocated_versions", {}))
+
+
+def allocate_version(session: Session, landlord_id: UUID) -> int:
+    versions = get_allocated_versions(session)
+    if landlord_id not in versions:
+        versions[landlord_id] = session.execute(
+            update(Landlord)
+            .where(Landlord.id == landlord_id)
+            .values(sync_version=Landlord.sync_version + 1)
+            .returning(Landlord.sync_version)
+        ).scalar_one()
+    return versions[landlord_id]
+
+
+@event.listens_for(db.session, "before_flush")
+def stamp_changes(session: Session, *_: Any) -> None:
+    for record in session.new:
+        if isinstance(record, Landlord):
+            record.sync_version = record.changed_version = 1
+            get_allocated_versions(session)[record.id] = 1
+        elif isinstance(record, SyncedRecord):
+            record.changed_version = allocate_version(session, record.landlord_id)
+    for record in session.dirty:
+        if isinstance(record, SyncedRecord | Landlord) and session.is_modified(record):
+            record.changed_version = allocate_version(session, record.landlord_id)
+    for record in session.deleted:
+        if isinstance(record, SyncedRecord):
+            session.add(build_tombstone(record, allocate_version(session, record.landlord_id)))
+
+
+def build_tombstone(record: SyncedRecord, version: int) -> Tombstone:
+    return Tombstone(
+        landlord_id=record.landlord_id,
+        collection=get_collection_name(type(record)),
+        record_id=record.id,
+        changed_version=version,
+    )
+
+
+@event.listens_for(db.session, "after_commit")
+def announce_versions(session: Session) -> None:
+    if not session.in_nested_transaction():
+        for landlord_id, version in get_allocated_versions(session).items():
+            version_committed.send(landlord_id, version=version)
+
+
+@event.listens_for(db.session, "after_transaction_end")
+def clear_versions(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        get_allocated_versions(session).clear()
+
+
+@event.listens_for(db.session, "after_rollback")
+def discard_versions(session: Session) -> None:
+    # A savepoint's rollback may have undone the increment.
+    get_allocated_versions(session).clear()

@@ -1,0 +1,111 @@
+import shutil
+from collections.abc import Iterator
+from pathlib import Path
+
+import pytest
+from apiflask import APIFlask
+from hypothesis import HealthCheck
+from hypothesis import settings as hypothesis_settings
+from pydantic import SecretStr
+
+from dev.database import create_temporary_database
+from quitus.adapters import Adapters
+from quitus.app import create_app
+from quitus.database import Base, db
+from quitus.files.storage import DirectoryFileStorage
+from quitus.landlords.models import Landlord
+from quitus.migrations import migrate_database
+from quitus.settings import Settings
+from tests.factories import create_landlord
+from tests.smtp_sink import SmtpSink
+from tests.support import ApiClient, FrozenClock, create_client
+
+hypothesis_settings.register_profile(
+    "seeded", derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
+)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url() -> Iterator[str]:
+    with create_temporary_database() as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture(scope="session")
+def settings(database_url: str) -> Settings:
+    return Settings(
+        database_url=database_url,
+        secret_key=SecretStr("test-secret-key-of-32-characters"),
+        mail_from_address="documents@quitus.example",
+        bounce_address="bounces@quitus.example",
+    )
+
+
+@pytest.fixture(scope="session")
+def running_smtp_sink() -> Iterator[SmtpSink]:
+    with SmtpSink() as sink:
+        yield sink
+
+
+@pytest.fixture
+def smtp_sink(running_smtp_sink: SmtpSink) -> SmtpSink:
+    running_smtp_sink.clear()
+    return running_smtp_sink
+
+
+@pytest.fixture
+def clock() -> FrozenClock:
+    return FrozenClock()
+
+
+@pytest.fixture
+def files_directory(tmp_path: Path) -> Iterator[Path]:
+    directory = tmp_path / "files"
+    directory.mkdir()
+    yield directory
+    shutil.rmtree(directory)
+
+
+@pytest.fixture
+def adapters(clock: FrozenClock, smtp_sink: SmtpSink, files_directory: Path) -> Adapters:
+    return Adapters(
+        clock=clock,
+        file_storage=DirectoryFileStorage(files_directory),
+        mailer=smtp_sink.create_mailer(),
+    )
+
+
+@pytest.fixture
+def app(settings: Settings, adapters: Adapters) -> Iterator[APIFlask]:
+    """The application, with a context pushed so that tests can call services and factories."""
+    app = create_app(settings, adapters)
+    app.testing = True
+    with app.app_context():
+        yield app
+        db.session.rollback()
+        for table in reversed(Base.metadata.sorted_tables):
+            db.session.execute(table.delete())
+        db.session.commit()
+        db.engine.dispose()
+
+
+@pytest.fixture
+def landlord(app: APIFlask) -> Landlord:
+    return create_landlord()
+
+
+@pytest.fixture
+def client(app: APIFlask, landlord: Landlord) -> ApiClient:
+    return create_client(app, landlord)
+
+
+@pytest.fixture
+def other_client(app: APIFlask) -> ApiClient:
+    return create_client(app, create_landlord(sign_in_email="other@example.com"))
+
+
+@pytest.fixture
+def anonymous_client(app: APIFlask) -> ApiClient:
+    return ApiClient(app)
