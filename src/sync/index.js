@@ -48,4 +48,9 @@ export {
 export { StorageError } from './StorageError';
 export { parseStoredJson } from './storageKeys';
 export { refreshToday, requestSync, synchronize } from './syncLoop';
-export { lostOperationsAcknowledged, networkChanged, syncErrorCleared, syncReducer } from './syncSlice';
+export {
+  lostOperationsAcknowledged,
+  networkChanged,
+  syncErrorCleared,
+  syncReducer,
+} from './syncSlice';
