@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+
+import { ConfirmProvider } from '../components/overlays/ConfirmProvider';
+import { SnackbarHost } from '../components/overlays/Snackbar';
+import { selectPreferences } from '../features/session';
+import { useAdapters } from '../hooks/useAdapters';
+import { i18n } from '../i18n';
+import { ThemeProvider } from '../theme/ThemeProvider';
+
+/** Everything that a screen needs except navigation. Needs the store and the adapters above it. */
+export function AppProviders({ children }) {
+  const { locale } = useAdapters();
+  const preferences = useSelector(selectPreferences);
+  const language = preferences.language ?? locale.getLanguage();
+
+  useEffect(() => {
+    i18n.changeLanguage(language);
+  }, [language]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ThemeProvider appearance={preferences.appearance}>
+            <ConfirmProvider>{children}</ConfirmProvider>
+            <SnackbarHost />
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,87 @@
+import { Children, useRef, useState } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
+import { FooterActions } from '../scaffold/Footer';
+import { Screen } from '../scaffold/Screen';
+
+export function FormCard({ className = '', ...cardProps }) {
+  return <Card className={`gap-3.5 ${className}`} {...cardProps} />;
+}
+
+/** Puts fields side by side, and stacks them when the screen is too narrow. */
+export function FieldRow({ children }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-3.5">
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} className="min-w-[140px] flex-1">
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/**
+ * A Screen for a react-hook-form `form`. `onSubmit` receives the parsed values and may navigate
+ * away; an error that it throws is shown above the button, and the input stays.
+ */
+export function FormScreen({
+  form,
+  onSubmit,
+  submitLabel,
+  footerHint,
+  errorNamespace,
+  children,
+  ...screenProps
+}) {
+  const { t } = useTranslation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [submitError, setSubmitError] = useState(null);
+  const isSubmitPending = useRef(false);
+  const runUnguarded = useUnsavedChangesGuard(isDirty);
+
+  async function submitValues(values) {
+    Keyboard.dismiss();
+    try {
+      await runUnguarded(() => onSubmit(values));
+    } catch (error) {
+      setSubmitError(error);
+    }
+  }
+
+  // A second tap can arrive before the render that disables the button.
+  async function submitOnce() {
+    if (isSubmitPending.current) return;
+    isSubmitPending.current = true;
+    setSubmitError(null);
+    await form.handleSubmit(submitValues)();
+    isSubmitPending.current = false;
+  }
+
+  const footer = (
+    <>
+      {submitError && <Notice tone="late" message={getErrorMessage(submitError, errorNamespace)} />}
+      <FooterActions hint={footerHint}>
+        <Button
+          label={submitLabel ?? t('actions.save')}
+          loading={isSubmitting}
+          onPress={submitOnce}
+        />
+      </FooterActions>
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <Screen footer={footer} {...screenProps}>
+        {children}
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,81 @@
+import { createContext, useCallback, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { ThemedModal } from './ThemedModal';
+
+const ConfirmContext = createContext(null);
+
+/**
+ * Returns confirm({title, message, confirmLabel, cancelLabel, destructive}), which resolves to a
+ * boolean after the dialog has closed. A null cancelLabel leaves only the confirm button.
+ */
+export function useConfirm() {
+  return useContext(ConfirmContext);
+}
+
+function ConfirmDialog({ title, message, confirmLabel, cancelLabel, destructive, onAnswered }) {
+  const { t } = useTranslation();
+  const [answer, setAnswer] = useState(null);
+  const recordAnswer = (isConfirmed) => setAnswer((firstAnswer) => firstAnswer ?? isConfirmed);
+  return (
+    <ThemedModal
+      visible={answer === null}
+      label={title}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      onClose={() => recordAnswer(false)}
+      onClosed={() => onAnswered(answer)}
+      className="items-center justify-center p-6"
+    >
+      <View className="w-full max-w-sm gap-2 rounded-sheet bg-surface p-5">
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {Boolean(message) && <Text color="muted">{message}</Text>}
+        <View className="mt-3 gap-2">
+          <Button
+            label={confirmLabel ?? t('actions.confirm')}
+            variant={destructive ? 'danger' : 'primary'}
+            onPress={() => recordAnswer(true)}
+          />
+          {cancelLabel !== null && (
+            <Button
+              label={cancelLabel ?? t('actions.cancel')}
+              variant="secondary"
+              onPress={() => recordAnswer(false)}
+            />
+          )}
+        </View>
+      </View>
+    </ThemedModal>
+  );
+}
+
+let nextRequestId = 0;
+
+export function ConfirmProvider({ children }) {
+  const [request, setRequest] = useState(null);
+
+  const confirm = useCallback((options) => {
+    Keyboard.dismiss();
+    const id = nextRequestId++;
+    return new Promise((resolve) => setRequest({ id, options, resolve }));
+  }, []);
+
+  function resolveRequest(isConfirmed) {
+    setRequest(null);
+    request.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {request && (
+        <ConfirmDialog key={request.id} {...request.options} onAnswered={resolveRequest} />
+      )}
+    </ConfirmContext>
+  );
+}

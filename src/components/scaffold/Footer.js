@@ -1,0 +1,43 @@
+import { Children } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '../Text';
+
+const PADDING = 12;
+
+/** Stays above the home indicator, and above the keyboard while it is open. */
+export function Footer({ onLayout, children }) {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, PADDING);
+  return (
+    <KeyboardStickyView offset={{ opened: paddingBottom - PADDING }}>
+      <View
+        onLayout={onLayout}
+        className="gap-2.5 border-t border-border bg-surface px-4"
+        style={{ paddingTop: PADDING, paddingBottom }}
+      >
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+export function FooterActions({ hint, children }) {
+  return (
+    <View className="gap-2.5">
+      {Boolean(hint) && (
+        <Text variant="secondary" className="text-center">
+          {hint}
+        </Text>
+      )}
+      <View className="flex-row gap-2.5">
+        {Children.toArray(children).map((child) => (
+          <View key={child.key} className="flex-1 flex-row">
+            <View className="flex-1 justify-center">{child}</View>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
