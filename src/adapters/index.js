@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { camera } from './camera';
+import { crypto } from './crypto';
+import { DatePicker } from './DatePicker';
+import { files } from './files';
+import { haptics } from './haptics';
+import { images } from './images';
+import { locale } from './locale';
+import { network } from './network';
+import { PdfView } from './PdfView';
+import { printer } from './printer';
+import { secureStore } from './secureStore';
+import { sharing } from './sharing';
+
+/** Builds the adapters of an iOS or Android device. */
+export function createDeviceAdapters({ apiUrl }) {
+  return {
+    config: { apiUrl },
+    clock: { now: () => new Date() },
+    storage: AsyncStorage,
+    camera,
+    crypto,
+    files,
+    haptics,
+    images,
+    locale,
+    network,
+    printer,
+    secureStore,
+    sharing,
+    DatePicker,
+    PdfView,
+  };
+}
