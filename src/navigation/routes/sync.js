@@ -1,1 +1,3 @@
-export const syncRoutes = { screens: {} };
+import { PendingItemsScreen } from '../../screens/sync/PendingItemsScreen';
+
+export const syncRoutes = { screens: { PendingItems: PendingItemsScreen } };

@@ -1,0 +1,33 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { EmptyState, ListScreen } from '../../components';
+import { ObstacleNotice } from '../../features/sync/ObstacleNotice';
+import { PendingItemCard } from '../../features/sync/PendingItemCard';
+import { selectPendingItems, synchronize } from '../../sync';
+
+const selectItemsRejectedFirst = createSelector([selectPendingItems], (items) => [
+  ...items.filter((item) => item.rejectedOperation),
+  ...items.filter((item) => !item.rejectedOperation),
+]);
+
+export function PendingItemsScreen() {
+  const { t } = useTranslation('sync');
+  const dispatch = useDispatch();
+  const items = useSelector(selectItemsRejectedFirst);
+
+  return (
+    <ListScreen
+      title={t('title')}
+      onRefresh={() => dispatch(synchronize())}
+      header={<ObstacleNotice />}
+      empty={
+        <EmptyState illustration="done" title={t('empty.title')} message={t('empty.message')} />
+      }
+      data={items}
+      keyExtractor={(item) => item.subject.id}
+      renderItem={({ item }) => <PendingItemCard item={item} />}
+    />
+  );
+}
