@@ -1,0 +1,15 @@
+export { DocumentRow } from './DocumentRow';
+export { sortDocuments } from './history';
+export {
+  buildIssueOperation,
+  buildLocalDocument,
+  issueRentDocument,
+  selectSnapshotParties,
+} from './issuing';
+export { selectDocumentSendState, selectTenantsToFix } from './selectors';
+export { sendDocument } from './sending';
+export { SendStateChip } from './SendStateChip';
+export { useProfileGate } from './useProfileGate';
+export { useSendDocument } from './useSendDocument';
+export { useShareDocument } from './useShareDocument';
+export { buildVoidChanges, voidDocument } from './voiding';

@@ -1,0 +1,55 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { selectRecord, selectRecordsBy, selectRecordSyncState, selectResolvedId } from '../../sync';
+
+const sortSendLogs = weakMapMemoize((sendLogs) =>
+  [...sendLogs].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
+);
+
+/** Follows documentId when the server has replied to its creation with an existing document. */
+export function selectDocument(state, documentId) {
+  return selectRecord(state, 'documents', selectResolvedId(state, documentId));
+}
+
+/** Selects the sends of a document, newest first. */
+export function selectSendLogs(state, documentId) {
+  const resolvedId = selectResolvedId(state, documentId);
+  return sortSendLogs(selectRecordsBy(state, 'sendLogs', 'documentId', resolvedId));
+}
+
+export function selectLatestSendLog(state, documentId) {
+  return selectSendLogs(state, documentId).find((sendLog) => sendLog.state !== 'cancelled');
+}
+
+/** Selects the state of sendLog, or `waiting` or `rejected` while it is in the phone's queue. */
+export function selectSendLogState(state, sendLog) {
+  if (sendLog.state !== 'queued') return sendLog.state;
+  const syncState = selectRecordSyncState(state, sendLog.id);
+  if (syncState === 'rejected') return 'rejected';
+  return syncState === 'pending' ? 'waiting' : 'queued';
+}
+
+/** @returns {'void'|'unsent'|'waiting'|'queued'|'sent'|'failed'|'bounced'|'rejected'} */
+export function selectDocumentSendState(state, documentId) {
+  const document = selectDocument(state, documentId);
+  if (!document) return 'unsent';
+  if (selectRecordSyncState(state, document.id) === 'rejected') return 'rejected';
+  if (document.voidedAt) return 'void';
+  const sendLog = selectLatestSendLog(state, documentId);
+  return sendLog ? selectSendLogState(state, sendLog) : 'unsent';
+}
+
+export function selectTenants(state, tenantIds) {
+  return tenantIds.map((tenantId) => selectRecord(state, 'tenants', tenantId)).filter(Boolean);
+}
+
+/** Selects the tenants whose email is missing or has bounced. */
+export function selectTenantsToFix(state, tenantIds) {
+  return selectTenants(state, tenantIds).filter((tenant) => !tenant.email || tenant.emailSuspect);
+}
+
+export function selectLiveReceipt(state, rentPeriodId) {
+  return selectRecordsBy(state, 'documents', 'rentPeriodId', rentPeriodId).find(
+    (document) => document.kind === 'receipt' && !document.voidedAt,
+  );
+}

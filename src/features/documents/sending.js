@@ -1,0 +1,72 @@
+import {
+  buildUpdateOperation,
+  enqueueOperations,
+  releaseGroup,
+  selectOperations,
+  upsertRecord,
+} from '../../sync';
+import { getTenantName } from '../../domain/tenants';
+import { buildDocumentSubject } from './kinds';
+import { selectDocument, selectLatestSendLog, selectTenants } from './selectors';
+
+export function getSendUrl(documentId) {
+  return `/documents/${documentId}/send`;
+}
+
+function buildSendOperation(state, document, { id, resend, now }) {
+  const sendLog = {
+    id,
+    documentId: document.id,
+    toEmails: selectTenants(state, document.tenantIds)
+      .map((tenant) => tenant.email)
+      .filter(Boolean),
+    bouncedEmails: [],
+    state: 'queued',
+    automatic: false,
+    attempts: 0,
+    createdAt: now.toISOString(),
+  };
+  return {
+    method: 'POST',
+    url: getSendUrl(document.id),
+    body: { id, resend },
+    changes: [upsertRecord('sendLogs', sendLog)],
+  };
+}
+
+/** A document that is still queued and its send count as one pending item. */
+function selectIssuingSubject(state, document) {
+  if (document.number) return undefined;
+  const isIssuing = ({ changes }) => changes.some((change) => change.id === document.id);
+  return selectOperations(state).find(isIssuing)?.subject;
+}
+
+/** Queues an email of the document, unless one is on its way or, without resend, has left. */
+export const sendDocument =
+  ({ documentId, groupId, resend = false }) =>
+  async (dispatch, getState, { adapters: { clock, crypto } }) => {
+    await dispatch(
+      enqueueOperations((state) => {
+        const document = selectDocument(state, documentId);
+        const previous = selectLatestSendLog(state, documentId);
+        if (document.voidedAt || (previous && (!resend || previous.state === 'queued'))) return null;
+        const options = { id: crypto.createUuid(), resend, now: clock.now() };
+        return {
+          subject: selectIssuingSubject(state, document) ?? buildDocumentSubject(document),
+          operations: [buildSendOperation(state, document, options)],
+          groupId,
+        };
+      }),
+    );
+    if (groupId) dispatch(releaseGroup(groupId));
+  };
+
+/** Saves a tenant's address, or confirms it when it is the one that bounced. */
+export const correctTenantEmail = (tenant, email) => {
+  const isUnchanged = email.toLowerCase() === tenant.email?.toLowerCase();
+  const fields = isUnchanged ? { emailSuspect: false } : { email, emailSuspect: false };
+  return enqueueOperations({
+    subject: { collection: 'tenants', id: tenant.id, title: getTenantName(tenant) },
+    operations: [buildUpdateOperation('tenants', tenant.id, fields)],
+  });
+};
