@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 
 import { ConfirmProvider } from '../components/overlays/ConfirmProvider';
 import { SnackbarHost } from '../components/overlays/Snackbar';
+import { DocumentsProvider } from '../features/documents/DocumentsProvider';
 import { selectPreferences } from '../features/session';
 import { useAdapters } from '../hooks/useAdapters';
 import { i18n } from '../i18n';
@@ -26,7 +27,9 @@ export function AppProviders({ children }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider appearance={preferences.appearance}>
-            <ConfirmProvider>{children}</ConfirmProvider>
+            <ConfirmProvider>
+              <DocumentsProvider>{children}</DocumentsProvider>
+            </ConfirmProvider>
             <SnackbarHost />
           </ThemeProvider>
         </KeyboardProvider>

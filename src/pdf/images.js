@@ -10,7 +10,10 @@ const readResizedBase64 =
   async (dispatch, getState, { adapters: { crypto, files, images } }) => {
     const resizedPath = getAccountFilePath(getState(), `${crypto.createUuid()}.jpg`);
     const options = { maxDimension, quality: JPEG_QUALITY };
-    await files.importUri(await images.resizeToJpeg(await files.getUri(path), options), resizedPath);
+    await files.importUri(
+      await images.resizeToJpeg(await files.getUri(path), options),
+      resizedPath,
+    );
     const base64 = await files.readBase64(resizedPath);
     await files.remove(resizedPath);
     return base64;
@@ -20,7 +23,8 @@ const loadDataUri =
   (fileUrl, extension, maxDimension) =>
   async (dispatch, getState, { adapters: { files } }) => {
     const path = await dispatch(ensureLocalFile(fileUrl));
-    if (!maxDimension) return `data:${MIME_TYPES[extension]};base64,${await files.readBase64(path)}`;
+    if (!maxDimension)
+      return `data:${MIME_TYPES[extension]};base64,${await files.readBase64(path)}`;
     const base64 = await dispatch(readResizedBase64(path, Number(maxDimension)));
     return `data:${MIME_TYPES.jpg};base64,${base64}`;
   };

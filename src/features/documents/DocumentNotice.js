@@ -42,7 +42,11 @@ export function DocumentNotice({ document }) {
     const { bouncedEmails } = sendLog;
     const values = { count: bouncedEmails.length, emails: bouncedEmails.join(', ') };
     return (
-      <Notice tone="late" title={t('notices.bounced')} message={t('notices.bouncedMessage', values)} />
+      <Notice
+        tone="late"
+        title={t('notices.bounced')}
+        message={t('notices.bouncedMessage', values)}
+      />
     );
   }
   if (sendState === 'failed') {

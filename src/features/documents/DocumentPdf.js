@@ -13,7 +13,11 @@ const A4_ASPECT_RATIO = 210 / 297;
 function PageSkeleton() {
   const { t } = useTranslation('documents');
   return (
-    <View role="progressbar" aria-label={t('viewer.loading')} className="flex-1 overflow-hidden px-4">
+    <View
+      role="progressbar"
+      aria-label={t('viewer.loading')}
+      className="flex-1 overflow-hidden px-4"
+    >
       <Card className="gap-3 p-7" style={{ aspectRatio: A4_ASPECT_RATIO }}>
         <Skeleton className="h-5 w-1/2" />
         <Skeleton className="h-3 w-1/3" />

@@ -56,7 +56,11 @@ function DocumentRowContent({ document, title, ...rowProps }) {
 }
 
 /** Opens the viewer. `title` is `tenants` or `kind`; other props go to the Row. */
-export const DocumentRow = memo(function DocumentRow({ documentId, title = 'tenants', ...rowProps }) {
+export const DocumentRow = memo(function DocumentRow({
+  documentId,
+  title = 'tenants',
+  ...rowProps
+}) {
   const navigation = useNavigation();
   const document = useSelector((state) => selectDocument(state, documentId));
   if (!document) return null;

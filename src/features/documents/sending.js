@@ -49,7 +49,8 @@ export const sendDocument =
       enqueueOperations((state) => {
         const document = selectDocument(state, documentId);
         const previous = selectLatestSendLog(state, documentId);
-        if (document.voidedAt || (previous && (!resend || previous.state === 'queued'))) return null;
+        if (document.voidedAt || (previous && (!resend || previous.state === 'queued')))
+          return null;
         const options = { id: crypto.createUuid(), resend, now: clock.now() };
         return {
           subject: selectIssuingSubject(state, document) ?? buildDocumentSubject(document),
