@@ -1,5 +1,4 @@
-import { addDays, format, parseISO } from 'date-fns';
-
+import { addDaysToDate, formatTime, toDateString } from '../dates';
 import { isInventory } from './presets';
 import { getRoomProgress } from './progress';
 
@@ -7,13 +6,7 @@ const ADDENDUM_REQUEST_DAYS = 10;
 
 /** Returns the last day on which the tenant may ask to complete the entry report. */
 export function getAddendumDeadline(entry) {
-  return format(addDays(parseISO(entry.date), ADDENDUM_REQUEST_DAYS), 'yyyy-MM-dd');
-}
-
-/** Returns the tenants of the term in force on `date`, or of the first term before the start. */
-export function getSigningTenantIds(lease, date) {
-  const startedTerms = lease.terms.filter((term) => term.effectiveDate <= date);
-  return (startedTerms.at(-1) ?? lease.terms[0]).tenantIds;
+  return addDaysToDate(entry.date, ADDENDUM_REQUEST_DAYS);
 }
 
 function listRoomBlockers(rooms) {
@@ -81,8 +74,8 @@ export function buildSignature({ signer, representative, file, contentHash, now 
     representative,
     approved: true,
     signedAt: now.toISOString(),
-    signedOn: format(now, 'yyyy-MM-dd'),
-    signedTime: format(now, 'HH:mm'),
+    signedOn: toDateString(now),
+    signedTime: formatTime(now),
     signatureUrl: file.url,
     sha256: file.sha256,
     contentHash,
