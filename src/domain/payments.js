@@ -1,3 +1,5 @@
+import { sumCents } from './money';
+
 export const PAYMENT_METHODS = ['transfer', 'cheque', 'cash', 'other'];
 
 const DEFAULT_PAYMENT_METHOD = 'transfer';
@@ -15,14 +17,6 @@ export function getLastPaymentMethod(payments) {
   return sortPayments(payments).at(-1)?.method ?? DEFAULT_PAYMENT_METHOD;
 }
 
-export function getUnpaidCents(period) {
-  return Math.max(0, period.totalCents - period.paidCents);
-}
-
-export function getExcessCents(period) {
-  return Math.max(0, period.paidCents - period.totalCents);
-}
-
 /**
  * Allocates `amountCents` to `period` first, then to the unpaid `otherPeriods` in month order.
  * The amount that no period can take stays on `period` as an excess, so the parts always add up
@@ -31,31 +25,30 @@ export function getExcessCents(period) {
  * @returns {{period: object, amountCents: number}[]} at most one part for each period
  */
 export function splitPayment(amountCents, period, otherPeriods) {
-  const ownUnpaidCents = Math.min(amountCents, getUnpaidCents(period));
+  const ownBalanceCents = Math.min(amountCents, period.balanceCents);
   const orderedPeriods = [...otherPeriods].sort((first, second) =>
     first.month.localeCompare(second.month),
   );
 
-  let remainingCents = amountCents - ownUnpaidCents;
+  let remainingCents = amountCents - ownBalanceCents;
   const otherParts = [];
   for (const otherPeriod of orderedPeriods) {
-    const partCents = Math.min(remainingCents, getUnpaidCents(otherPeriod));
+    const partCents = Math.min(remainingCents, otherPeriod.balanceCents);
     otherParts.push({ period: otherPeriod, amountCents: partCents });
     remainingCents -= partCents;
   }
 
-  const ownPart = { period, amountCents: ownUnpaidCents + remainingCents };
+  const ownPart = { period, amountCents: ownBalanceCents + remainingCents };
   return [ownPart, ...otherParts].filter((part) => part.amountCents > 0);
 }
 
 /** An excess on one period counts as collected, and never offsets what another period owes. */
 export function summarizePeriods(periods) {
-  const sumCents = (getCents) => periods.reduce((sum, period) => sum + getCents(period), 0);
   return {
-    expectedCents: sumCents((period) => period.totalCents),
-    collectedCents: sumCents((period) => period.paidCents),
-    outstandingCents: sumCents(getUnpaidCents),
-    paidCount: periods.filter((period) => getUnpaidCents(period) === 0).length,
+    expectedCents: sumCents(periods, 'totalCents'),
+    collectedCents: sumCents(periods, 'paidCents'),
+    outstandingCents: sumCents(periods, 'balanceCents'),
+    paidCount: periods.filter((period) => period.status === 'paid').length,
     periodCount: periods.length,
   };
 }

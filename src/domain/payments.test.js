@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 
-import { getLastPaymentMethod, getUnpaidCents, splitPayment, summarizePeriods } from './payments';
+import { getLastPaymentMethod, splitPayment, summarizePeriods } from './payments';
+import { applyPayments } from './rentPeriods';
 
 const PROPERTY_OPTIONS = { seed: 20270404, numRuns: 200 };
 
 function buildPeriod(month, totalCents, paidCents = 0) {
-  return { month, totalCents, paidCents };
+  const period = { month, totalCents, dueDate: `${month}-05` };
+  return applyPayments(period, [{ amountCents: paidCents }], '2027-04-04');
 }
 
 function splitIntoMonths(amountCents, period, otherPeriods) {
@@ -22,7 +24,7 @@ const periodsArbitrary = fc.uniqueArray(
     month: fc.integer({ min: 1, max: 9 }).map((monthNumber) => `2027-0${monthNumber}`),
     totalCents: centsArbitrary,
     paidCents: centsArbitrary,
-  }),
+  }).map(({ month, totalCents, paidCents }) => buildPeriod(month, totalCents, paidCents)),
   { minLength: 1, selector: (period) => period.month },
 );
 
@@ -88,7 +90,7 @@ describe('splitPayment', () => {
   test('never overpays another period', () => {
     assertSplitProperty(({ parts, period }) => {
       const overpaidParts = parts.filter(
-        (part) => part.period !== period && part.amountCents > getUnpaidCents(part.period),
+        (part) => part.period !== period && part.amountCents > part.period.balanceCents,
       );
       expect(overpaidParts).toEqual([]);
     });

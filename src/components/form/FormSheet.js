@@ -1,0 +1,64 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { BottomSheet } from '../overlays/BottomSheet';
+import { useConfirm } from '../overlays/ConfirmProvider';
+import { useFormSubmit } from './useFormSubmit';
+
+/** Exposes the sheet's own `confirm`, since iOS presents a dialog only from the topmost modal. */
+function SheetConfirm({ ref }) {
+  const confirm = useConfirm();
+  useImperativeHandle(ref, () => confirm, [confirm]);
+  return null;
+}
+
+/**
+ * A bottom sheet for a react-hook-form `form`, open from the moment it is mounted. `onClosed`
+ * receives the result of `onSubmit`, or undefined when the sheet was dismissed.
+ */
+export function FormSheet({ form, title, submitLabel, errorNamespace, onSubmit, onClosed, children }) {
+  const { t } = useTranslation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [outcome, setOutcome] = useState(null);
+  const confirmRef = useRef(null);
+  const { submit, submitError } = useFormSubmit(form, async (values) => {
+    if (!outcome) setOutcome({ result: await onSubmit(values) });
+  });
+
+  async function requestClose() {
+    if (outcome || isSubmitting) return;
+    const canClose =
+      !isDirty ||
+      (await confirmRef.current({
+        title: t('unsavedChanges.title'),
+        message: t('unsavedChanges.message'),
+        confirmLabel: t('actions.discard'),
+        cancelLabel: t('unsavedChanges.keepEditing'),
+        destructive: true,
+      }));
+    if (canClose) setOutcome({ result: undefined });
+  }
+
+  const footer = (
+    <>
+      {submitError && <Notice tone="late" message={getErrorMessage(submitError, errorNamespace)} />}
+      <Button label={submitLabel} loading={isSubmitting} onPress={submit} />
+    </>
+  );
+  return (
+    <BottomSheet
+      visible={!outcome}
+      title={title}
+      footer={footer}
+      onClose={requestClose}
+      onClosed={() => onClosed(outcome.result)}
+    >
+      <SheetConfirm ref={confirmRef} />
+      <FormProvider {...form}>{children}</FormProvider>
+    </BottomSheet>
+  );
+}
