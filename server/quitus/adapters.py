@@ -2,7 +2,10 @@ from dataclasses import dataclass
 
 from quitus.clock import Clock
 from quitus.files.storage import FileStorage
+from quitus.live.publisher import ChangePublisher
+from quitus.mail.mailbox import Mailbox
 from quitus.mail.mailer import Mailer
+from quitus.push.interface import Push
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -12,3 +15,6 @@ class Adapters:
     clock: Clock
     file_storage: FileStorage
     mailer: Mailer
+    change_publisher: ChangePublisher
+    bounce_mailbox: Mailbox | None = None
+    push: Push | None = None

@@ -4,16 +4,20 @@ from pathlib import Path
 
 import pytest
 from apiflask import APIFlask
+from flask_socketio import SocketIO
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 from pydantic import SecretStr
 
 from dev.database import create_temporary_database
+from dev.fake_push import FakePush
 from quitus.adapters import Adapters
 from quitus.app import create_app
 from quitus.database import Base, db
 from quitus.files.storage import DirectoryFileStorage
 from quitus.landlords.models import Landlord
+from quitus.live.publisher import SocketIoPublisher
+from quitus.live.server import create_socketio, serve_live_updates
 from quitus.migrations import migrate_database
 from quitus.settings import Settings
 from tests.factories import create_landlord
@@ -69,19 +73,39 @@ def files_directory(tmp_path: Path) -> Iterator[Path]:
 
 
 @pytest.fixture
-def adapters(clock: FrozenClock, smtp_sink: SmtpSink, files_directory: Path) -> Adapters:
+def push() -> FakePush:
+    return FakePush()
+
+
+@pytest.fixture
+def socketio() -> SocketIO:
+    return create_socketio()
+
+
+@pytest.fixture
+def adapters(
+    clock: FrozenClock,
+    smtp_sink: SmtpSink,
+    files_directory: Path,
+    push: FakePush,
+    socketio: SocketIO,
+) -> Adapters:
     return Adapters(
         clock=clock,
         file_storage=DirectoryFileStorage(files_directory),
         mailer=smtp_sink.create_mailer(),
+        change_publisher=SocketIoPublisher(socketio),
+        bounce_mailbox=smtp_sink.bounce_mailbox,
+        push=push,
     )
 
 
 @pytest.fixture
-def app(settings: Settings, adapters: Adapters) -> Iterator[APIFlask]:
+def app(settings: Settings, adapters: Adapters, socketio: SocketIO) -> Iterator[APIFlask]:
     """The application, with a context pushed so that tests can call services and factories."""
     app = create_app(settings, adapters)
     app.testing = True
+    serve_live_updates(app, socketio)
     with app.app_context():
         yield app
         db.session.rollback()

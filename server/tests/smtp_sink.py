@@ -14,6 +14,7 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from quitus.mail.mailer import SmtpMailer
+from tests.memory_mailbox import MemoryMailbox, build_delivery_report
 
 SINK_HOST = "127.0.0.1"
 MAX_MESSAGE_BYTES = 100 * 1024 * 1024
@@ -57,6 +58,7 @@ class SmtpSink:
         self.port = port or find_free_port()
         self.emails: list[CapturedEmail] = []
         self.attempt_counts: Counter[str] = Counter()
+        self.bounce_mailbox = MemoryMailbox()
         self._controller = Controller(
             self,
             hostname=SINK_HOST,
@@ -80,6 +82,7 @@ class SmtpSink:
     def clear(self) -> None:
         self.emails.clear()
         self.attempt_counts.clear()
+        self.bounce_mailbox.messages.clear()
 
     async def handle_RCPT(  # noqa: N802
         self, server: SMTP, session: Session, envelope: Envelope, address: str, options: list[str]
@@ -97,5 +100,9 @@ class SmtpSink:
 
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
-        self.emails.append(CapturedEmail(envelope.mail_from or "", envelope.rcpt_tos, message))
+        sender = envelope.mail_from or ""
+        self.emails.append(CapturedEmail(sender, envelope.rcpt_tos, message))
+        for address in envelope.rcpt_tos:
+            if get_behaviour(address) == "bounce":
+                self.bounce_mailbox.messages.append(build_delivery_report(sender, address))
         return "250 OK"

@@ -5,6 +5,7 @@ from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
+from sqlalchemy.exc import OperationalError
 
 from quitus.api.schemas import ErrorReply
 from quitus.errors import ApiError, FieldValueError
@@ -30,6 +31,7 @@ def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(handle_http_error)
     app.register_error_handler(ApiError, build_error_response)
     app.register_error_handler(RecursionError, handle_deep_nesting)
+    app.register_error_handler(OperationalError, handle_database_outage)
 
 
 def convert_validation_error(error: ValidationError) -> ApiError:
@@ -59,6 +61,11 @@ def handle_http_error(error: HTTPError) -> Response:
 def handle_deep_nesting(error: RecursionError) -> Response:
     logger.warning("Request exceeded the recursion limit", exc_info=error)
     return build_error_response(ApiError(400, "bad_request", "JSON body is nested too deeply"))
+
+
+def handle_database_outage(error: OperationalError) -> Response:
+    logger.error("Database operation failed", exc_info=error)
+    return build_error_response(ApiError(503, "service_unavailable", "Database is unavailable"))
 
 
 def build_error_response(error: ApiError) -> Response:

@@ -49,6 +49,7 @@ def get_bearer_token() -> str:
 def register_request_cycle(app: Flask) -> None:
     app.before_request(begin_request)
     app.after_request(commit_request)
+    app.after_request(add_privacy_headers)
 
 
 def begin_request() -> Response | None:
@@ -85,4 +86,10 @@ def commit_request(response: Response) -> Response:
         db.session.flush()
         response.headers["Sync-Version"] = str(g.landlord.sync_version)
     db.session.commit()
+    return response
+
+
+def add_privacy_headers(response: Response) -> Response:
+    response.headers["Cache-Control"] = "no-store"
+    response.headers["X-Content-Type-Options"] = "nosniff"
     return response

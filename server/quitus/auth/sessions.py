@@ -52,15 +52,20 @@ def get_token_expiry() -> datetime:
     return datetime.now(UTC) + TOKEN_LIFETIME
 
 
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_token(landlord: Landlord, session: AuthSession) -> str:
     claims = {"sub": landlord.auth_subject, "sid": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, get_signing_key(), TOKEN_ALGORITHM)
 
 
 def decode_session_id(token: str) -> UUID:
-    secret_key = get_settings().secret_key.get_secret_value()
     try:
-        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM], {"require": ["exp", "sid"]})
+        claims = jwt.decode(
+            token, get_signing_key(), [TOKEN_ALGORITHM], {"require": ["exp", "sid"]}
+        )
     except (jwt.InvalidTokenError, UnicodeEncodeError) as error:
         raise UnauthorizedError from error
     return UUID(claims["sid"])

@@ -1,12 +1,11 @@
 import hashlib
 from base64 import b64encode
-from pathlib import PurePosixPath
 from typing import IO
 from uuid import UUID, uuid4
 
 from quitus.context import get_adapters
 from quitus.documents.models import Document
-from quitus.errors import NotFoundError
+from quitus.errors import ConflictError, NotFoundError
 from quitus.files.models import FileExtension, StoredFile
 from quitus.landlords.models import Landlord
 from quitus.records import add_record, find_record
@@ -17,14 +16,16 @@ CHUNK_BYTE_COUNT = 256 * 1024
 def store_file(
     landlord: Landlord, file_id: UUID, extension: FileExtension, source: IO[bytes]
 ) -> StoredFile:
-    """Store `source` unchanged, or return the file that already has `file_id`."""
-    existing_file = find_record(landlord, StoredFile, file_id)
-    if existing_file is not None:
-        return existing_file
+    """Store `source` unchanged. Storing the same content again under `file_id` is harmless."""
     digest = hashlib.sha256()
     source.seek(0)
     while chunk := source.read(CHUNK_BYTE_COUNT):
         digest.update(chunk)
+    existing_file = find_record(landlord, StoredFile, file_id)
+    if existing_file is not None:
+        if existing_file.sha256 != digest.hexdigest():
+            raise ConflictError("file_id_in_use", f"File {file_id} has different content")
+        return existing_file
     stored_file = StoredFile(
         id=file_id,
         landlord_id=landlord.id,
@@ -47,7 +48,8 @@ def store_document_pdf(
 
 
 def find_file(landlord: Landlord, url: str) -> StoredFile | None:
-    stored_file = find_record(landlord, StoredFile, UUID(PurePosixPath(url).stem))
+    file_id = UUID(url.removeprefix("/files/").partition(".")[0])
+    stored_file = find_record(landlord, StoredFile, file_id)
     return stored_file if stored_file and stored_file.url == url else None
 
 

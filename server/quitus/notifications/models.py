@@ -13,7 +13,7 @@ NotificationKind = Literal[
     "documentSent",
     "sendFailed",
     "emailBounced",
-    "noticeBlocked",
+    "sendBlocked",
 ]
 
 
@@ -28,3 +28,5 @@ class Notification(SyncedRecord):
     tenant_id: Mapped[UUID | None]
     lease_id: Mapped[UUID | None]
     data: Mapped[dict[str, Any]] = mapped_column(default=dict)
+    # Null when no push is owed.
+    push_due_at: Mapped[datetime | None] = mapped_column(index=True)

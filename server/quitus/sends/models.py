@@ -30,6 +30,6 @@ class SendLog(SyncedRecord):
     last_error: Mapped[str | None]
     provider_message_id: Mapped[str | None]
     bounce_token: Mapped[str] = mapped_column(default=generate_token, unique=True)
-    # Null unless queued. During an attempt, it is the time at which the worker's claim expires.
+    # Null when no attempt is owed. During an attempt, the expiry of the worker's claim.
     next_attempt_at: Mapped[datetime | None] = mapped_column(index=True)
     sent_at: Mapped[datetime | None]

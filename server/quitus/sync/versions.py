@@ -7,18 +7,15 @@ would not see their effect: change synced records through the session.
 from typing import Any, cast
 from uuid import UUID
 
-from blinker import Namespace
 from sqlalchemy import event, update
 from sqlalchemy.orm import Session, SessionTransaction
 
+from quitus.context import get_adapters
 from quitus.database import SyncedRecord, db
 from quitus.errors import NotFoundError
 from quitus.landlords.models import Landlord
 from quitus.sync.collections import get_collection_name
 from quitus.sync.models import Tombstone
-
-# Sent after each commit, with the landlord's id as the sender and `version` as an argument.
-version_committed = Namespace().signal("version_committed")
 
 
 def lock_landlord(landlord_id: UUID) -> Landlord:
@@ -79,7 +76,7 @@ def build_tombstone(record: SyncedRecord, version: int) -> Tombstone:
 def announce_versions(session: Session) -> None:
     if not session.in_nested_transaction():
         for landlord_id, version in get_allocated_versions(session).items():
-            version_committed.send(landlord_id, version=version)
+            get_adapters().change_publisher.publish_change(landlord_id, version)
 
 
 @event.listens_for(db.session, "after_transaction_end")

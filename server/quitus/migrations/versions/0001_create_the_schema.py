@@ -105,6 +105,7 @@ def upgrade() -> None:
         sa.Column("tenant_id", sa.Uuid(), nullable=True),
         sa.Column("lease_id", sa.Uuid(), nullable=True),
         sa.Column("data", postgresql.JSONB(), nullable=False),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("changed_version", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -126,6 +127,9 @@ def upgrade() -> None:
         "notifications",
         ["landlord_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_push_due_at"), "notifications", ["push_due_at"], unique=False
     )
     op.create_table(
         "properties",
@@ -162,6 +166,22 @@ def upgrade() -> None:
         ["landlord_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("landlord_id", sa.Uuid(), nullable=False),
+        sa.Column("next_run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("notices_issued_on", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["landlord_id"],
+            ["landlords.id"],
+            name=op.f("fk_schedules_landlord_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedules")),
+    )
+    op.create_index(op.f("ix_schedules_next_run_at"), "schedules", ["next_run_at"], unique=False)
     op.create_table(
         "subscriptions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -245,6 +265,33 @@ def upgrade() -> None:
         ["landlord_id", "changed_version"],
         unique=False,
     )
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("landlord_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.String(32), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_devices_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["landlord_id"],
+            ["landlords.id"],
+            name=op.f("fk_devices_landlord_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_devices_push_token")),
+    )
+    op.create_index(
+        op.f("ix_devices_auth_session_id"), "devices", ["auth_session_id"], unique=False
+    )
+    op.create_index(op.f("ix_devices_landlord_id"), "devices", ["landlord_id"], unique=False)
     op.create_table(
         "leases",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,54 @@
+from dataclasses import dataclass
+from pathlib import Path
+
+from apiflask import APIFlask
+from flask_cors import CORS
+from pydantic import SecretStr
+
+from dev.clock import OffsetClock
+from dev.control_routes import create_control_blueprint
+from dev.email_routes import create_email_blueprint
+from dev.fake_push import FakePush
+from dev.job_loop import JobLoop
+from dev.sign_in_routes import blueprint as sign_in_blueprint
+from quitus.adapters import Adapters
+from quitus.app import create_app
+from quitus.files.storage import DirectoryFileStorage
+from quitus.live.publisher import SocketIoPublisher
+from quitus.live.server import create_socketio, serve_live_updates
+from quitus.settings import Settings
+from tests.smtp_sink import SmtpSink
+
+
+@dataclass(frozen=True)
+class DevServer:
+    app: APIFlask
+    job_loop: JobLoop
+
+
+def create_dev_server(database_url: str, files_directory: Path, sink: SmtpSink) -> DevServer:
+    settings = Settings(
+        database_url=database_url,
+        secret_key=SecretStr("development-only-secret-key-0000"),
+        mail_from_address="documents@quitus.example",
+        bounce_address="bounces@quitus.example",
+    )
+    clock = OffsetClock()
+    push = FakePush()
+    socketio = create_socketio()
+    adapters = Adapters(
+        clock=clock,
+        file_storage=DirectoryFileStorage(files_directory),
+        mailer=sink.create_mailer(),
+        change_publisher=SocketIoPublisher(socketio),
+        bounce_mailbox=sink.bounce_mailbox,
+        push=push,
+    )
+    app = create_app(settings, adapters)
+    job_loop = JobLoop(app)
+    serve_live_updates(app, socketio)
+    CORS(app, expose_headers=["Sync-Version", "Content-Disposition"], max_age=600)
+    app.register_blueprint(sign_in_blueprint)
+    app.register_blueprint(create_email_blueprint(sink))
+    app.register_blueprint(create_control_blueprint(clock, job_loop, push))
+    return DevServer(app, job_loop)

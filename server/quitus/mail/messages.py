@@ -1,0 +1,34 @@
+from email.headerregistry import Address
+from email.message import EmailMessage
+from email.policy import SMTP
+from email.utils import format_datetime
+from uuid import UUID
+
+from quitus.context import get_now, get_settings
+
+# 7-bit bodies pass through relays that lack the 8BITMIME extension.
+MESSAGE_POLICY = SMTP.clone(cte_type="7bit")
+
+
+def build_message_id(unique_id: UUID) -> str:
+    return f"<{unique_id}@{get_settings().mail_from_address.partition('@')[2]}>"
+
+
+def build_message(
+    *, unique_id: UUID, sender_name: str, to: list[str], subject: str, text: str, html: str
+) -> EmailMessage:
+    message = EmailMessage(MESSAGE_POLICY)
+    sender_address = get_settings().mail_from_address
+    message["From"] = Address(escape_encoded_words(sender_name), addr_spec=sender_address)
+    message["To"] = [Address(addr_spec=address) for address in to]
+    message["Subject"] = escape_encoded_words(subject)
+    message["Date"] = format_datetime(get_now())
+    message["Message-ID"] = build_message_id(unique_id)
+    message.set_content(text)
+    message.add_alternative(html, subtype="html")
+    return message
+
+
+def escape_encoded_words(text: str) -> str:
+    """Split "=?", which the email package would decode as RFC 2047, line breaks included."""
+    return text.replace("=?", "= ?")

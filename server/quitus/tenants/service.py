@@ -1,0 +1,51 @@
+from quitus.documents.models import Document
+from quitus.errors import ConflictError
+from quitus.landlords.models import Landlord
+from quitus.leases.models import Lease
+from quitus.records import (
+    add_record,
+    contains_id,
+    delete_record,
+    find_record,
+    has_records,
+    list_records,
+    update_record,
+)
+from quitus.tenants.models import Tenant
+from quitus.tenants.schemas import TenantCreate, TenantPatch
+
+
+def create_tenant(landlord: Landlord, fields: TenantCreate) -> Tenant:
+    existing_tenant = find_record(landlord, Tenant, fields.id)
+    return existing_tenant or add_record(Tenant(landlord_id=landlord.id, **dict(fields)))
+
+
+def update_tenant(landlord: Landlord, tenant: Tenant, patch: TenantPatch) -> Tenant:
+    if patch.archived:
+        reject_active_lease(landlord, tenant)
+    changes = patch.get_changes()
+    if changes.get("email", tenant.email) != tenant.email:
+        changes["email_suspect"] = False
+    return update_record(tenant, changes)
+
+
+def delete_or_archive_tenant(landlord: Landlord, tenant: Tenant) -> Tenant | None:
+    """Return the tenant if a past lease or a document requires archiving it."""
+    reject_active_lease(landlord, tenant)
+    if has_records(landlord, Lease, contains_id(Lease.terms, tenant.id)) or has_records(
+        landlord, Document, contains_id(Document.tenant_ids, tenant.id)
+    ):
+        return update_record(tenant, {"archived": True})
+    delete_record(tenant)
+    return None
+
+
+def reject_active_lease(landlord: Landlord, tenant: Tenant) -> None:
+    """Refuse if the tenant is in the current or a future term of a lease that has not ended."""
+    today = landlord.get_today()
+    for lease in list_records(landlord, Lease, contains_id(Lease.terms, tenant.id)):
+        started_count = sum(term.effective_date <= today for term in lease.terms)
+        remaining_terms = lease.terms[max(started_count - 1, 0) :]
+        has_ended = lease.end_date is not None and lease.end_date < today
+        if not has_ended and any(tenant.id in term.tenant_ids for term in remaining_terms):
+            raise ConflictError("tenant_has_active_lease", f"Lease {lease.id} is active")
