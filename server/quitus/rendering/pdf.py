@@ -40,12 +40,16 @@ def _compile_stylesheet() -> tuple[CSS, FontConfiguration]:
     return stylesheet, font_config
 
 
-def render_pdf(content: DocumentContent, load_file: FileLoader) -> bytes:
-    """Render `content` to PDF. `load_file` returns the bytes behind a `/files/...` URL."""
-    html = embed_images(render_html(content), load_file)
+def convert_html_to_pdf(html: str) -> bytes:
+    """Lay out `html` with document.css. Any URL other than a data URI raises an error."""
     with _font_lock:
         stylesheet, font_config = _compile_stylesheet()
         pdf: bytes = HTML(string=html, url_fetcher=_get_url_fetcher()).write_pdf(
             stylesheets=[stylesheet], font_config=font_config
         )
     return pdf
+
+
+def render_pdf(content: DocumentContent, load_file: FileLoader) -> bytes:
+    """Render `content` to PDF. `load_file` returns the bytes behind a `/files/...` URL."""
+    return convert_html_to_pdf(embed_images(render_html(content), load_file))

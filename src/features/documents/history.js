@@ -2,7 +2,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { getMonth, getYear } from '../../domain/dates';
-import { matchesSearch, normalizeSearchText } from '../../domain/search';
+import { matchesSearch } from '../../domain/search';
 import { getTenantName } from '../../domain/tenants';
 import { selectRecords } from '../../sync';
 
@@ -45,7 +45,7 @@ function matchesFilters(document, { year, kind, propertyId, tenantId }) {
 /** Every word of query must occur in the number, or in a tenant's printed or current name. */
 function buildQueryPredicate(query, tenantsById) {
   // Thousands of documents share a few dozen names, so each name is compared once a word.
-  const wordMatchers = normalizeSearchText(query)
+  const wordMatchers = query
     .split(/\s+/)
     .filter(Boolean)
     .map((word) => {

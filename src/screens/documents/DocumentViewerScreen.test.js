@@ -1,0 +1,109 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildReceiptedRental } from '../../../test/documentFactories';
+import { buildSendLog } from '../../../test/factories';
+import { renderApp } from '../../../test/renderApp';
+import { selectOperations } from '../../sync';
+
+const VOIDED = { voidedAt: '2027-04-03T09:00:00Z' };
+
+async function renderViewer({ sendLog, records, ...overrides } = {}) {
+  const rental = buildReceiptedRental(overrides);
+  const sendLogs = sendLog ? [buildSendLog(rental.receipt, sendLog)] : [];
+  const { store, adapters } = await renderApp({
+    records: { ...rental.records, sendLogs, ...records },
+    route: ['DocumentViewer', { documentId: rental.receipt.id }],
+  });
+  const listQueuedBodies = () => selectOperations(store.getState()).map(({ body }) => body);
+  return { adapters, listQueuedBodies };
+}
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+test('a send made offline waits, and says why Send is disabled', async () => {
+  await renderViewer();
+
+  await pressButton('Send');
+
+  expect(await screen.findByText('The email is waiting to leave this phone.')).toBeOnTheScreen();
+});
+
+test('a failed send is retried as a resend', async () => {
+  const { listQueuedBodies } = await renderViewer({ sendLog: { state: 'failed' } });
+
+  await pressButton('Try again');
+
+  await waitFor(() => expect(listQueuedBodies()).toMatchObject([{ resend: true }]));
+});
+
+test('a missing address is asked for and saved before the send', async () => {
+  const { listQueuedBodies } = await renderViewer({ tenant: { email: null } });
+
+  await pressButton('Send');
+  fireEvent.changeText(await screen.findByLabelText('Email of Léa Fontaine'), ' lea@example.com ');
+  await pressButton('Save and send');
+
+  await waitFor(() =>
+    expect(listQueuedBodies()).toMatchObject([{ email: 'lea@example.com' }, { resend: false }]),
+  );
+});
+
+test('a malformed address queues nothing', async () => {
+  const { listQueuedBodies } = await renderViewer({ tenant: { email: null } });
+
+  await pressButton('Send');
+  fireEvent.changeText(await screen.findByLabelText('Email of Léa Fontaine'), 'lea@');
+  await pressButton('Save and send');
+
+  expect(await screen.findByText('Enter an address like name@example.com.')).toBeOnTheScreen();
+  expect(listQueuedBodies()).toEqual([]);
+});
+
+test('Share is the alternative to a missing address', async () => {
+  const { adapters } = await renderViewer({ tenant: { email: null } });
+
+  await pressButton('Send');
+  await pressButton('Share the PDF instead');
+
+  await waitFor(() => expect(adapters.sharing.shareFile).toHaveBeenCalledTimes(1));
+});
+
+test('keeping a bounced address confirms it and resends', async () => {
+  const { listQueuedBodies } = await renderViewer({
+    tenant: { emailSuspect: true },
+    sendLog: { state: 'bounced', bouncedEmails: ['lea.fontaine@example.com'] },
+  });
+
+  await pressButton('Fix address');
+  await pressButton('Save and send');
+
+  await waitFor(() =>
+    expect(listQueuedBodies()).toEqual([
+      { emailSuspect: false },
+      { id: expect.any(String), resend: true },
+    ]),
+  );
+});
+
+test('a void document cannot be sent', async () => {
+  await renderViewer({ receipt: VOIDED });
+
+  expect(screen.getByText('Voided on 3 April 2027')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
+});
+
+test('a void receipt of a period that is no longer paid cannot be reissued', async () => {
+  await renderViewer({ receipt: VOIDED, records: { payments: [] } });
+
+  expect(screen.queryByRole('button', { name: 'Reissue' })).toBeNull();
+});
+
+test('an unreadable PDF is rendered again on retry', async () => {
+  const { adapters } = await renderViewer();
+  fireEvent(await screen.findByTestId('pdf-view'), 'error');
+
+  await pressButton('Try again');
+
+  await screen.findByTestId('pdf-view');
+  expect(adapters.printer.printToFile).toHaveBeenCalledTimes(2);
+});
