@@ -1,1 +1,7 @@
-export const onboardingRoutes = { screens: {} };
+import { ProfileFormScreen } from '../../screens/onboarding/ProfileFormScreen';
+
+export const onboardingRoutes = {
+  screens: {
+    ProfileForm: ProfileFormScreen,
+  },
+};

@@ -1,1 +1,7 @@
-export const tenantsRoutes = { screens: {} };
+import { TenantFormScreen } from '../../screens/tenants/TenantFormScreen';
+import { TenantsScreen } from '../../screens/tenants/TenantsScreen';
+
+export const tenantsRoutes = {
+  tab: TenantsScreen,
+  screens: { TenantForm: TenantFormScreen },
+};

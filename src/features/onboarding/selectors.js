@@ -1,0 +1,27 @@
+import { selectLandlord, selectLoadState, selectRecords } from '../../sync';
+
+export const STEP_COUNT = 3;
+
+/** Selects whether each step is done, in order; compare it with shallowEqual. */
+export function selectStepCompletions(state) {
+  const landlord = selectLandlord(state);
+  return [
+    Boolean(landlord?.fullName && landlord.address),
+    selectRecords(state, 'tenants').length > 0,
+    selectRecords(state, 'leases').length > 0,
+  ];
+}
+
+export function selectIsChecklistOpen(state) {
+  return selectLoadState(state) === 'ready' && selectStepCompletions(state).includes(false);
+}
+
+export function selectCurrentCount(state, collection) {
+  return selectRecords(state, collection).filter((record) => !record.archived).length;
+}
+
+/** Selects the tenant or the property that a step continues with: the only one, if there is one. */
+export function selectOnlyRecord(state, collection) {
+  const records = selectRecords(state, collection).filter((record) => !record.archived);
+  return records.length === 1 ? records[0] : undefined;
+}

@@ -1,0 +1,52 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { BottomSheet, Button, Notice, SignaturePad } from '../../components';
+import { useAdapters } from '../../hooks/useAdapters';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { saveSignatureFile } from '../../sync';
+
+/** `onSaved` receives the URL of the drawing, which is stored on the phone but not uploaded. */
+export function SignatureSheet({ visible, onSaved, onClose }) {
+  const { t } = useTranslation('onboarding');
+  const dispatch = useDispatch();
+  const { haptics } = useAdapters();
+  const padRef = useRef(null);
+  const [hasSignature, setHasSignature] = useState(false);
+  const [saveError, setSaveError] = useState(null);
+
+  async function saveSignature() {
+    try {
+      onSaved(await dispatch(saveSignatureFile(await padRef.current.exportPng())));
+      haptics.playSuccess();
+      onClose();
+    } catch (error) {
+      setSaveError(error);
+    }
+  }
+
+  return (
+    <BottomSheet
+      visible={visible}
+      title={t('signature.title')}
+      // The header does not scroll, so it never competes with a stroke.
+      header={
+        <View className="rounded-card border border-border">
+          <SignaturePad ref={padRef} caption={t('signature.caption')} onChange={setHasSignature} />
+        </View>
+      }
+      footer={
+        <Button label={t('signature.use')} disabled={!hasSignature} onPress={saveSignature} />
+      }
+      onClose={onClose}
+      onClosed={() => {
+        setHasSignature(false);
+        setSaveError(null);
+      }}
+    >
+      {saveError && <Notice tone="late" message={getErrorMessage(saveError)} />}
+    </BottomSheet>
+  );
+}

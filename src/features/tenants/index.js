@@ -1,0 +1,3 @@
+export { TenantFields } from './TenantFields';
+export { getTenantFormValues, tenantSchema } from './tenantSchema';
+export { saveTenant } from './tenantThunks';
