@@ -1,3 +1,4 @@
+import { buildPartiesSnapshot } from '../snapshots/parties';
 import { isItemChanged, isItemWorse } from './conditions';
 import { isInventory } from './presets';
 import {
@@ -114,25 +115,13 @@ function listChanges(rooms) {
 }
 
 function buildParties({ landlord, property, tenants }) {
-  const parties = tenants.map(({ id, firstName, lastName }) => ({
-    id,
-    fullName: `${firstName} ${lastName}`.trim(),
-  }));
+  // The saved profile signature is never pasted into a report: everyone signs on the spot.
+  const unsignedLandlord = { ...landlord, signatureUrl: null };
+  const parties = buildPartiesSnapshot({ landlord: unsignedLandlord, property, tenants });
   return {
-    language: landlord.documentLanguage,
-    landlord: { name: landlord.fullName, address: landlord.address, signatureUrl: null },
-    tenants: parties,
-    tenantNames: parties.map((party) => party.fullName),
-    property: {
-      label: property.label,
-      address: property.address,
-      type: property.type,
-      furnished: property.furnished,
-      surfaceM2: property.surfaceM2 ?? null,
-      ownerName: trimToNull(property.ownerName),
-      ownerAddress: trimToNull(property.ownerAddress),
-      isHousing: HOUSING_TYPES.includes(property.type),
-    },
+    ...parties,
+    property: { ...parties.property, isHousing: HOUSING_TYPES.includes(property.type) },
+    tenants: tenants.map(({ id }, index) => ({ id, fullName: parties.tenantNames[index] })),
   };
 }
 

@@ -4,7 +4,11 @@ import addendumSample from '../../../contract/inspection-addendum.json';
 import entrySample from '../../../contract/inspection-entry.json';
 import exitSample from '../../../contract/inspection-exit.json';
 import paperSample from '../../../contract/inspection-paper.json';
-import { buildExitItem, buildTestInspection, buildTestRoom } from '../../../test/inspectionFactories';
+import {
+  buildExitItem,
+  buildTestInspection,
+  buildTestRoom,
+} from '../../../test/inspectionFactories';
 import { buildContent } from './content';
 
 function buildSampleContent(inspection, { entry = null, addenda = [] } = {}) {
@@ -52,7 +56,12 @@ test('gives the consumption since the entry', () => {
 test('lists a kind of key that was not returned', () => {
   const content = buildExitContent({ keys: [{ kind: 'door', count: 2 }], keysCount: 2 });
 
-  expect(content.keys[1]).toMatchObject({ kind: 'mailbox', count: 0, difference: -1, isShort: true });
+  expect(content.keys[1]).toMatchObject({
+    kind: 'mailbox',
+    count: 0,
+    difference: -1,
+    isShort: true,
+  });
 });
 
 test('compares no keys with a paper report that lists none', () => {
@@ -74,7 +83,9 @@ test('numbers every photo once, consecutively', () => {
       );
       const photoUrls = items.flatMap((item) => item.photoUrls);
 
-      const content = buildSampleContent(buildTestInspection({ rooms: [buildTestRoom({ items })] }));
+      const content = buildSampleContent(
+        buildTestInspection({ rooms: [buildTestRoom({ items })] }),
+      );
 
       expect(content.rooms[0].photos.map(({ number, url }) => [number, url])).toEqual(
         photoUrls.map((url, index) => [index + 1, url]),

@@ -1,8 +1,12 @@
 // Each edit takes a draft and returns the next one. Untouched rooms and items keep their
 // references, so that memoised rows do not render again.
-import { MAX_NAME_LENGTH } from './limits';
+import { MAX_KEY_COUNT, MAX_NAME_LENGTH, MAX_QUANTITY } from './limits';
 import { buildItem, buildUniqueName, copyRoomLayout, isInventory } from './presets';
-import { countKeys, KEY_KINDS } from './readings';
+import { countKeys, getKeyCount, KEY_KINDS } from './readings';
+
+function clamp(count, maximum) {
+  return Math.min(Math.max(count, 0), maximum);
+}
 
 function updateById(list, id, update) {
   return list.map((element) => (element.id === id ? update(element) : element));
@@ -81,8 +85,11 @@ export function setItemCondition(draft, itemPath, condition) {
 }
 
 /** Changing the quantity of a prefilled exit item also confirms its condition. */
-export function setItemQuantity(draft, itemPath, quantity) {
-  return updateItem(draft, itemPath, (item) => ({ quantity, checked: item.condition !== null }));
+export function stepItemQuantity(draft, itemPath, step) {
+  return updateItem(draft, itemPath, (item) => ({
+    quantity: clamp(item.quantity + step, MAX_QUANTITY),
+    checked: item.condition !== null,
+  }));
 }
 
 export function moveItem(draft, { roomId, itemId }, offset) {
@@ -119,7 +126,8 @@ export function setMeterReading(draft, kind, reading) {
   return { ...draft, meters: { ...draft.meters, [kind]: reading } };
 }
 
-export function setKeyCount(draft, kind, count) {
+export function stepKeyCount(draft, kind, step) {
+  const count = clamp(getKeyCount(draft.keys, kind) + step, MAX_KEY_COUNT);
   const keys = [...draft.keys.filter((key) => key.kind !== kind), { kind, count }]
     .filter((key) => key.count > 0)
     .sort((first, second) => KEY_KINDS.indexOf(first.kind) - KEY_KINDS.indexOf(second.kind));

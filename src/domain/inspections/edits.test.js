@@ -66,9 +66,9 @@ test('a new room goes ahead of the inventory', () => {
 });
 
 test('keysCount is the sum over the kinds of key', () => {
-  const draft = edits.setKeyCount(buildTestInspection(), 'mailbox', 1);
+  const draft = edits.stepKeyCount(buildTestInspection(), 'mailbox', 1);
 
-  expect(edits.setKeyCount(draft, 'door', 2)).toMatchObject({
+  expect(edits.stepKeyCount(draft, 'door', 2)).toMatchObject({
     keys: [
       { kind: 'door', count: 2 },
       { kind: 'mailbox', count: 1 },

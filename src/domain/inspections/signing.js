@@ -49,7 +49,7 @@ export function listBlockers({ inspection, landlord, entry }) {
 /** Lists the landlord and then each tenant, with their signature of `contentHash` or null. */
 export function listSigners(content, signatures, contentHash) {
   const parties = [
-    { role: 'landlord', tenantId: null, name: content.landlord.name },
+    { role: 'landlord', tenantId: null, name: content.landlord.signerName },
     ...content.tenants.map(({ id, fullName }) => ({
       role: 'tenant',
       tenantId: id,
@@ -88,4 +88,14 @@ export function addSignature(draft, signature) {
     (other) => other.contentHash === signature.contentHash && other.tenantId !== signature.tenantId,
   );
   return { ...draft, signatures: [...otherSignatures, signature] };
+}
+
+/** Lists what a report should normally state, although its absence does not prevent signing. */
+export function listOmissions(content) {
+  if (content.format !== 'full') return [];
+  return [
+    content.property.isHousing && !content.meters.some((meter) => meter.hasReading) && 'meters',
+    content.keys.length === 0 && 'keys',
+    content.isExit && !content.forwardingAddress && 'forwardingAddress',
+  ].filter(Boolean);
 }

@@ -40,7 +40,11 @@ describe('blockers', () => {
   });
 
   test('a room points to its first unchecked item', () => {
-    const items = [buildCheckedItem(), buildTestItem({ id: 'floor' }), buildTestItem({ id: 'door' })];
+    const items = [
+      buildCheckedItem(),
+      buildTestItem({ id: 'floor' }),
+      buildTestItem({ id: 'door' }),
+    ];
     const inspection = buildTestInspection({ rooms: [buildTestRoom({ items })] });
 
     expect(listBlockers({ inspection, landlord, entry: null })).toMatchObject([
@@ -51,7 +55,7 @@ describe('blockers', () => {
 
 describe('signers', () => {
   const content = {
-    landlord: { name: 'Claire Aubert' },
+    landlord: { signerName: 'Claire Aubert' },
     tenants: [
       { id: 'lea', fullName: 'Léa Fontaine' },
       { id: 'hugo', fullName: 'Hugo Marchand' },

@@ -1,0 +1,107 @@
+import { buildEmptyDraft, buildEntryDraft, buildExitDraft } from '../../domain/inspections/drafts';
+import { addPhoto } from '../../domain/inspections/photos';
+import {
+  buildDeleteOperation,
+  buildUploadOperation,
+  enqueueOperations,
+  ensureLocalFile,
+  saveImageFile,
+  selectLandlord,
+} from '../../sync';
+import { buildSaveOperation, buildStartOperation, buildSubject } from './operations';
+import {
+  selectDraft,
+  selectInspection,
+  selectLastReport,
+  selectLeaseProperty,
+  selectSignedEntry,
+} from './selectors';
+
+// An edit is on disk at once, and is sent after this pause, so that typing makes one request.
+const SAVE_HOLD_MS = 1500;
+const PHOTO_FORMAT = { maxDimension: 1600, quality: 0.7 };
+
+function buildFirstDraft(state, { leaseId, kind, format, date, copiesLastReport, createId }) {
+  if (format !== 'full') return buildEmptyDraft(date);
+  const property = selectLeaseProperty(state, leaseId);
+  const options = { date, property, createId, language: selectLandlord(state).documentLanguage };
+  if (kind === 'exit')
+    return buildExitDraft({ ...options, entry: selectSignedEntry(state, leaseId) });
+  const lastReport = copiesLastReport ? selectLastReport(state, property.id) : undefined;
+  return buildEntryDraft({ ...options, lastReport });
+}
+
+/** Creates a draft and resolves to its id. An exit or an addendum needs a signed entry report. */
+export const startInspection =
+  ({ format = 'full', ...options }) =>
+  async (dispatch, getState, { adapters: { crypto, clock } }) => {
+    const state = getState();
+    const { leaseId, kind } = options;
+    const refersToEntry = kind === 'exit' || format === 'addendum';
+    const inspection = {
+      id: crypto.createUuid(),
+      leaseId,
+      kind,
+      format,
+      entryInspectionId: refersToEntry ? selectSignedEntry(state, leaseId).id : null,
+      startedAt: clock.now().toISOString(),
+      ...buildFirstDraft(state, { ...options, format, createId: crypto.createUuid }),
+    };
+    await dispatch(
+      enqueueOperations({
+        subject: buildSubject(state, inspection),
+        operations: [buildStartOperation(inspection, crypto.createUuid())],
+      }),
+    );
+    return inspection.id;
+  };
+
+/**
+ * Saves `edit(draft)` and clears the signatures, which were given for the earlier content.
+ * A signed or deleted inspection is left as it is.
+ */
+export const editInspection =
+  (inspectionId, edit) =>
+  (dispatch, _getState, { adapters: { crypto } }) =>
+    dispatch(
+      enqueueOperations((state) => {
+        const draft = selectDraft(state, inspectionId);
+        if (!draft) return null;
+        const edited = { ...edit(draft), signatures: [] };
+        return {
+          subject: buildSubject(state, draft),
+          operations: [buildSaveOperation(edited, crypto.createUuid())],
+          groupId: inspectionId,
+          holdMs: SAVE_HOLD_MS,
+        };
+      }),
+    );
+
+/** Resolves to `{url, sha256}` for a file that is stored on the phone. */
+export const hashFile =
+  (url) =>
+  async (dispatch, _getState, { adapters: { files } }) => ({
+    url,
+    sha256: await files.getSha256(await dispatch(ensureLocalFile(url))),
+  });
+
+export const attachPhoto =
+  ({ inspectionId, target, uri }) =>
+  async (dispatch, getState, { adapters: { images } }) => {
+    const url = await dispatch(saveImageFile(await images.resizeToJpeg(uri, PHOTO_FORMAT)));
+    const file = await dispatch(hashFile(url));
+    // The upload has its own group: if it is rejected, deleting the photo unblocks the draft.
+    const subject = buildSubject(getState(), selectInspection(getState(), inspectionId));
+    await dispatch(enqueueOperations({ subject, operations: [buildUploadOperation(url)] }));
+    await dispatch(editInspection(inspectionId, (draft) => addPhoto(draft, target, file)));
+  };
+
+export const deleteInspection = (inspectionId) =>
+  enqueueOperations((state) => {
+    const draft = selectDraft(state, inspectionId);
+    if (!draft) return null;
+    return {
+      subject: buildSubject(state, draft),
+      operations: [buildDeleteOperation('inspections', inspectionId)],
+    };
+  });

@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RowGroup, SectionHeader, Text } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { joinDetails } from '../labels';
+import { PhotoStrip } from '../PhotoStrip';
+import { ReportItem } from './ReportItem';
+
+export function Fact({ label, text }) {
+  return (
+    <View className="gap-0.5 py-2.5">
+      <Text variant="secondary">{label}</Text>
+      <Text>{text}</Text>
+    </View>
+  );
+}
+
+function Reading({ label, value, comparison, isAlarming, photoUrls = [] }) {
+  return (
+    <View className="flex-row items-center gap-3 py-2.5">
+      <View className="flex-1">
+        <Text weight="medium">{label}</Text>
+        {comparison && (
+          <Text variant="secondary" color={isAlarming ? 'late' : 'muted'}>
+            {comparison}
+          </Text>
+        )}
+      </View>
+      {photoUrls.length > 0 && <PhotoStrip title={label} photoUrls={photoUrls} size={44} />}
+      <Text variant="label">{value}</Text>
+    </View>
+  );
+}
+
+function MeterReading({ meter, photos }) {
+  const { t } = useTranslation('inspections');
+  const { formatNumber } = useFormatters();
+  const { kind, unit, difference } = meter;
+  const comparison =
+    meter.hasEntryReading &&
+    joinDetails([
+      `${t('item.atEntry')} ${formatNumber(meter.entryReading)}`,
+      difference < 0 && t('meters.lower'),
+      difference > 0 && t('meters.used', { amount: formatNumber(difference), unit }),
+    ]);
+  return (
+    <Reading
+      label={t(`meters.kinds.${kind}`)}
+      value={meter.hasReading ? `${formatNumber(meter.reading)} ${unit}` : t('meters.notRead')}
+      comparison={comparison}
+      isAlarming={difference < 0}
+      photoUrls={photos.filter((photo) => photo.meterKind === kind).map((photo) => photo.url)}
+    />
+  );
+}
+
+/** What precedes the rooms: changes since the entry, the parties, meters and keys. */
+export function ReportFacts({ content }) {
+  const { t } = useTranslation('inspections');
+  const { formatDate } = useFormatters();
+  const { landlord, property, entry, meters, keys, changes, forwardingAddress } = content;
+
+  return (
+    <>
+      {changes.length > 0 && (
+        <>
+          <SectionHeader title={t('report.changes')} />
+          <RowGroup>
+            {changes.map((change, index) => (
+              <ReportItem
+                key={index}
+                item={change}
+                title={joinDetails([change.roomName, change.name])}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      <SectionHeader title={t('report.parties')} />
+      <RowGroup>
+        <Fact label={t('report.property')} text={property.address} />
+        <Fact label={t('report.landlord')} text={`${landlord.name}\n${landlord.address}`} />
+        <Fact
+          label={t('report.tenants', { count: content.tenants.length })}
+          text={content.tenantNames.join('\n')}
+        />
+        {forwardingAddress && (
+          <Fact label={t('details.forwardingAddress')} text={forwardingAddress} />
+        )}
+        {entry && <Fact label={t('types.entry')} text={formatDate(entry.date)} />}
+      </RowGroup>
+      {meters.length + keys.length > 0 && (
+        <>
+          <SectionHeader title={t('meters.title')} />
+          <RowGroup>
+            {meters.map((meter) => (
+              <MeterReading key={meter.kind} meter={meter} photos={content.meterPhotos} />
+            ))}
+            {keys.map((key) => (
+              <Reading
+                key={key.kind}
+                label={t('report.key', { kind: t(`keys.kinds.${key.kind}`) })}
+                value={key.count}
+                comparison={key.hasEntryCount && `${t('item.atEntry')} ${key.entryCount}`}
+                isAlarming={key.isShort}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,146 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { getTermOn } from '../../domain/leaseTerms';
+import { summarizeTenantNames } from '../../domain/tenants';
+import {
+  selectLandlord,
+  selectRecord,
+  selectRecords,
+  selectRecordsBy,
+  selectRecordsById,
+} from '../../sync';
+
+function compareNewestFirst(first, second) {
+  return second.date.localeCompare(first.date) || second.startedAt.localeCompare(first.startedAt);
+}
+
+/** Sorts drafts ahead of signed reports, and each newest first. */
+export function sortInspections(inspections) {
+  return [...inspections].sort(
+    (first, second) =>
+      Number(isSigned(first)) - Number(isSigned(second)) || compareNewestFirst(first, second),
+  );
+}
+
+export function isSigned(inspection) {
+  return inspection.status === 'signed';
+}
+
+export function selectInspection(state, inspectionId) {
+  return selectRecord(state, 'inspections', inspectionId);
+}
+
+/** Returns the inspection while it can still be edited, else null. */
+export function selectDraft(state, inspectionId) {
+  const inspection = selectInspection(state, inspectionId);
+  return inspection && !isSigned(inspection) ? inspection : null;
+}
+
+export function selectLeaseInspections(state, leaseId) {
+  return selectRecordsBy(state, 'inspections', 'leaseId', leaseId);
+}
+
+export function selectLeaseProperty(state, leaseId) {
+  return selectRecord(state, 'properties', selectRecord(state, 'leases', leaseId)?.propertyId);
+}
+
+/** Returns the lease's latest report of `kind` and `status`, addenda aside. */
+export function selectLatestInspection(state, leaseId, { kind, status }) {
+  return selectLeaseInspections(state, leaseId)
+    .filter((other) => other.kind === kind && other.status === status)
+    .filter((other) => other.format !== 'addendum')
+    .sort(compareNewestFirst)[0];
+}
+
+export function selectSignedEntry(state, leaseId) {
+  return selectLatestInspection(state, leaseId, { kind: 'entry', status: 'signed' });
+}
+
+/** Returns the entry report that an exit report or an addendum refers to, else null. */
+export function selectEntryOf(state, inspection) {
+  return selectRecord(state, 'inspections', inspection.entryInspectionId) ?? null;
+}
+
+function selectSignedAddenda(state, inspection) {
+  return selectLeaseInspections(state, inspection.leaseId)
+    .filter((other) => other.format === 'addendum' && isSigned(other))
+    .filter((addendum) => addendum.entryInspectionId === inspection.entryInspectionId)
+    .sort(compareNewestFirst)
+    .reverse();
+}
+
+/** Returns the property's latest signed report that has rooms, on any of its leases. */
+export function selectLastReport(state, propertyId) {
+  return selectRecordsBy(state, 'leases', 'propertyId', propertyId)
+    .flatMap((lease) => selectLeaseInspections(state, lease.id))
+    .filter((inspection) => isSigned(inspection) && inspection.format === 'full')
+    .sort(compareNewestFirst)[0];
+}
+
+function selectTenantsOn(state, leaseId, date) {
+  const lease = selectRecord(state, 'leases', leaseId);
+  const tenantIds = lease ? getTermOn(lease, date).tenantIds : [];
+  return tenantIds.map((tenantId) => selectRecord(state, 'tenants', tenantId)).filter(Boolean);
+}
+
+export function selectTenantSummary(state, { leaseId, date }) {
+  return summarizeTenantNames(selectTenantsOn(state, leaseId, date));
+}
+
+/** Gathers the records that `buildContent` and `listBlockers` read. */
+export function selectContentSources(state, inspection) {
+  return {
+    inspection,
+    lease: selectRecord(state, 'leases', inspection.leaseId),
+    landlord: selectLandlord(state),
+    property: selectLeaseProperty(state, inspection.leaseId),
+    tenants: selectTenantsOn(state, inspection.leaseId, inspection.date),
+    entry: selectEntryOf(state, inspection),
+    addenda: selectSignedAddenda(state, inspection),
+  };
+}
+
+export function selectInspectionDocument(state, inspectionId) {
+  return selectRecordsBy(state, 'documents', 'inspectionId', inspectionId)[0];
+}
+
+/** Lists each property that has inspections; one with a draft or a recent report comes first. */
+export const selectInspectionGroups = createSelector(
+  [
+    (state) => selectRecords(state, 'inspections'),
+    (state) => selectRecordsById(state, 'leases'),
+    (state) => selectRecordsById(state, 'properties'),
+  ],
+  (inspections, leasesById, propertiesById) => {
+    const groupsByPropertyId = new Map();
+    for (const inspection of sortInspections(inspections)) {
+      const property = propertiesById[leasesById[inspection.leaseId]?.propertyId];
+      if (!property) continue;
+      if (!groupsByPropertyId.has(property.id)) {
+        groupsByPropertyId.set(property.id, { property, inspections: [] });
+      }
+      groupsByPropertyId.get(property.id).inspections.push(inspection);
+    }
+    return [...groupsByPropertyId.values()];
+  },
+);
+
+/** Lists the leases that can be inspected, of one property when `propertyId` is given. */
+export const selectLeaseChoices = createSelector(
+  [
+    (state) => selectRecords(state, 'leases'),
+    (state) => selectRecordsById(state, 'properties'),
+    (state) => selectRecordsById(state, 'tenants'),
+    (_state, propertyId) => propertyId,
+  ],
+  (leases, propertiesById, tenantsById, propertyId) =>
+    leases
+      .filter((lease) => propertiesById[lease.propertyId])
+      .filter((lease) => !propertyId || lease.propertyId === propertyId)
+      .sort((first, second) => second.startDate.localeCompare(first.startDate))
+      .map((lease) => ({
+        lease,
+        property: propertiesById[lease.propertyId],
+        tenants: lease.tenantIds.map((tenantId) => tenantsById[tenantId]).filter(Boolean),
+      })),
+);
