@@ -20,11 +20,13 @@ function splitIntoMonths(amountCents, period, otherPeriods) {
 const centsArbitrary = fc.integer({ min: 0, max: 200_000 });
 const amountArbitrary = fc.integer({ min: 1, max: 1_000_000 });
 const periodsArbitrary = fc.uniqueArray(
-  fc.record({
-    month: fc.integer({ min: 1, max: 9 }).map((monthNumber) => `2027-0${monthNumber}`),
-    totalCents: centsArbitrary,
-    paidCents: centsArbitrary,
-  }).map(({ month, totalCents, paidCents }) => buildPeriod(month, totalCents, paidCents)),
+  fc
+    .record({
+      month: fc.integer({ min: 1, max: 9 }).map((monthNumber) => `2027-0${monthNumber}`),
+      totalCents: centsArbitrary,
+      paidCents: centsArbitrary,
+    })
+    .map(({ month, totalCents, paidCents }) => buildPeriod(month, totalCents, paidCents)),
   { minLength: 1, selector: (period) => period.month },
 );
 

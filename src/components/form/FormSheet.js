@@ -20,7 +20,15 @@ function SheetConfirm({ ref }) {
  * A bottom sheet for a react-hook-form `form`, open from the moment it is mounted. `onClosed`
  * receives the result of `onSubmit`, or undefined when the sheet was dismissed.
  */
-export function FormSheet({ form, title, submitLabel, errorNamespace, onSubmit, onClosed, children }) {
+export function FormSheet({
+  form,
+  title,
+  submitLabel,
+  errorNamespace,
+  onSubmit,
+  onClosed,
+  children,
+}) {
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [outcome, setOutcome] = useState(null);

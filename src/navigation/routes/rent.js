@@ -1,1 +1,7 @@
-export const rentRoutes = { screens: {} };
+import { HomeScreen } from '../../screens/rent/HomeScreen';
+import { RentPeriodDetailScreen } from '../../screens/rent/RentPeriodDetailScreen';
+
+export const rentRoutes = {
+  tab: HomeScreen,
+  screens: { RentPeriodDetail: RentPeriodDetailScreen },
+};

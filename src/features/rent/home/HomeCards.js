@@ -1,0 +1,24 @@
+import { useSelector } from 'react-redux';
+
+import { selectRecords } from '../../../sync';
+import { ChecklistCard } from '../../onboarding/ChecklistCard';
+import { selectIsChecklistOpen } from '../../onboarding/selectors';
+import { PendingBanner } from '../../sync/PendingBanner';
+import { FlaggedTenantsNotice } from './FlaggedTenantsNotice';
+import { MonthSummaryCard } from './MonthSummaryCard';
+
+/** The cards above the rent rows. Each one renders nothing when it has nothing to say. */
+export function HomeCards({ month, onMonthChange }) {
+  const showsSummary = useSelector(
+    (state) => selectRecords(state, 'leases').length > 0 || !selectIsChecklistOpen(state),
+  );
+
+  return (
+    <>
+      {showsSummary && <MonthSummaryCard month={month} onMonthChange={onMonthChange} />}
+      <ChecklistCard />
+      <PendingBanner />
+      <FlaggedTenantsNotice />
+    </>
+  );
+}
