@@ -12,6 +12,7 @@ export { SegmentedField, SelectField, SwitchField } from './form/choiceFields';
 export { DateField, DateInput } from './form/DateField';
 export { FieldRow, FormCard, FormScreen } from './form/FormScreen';
 export { AmountField, DecimalField, EmailField, TextField } from './form/textFields';
+export { FormSheet } from './form/FormSheet';
 export { useField } from './form/useField';
 export { Avatar, Icon, IconDisc } from './Icon';
 export { Illustration } from './illustrations/Illustration';

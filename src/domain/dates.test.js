@@ -36,7 +36,9 @@ describe('calendar arithmetic', () => {
   test('countDaysBetween inverts addDaysToDate', () => {
     fc.assert(
       fc.property(fc.integer({ min: -4000, max: 4000 }), (dayCount) => {
-        expect(countDaysBetween('2027-03-28', addDaysToDate('2027-03-28', dayCount))).toBe(dayCount);
+        expect(countDaysBetween('2027-03-28', addDaysToDate('2027-03-28', dayCount))).toBe(
+          dayCount,
+        );
       }),
       PROPERTY_OPTIONS,
     );
@@ -45,7 +47,9 @@ describe('calendar arithmetic', () => {
   test('countMonthsBetween inverts addMonthsToMonth', () => {
     fc.assert(
       fc.property(fc.integer({ min: -600, max: 600 }), (monthCount) => {
-        expect(countMonthsBetween('2027-01', addMonthsToMonth('2027-01', monthCount))).toBe(monthCount);
+        expect(countMonthsBetween('2027-01', addMonthsToMonth('2027-01', monthCount))).toBe(
+          monthCount,
+        );
       }),
       PROPERTY_OPTIONS,
     );

@@ -45,6 +45,12 @@ export function getTermChanges(term, values) {
   return Object.fromEntries(changedFields.map((field) => [field, values[field]]));
 }
 
+/** Returns the request fields that turn term into values on values.effectiveDate; {} if none differs. */
+export function buildTermChange(term, values) {
+  const changes = getTermChanges(term, values);
+  return Object.keys(changes).length > 0 ? { ...changes, effectiveDate: values.effectiveDate } : {};
+}
+
 /**
  * Adds or replaces the term that starts on change.effectiveDate. A later term keeps the fields that
  * it changed itself and inherits the others, so a new rent survives a planned change of tenants.

@@ -6,7 +6,12 @@ import { addDaysToDate } from './dates';
 import { applyTermChange, getTermOn, moveTermsStart } from './leaseTerms';
 
 const PROPERTY_OPTIONS = { seed: 2027 };
-const FIRST_TERM = { effectiveDate: '2027-01-01', rentCents: 80000, chargesCents: 0, tenantIds: ['a'] };
+const FIRST_TERM = {
+  effectiveDate: '2027-01-01',
+  rentCents: 80000,
+  chargesCents: 0,
+  tenantIds: ['a'],
+};
 
 const changeArbitrary = fc.record({
   effectiveDate: fc.nat(20).map((dayCount) => addDaysToDate('2027-01-02', dayCount)),

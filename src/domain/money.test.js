@@ -74,7 +74,8 @@ describe('prorateCents', () => {
         fc.integer({ min: 1, max: 28 }),
         fc.integer({ min: 28, max: 31 }),
         (cents, dayCount, monthDayCount) => {
-          const error = prorateCents(cents, dayCount, monthDayCount) * monthDayCount - cents * dayCount;
+          const error =
+            prorateCents(cents, dayCount, monthDayCount) * monthDayCount - cents * dayCount;
           expect(2 * Math.abs(error)).toBeLessThanOrEqual(monthDayCount);
         },
       ),

@@ -41,6 +41,10 @@ export function countOccupiedDays(startDate, endDate) {
   return countDaysBetween(startDate, endDate) + 1;
 }
 
+export function isWholeMonth({ periodStart, periodEnd }) {
+  return countOccupiedDays(periodStart, periodEnd) === countDaysInMonth(getMonth(periodStart));
+}
+
 function getPeriodDates(lease, month) {
   const monthEnd = getMonthEnd(month);
   return {

@@ -19,11 +19,13 @@ function SheetConfirm({ ref }) {
 /**
  * A bottom sheet for a react-hook-form `form`, open from the moment it is mounted. `onClosed`
  * receives the result of `onSubmit`, or undefined when the sheet was dismissed.
+ * `onSubmit(values, confirm)` keeps the sheet open by resolving to false.
  */
 export function FormSheet({
   form,
   title,
   submitLabel,
+  dismissLabel,
   errorNamespace,
   onSubmit,
   onClosed,
@@ -34,7 +36,9 @@ export function FormSheet({
   const [outcome, setOutcome] = useState(null);
   const confirmRef = useRef(null);
   const { submit, submitError } = useFormSubmit(form, async (values) => {
-    if (!outcome) setOutcome({ result: await onSubmit(values) });
+    if (outcome) return;
+    const result = await onSubmit(values, confirmRef.current);
+    if (result !== false) setOutcome({ result });
   });
 
   async function requestClose() {
@@ -54,7 +58,8 @@ export function FormSheet({
   const footer = (
     <>
       {submitError && <Notice tone="late" message={getErrorMessage(submitError, errorNamespace)} />}
-      <Button label={submitLabel} loading={isSubmitting} onPress={submit} />
+      <Button label={submitLabel ?? t('actions.save')} loading={isSubmitting} onPress={submit} />
+      {dismissLabel && <Button label={dismissLabel} variant="text" onPress={requestClose} />}
     </>
   );
   return (

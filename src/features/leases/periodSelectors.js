@@ -28,7 +28,9 @@ const listMissingRecords = weakMapMemoize((lease, storedRecords, today) => {
 });
 
 const mergeByMonth = weakMapMemoize((storedRecords, missingRecords) =>
-  [...storedRecords, ...missingRecords].sort((first, second) => (first.month < second.month ? -1 : 1)),
+  [...storedRecords, ...missingRecords].sort((first, second) =>
+    first.month < second.month ? -1 : 1,
+  ),
 );
 
 /** Wraps selectList(state, key) so that an array with the same items keeps its reference. */
@@ -69,7 +71,10 @@ export function selectRentPeriod(state, rentPeriodId) {
 export const selectLeasePeriods = createListSelector((state, leaseId) => {
   const lease = selectRecord(state, 'leases', leaseId);
   if (!lease) return [];
-  const records = mergeByMonth(selectStoredRecords(state, leaseId), selectMissingRecords(state, lease));
+  const records = mergeByMonth(
+    selectStoredRecords(state, leaseId),
+    selectMissingRecords(state, lease),
+  );
   return records.map((record) => selectWithPayments(state, record));
 });
 

@@ -1,0 +1,34 @@
+import {
+  addDaysToDate,
+  addMonthsToMonth,
+  formatTime,
+  getLater,
+  getMonth,
+  toDateString,
+} from './dates';
+import { getDueDate, getNoticeDate, isMonthInLease } from './rentPeriods';
+
+const SEND_TIME = '09:00';
+
+/** Returns the date of the next 09:00 after the instant now. */
+export function getNextSendDate(now) {
+  const today = toDateString(now);
+  return formatTime(now) < SEND_TIME ? today : addDaysToDate(today, 1);
+}
+
+/**
+ * Returns { month, sendDate } of the next automatic notice, or null when the lease has none left.
+ * A notice whose date has passed leaves on nextSendDate, unless that is after the due date.
+ * skippedMonths is the Set of months that are paid or whose notice was already sent.
+ */
+export function getNextNotice(lease, skippedMonths, nextSendDate) {
+  let month = getLater(lease.firstMonth, getMonth(nextSendDate));
+  while (isMonthInLease(lease, month)) {
+    const dueDate = getDueDate(lease, month);
+    if (dueDate >= nextSendDate && !skippedMonths.has(month)) {
+      return { month, sendDate: getLater(getNoticeDate(lease, dueDate), nextSendDate) };
+    }
+    month = addMonthsToMonth(month, 1);
+  }
+  return null;
+}

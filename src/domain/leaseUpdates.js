@@ -1,0 +1,49 @@
+/** What `PATCH /leases/{id}` does to a lease and its periods. The server applies the same rules. */
+import { getLater } from './dates';
+import { getFirstMonth, getLeaseStatus } from './leases';
+import { applyTermChange, moveTermsStart } from './leaseTerms';
+import { sumCents } from './money';
+import { buildRentPeriodRecord } from './rentPeriods';
+
+/** The period fields that a document prints, and whose change makes that document wrong. */
+const BILLED_FIELDS = ['periodStart', 'periodEnd', 'rentCents', 'chargesCents', 'tenantIds'];
+
+const EMPTY_AMOUNTS = { rentCents: 0, chargesCents: 0, adjustments: [], totalCents: 0 };
+
+/** Returns lease after changes. Its rentCents, chargesCents and tenantIds are the last term's. */
+export function applyLeaseChanges(lease, changes, today) {
+  const { effectiveDate, ...fields } = changes;
+  const movedTerms = changes.startDate
+    ? moveTermsStart(lease.terms, changes.startDate)
+    : lease.terms;
+  const terms = effectiveDate ? applyTermChange(movedTerms, changes) : movedTerms;
+  const { rentCents, chargesCents, tenantIds } = terms[terms.length - 1];
+  const updatedLease = { ...lease, ...fields, terms, rentCents, chargesCents, tenantIds };
+
+  return {
+    ...updatedLease,
+    firstMonth: getFirstMonth(updatedLease),
+    status: getLeaseStatus(updatedLease, today),
+  };
+}
+
+/**
+ * Returns period under the updated lease, or null when it must be deleted. A period with a payment
+ * or a document (hasHistory) keeps its due date, and stays at zero when it falls outside the lease.
+ */
+export function reconcilePeriod(period, lease, hasHistory) {
+  const rebuilt = buildRentPeriodRecord(lease, period.month);
+  if (!rebuilt) return hasHistory ? { ...period, ...EMPTY_AMOUNTS } : null;
+
+  return {
+    ...period,
+    ...rebuilt,
+    dueDate: hasHistory ? getLater(period.dueDate, rebuilt.periodStart) : rebuilt.dueDate,
+    adjustments: period.adjustments,
+    totalCents: rebuilt.totalCents + sumCents(period.adjustments, 'amountCents'),
+  };
+}
+
+export function hasBilledField(changedFields) {
+  return BILLED_FIELDS.some((field) => field in changedFields);
+}

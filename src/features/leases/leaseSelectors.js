@@ -1,0 +1,114 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  addMonthsToMonth,
+  getEarlier,
+  getLater,
+  getMonth,
+  getMonthStart,
+} from '../../domain/dates';
+import { listEarlierMonths } from '../../domain/leases';
+import { getTermOn } from '../../domain/leaseTerms';
+import { summarizeTenantNames } from '../../domain/tenants';
+import {
+  selectOperations,
+  selectRecord,
+  selectRecordsBy,
+  selectRecordsById,
+  selectToday,
+} from '../../sync';
+import { selectLeasePeriods } from './periodSelectors';
+
+export function selectLease(state, leaseId) {
+  return selectRecord(state, 'leases', leaseId);
+}
+
+/** Selects the term in force today, or on the last day of a lease that has ended. */
+export function selectCurrentTerm(state, leaseId) {
+  const lease = selectLease(state, leaseId);
+  const today = selectToday(state);
+  return lease && getTermOn(lease, getEarlier(today, lease.endDate ?? today));
+}
+
+export const selectCurrentTenants = createSelector(
+  [selectCurrentTerm, (state) => selectRecordsById(state, 'tenants')],
+  (term, tenantsById) => (term?.tenantIds ?? []).map((id) => tenantsById[id]).filter(Boolean),
+);
+
+export function selectTenants(state, tenantIds) {
+  return tenantIds.map((id) => selectRecord(state, 'tenants', id)).filter(Boolean);
+}
+
+/** Selects the 1st of next month, within the lease: a change from then corrects no current period. */
+export function selectNextChangeDate(state, { startDate, endDate }) {
+  const nextMonthStart = getMonthStart(addMonthsToMonth(getMonth(selectToday(state)), 1));
+  return getLater(startDate, getEarlier(nextMonthStart, endDate ?? nextMonthStart));
+}
+
+/** Selects "Léa Fontaine · T2 Saint-Michel" for a saved lease or the body of a new one. */
+export function selectLeaseSubject(state, { id, propertyId, tenantIds }) {
+  const tenants = selectTenants(state, tenantIds);
+  const property = selectRecord(state, 'properties', propertyId);
+  const title = [summarizeTenantNames(tenants), property?.label].filter(Boolean).join(' · ');
+  return { collection: 'leases', id, title };
+}
+
+/** Selects the months before firstMonth that have no period yet, ascending. */
+export const selectMissingEarlierMonths = createSelector(
+  [selectLease, (state, leaseId) => selectLeasePeriods(state, leaseId)],
+  (lease, periods) => {
+    const existingMonths = new Set(periods.map((period) => period.month));
+    return lease ? listEarlierMonths(lease).filter((month) => !existingMonths.has(month)) : [];
+  },
+);
+
+/** Whether the lease has a payment, a document or an inspection, and so cannot be deleted. */
+export function selectHasLeaseHistory(state, leaseId) {
+  return (
+    selectLeasePeriods(state, leaseId).some((period) => period.paidCents > 0) ||
+    selectRecordsBy(state, 'documents', 'leaseId', leaseId).length > 0 ||
+    selectRecordsBy(state, 'inspections', 'leaseId', leaseId).length > 0
+  );
+}
+
+/** On a lease with no history, an edit of the rent or tenants is a correction of the current term. */
+export function selectDefaultEffectiveDate(state, lease) {
+  return selectHasLeaseHistory(state, lease.id)
+    ? selectNextChangeDate(state, lease)
+    : selectCurrentTerm(state, lease.id)?.effectiveDate;
+}
+
+function selectRejectedOperation(state, isMatch) {
+  return selectOperations(state).find(
+    (operation) => operation.state === 'rejected' && isMatch(operation),
+  );
+}
+
+export function selectIsCreateRejected(state, leaseId) {
+  return Boolean(
+    selectRejectedOperation(state, ({ url, body }) => url === '/leases' && body.id === leaseId),
+  );
+}
+
+export function selectRejectedUpdate(state, leaseId) {
+  return selectRejectedOperation(
+    state,
+    ({ method, url }) => method === 'PATCH' && url === `/leases/${leaseId}`,
+  );
+}
+
+function selectHasSentNotice(state, rentPeriodId) {
+  return selectRecordsBy(state, 'documents', 'rentPeriodId', rentPeriodId).some(
+    ({ id, kind, voidedAt }) =>
+      kind === 'notice' &&
+      !voidedAt &&
+      selectRecordsBy(state, 'sendLogs', 'documentId', id).length > 0,
+  );
+}
+
+/** Selects the months that get no automatic notice: paid, or already notified. */
+export function selectMonthsWithoutNotice(state, leaseId) {
+  return selectLeasePeriods(state, leaseId)
+    .filter((period) => period.status === 'paid' || selectHasSentNotice(state, period.id))
+    .map((period) => period.month);
+}

@@ -1,0 +1,89 @@
+import { applyLeaseChanges, hasBilledField, reconcilePeriod } from '../../domain/leaseUpdates';
+import {
+  getChangedFields,
+  removeRecord,
+  selectRecord,
+  selectRecordsBy,
+  selectToday,
+  upsertRecord,
+} from '../../sync';
+import { selectLease, selectRejectedUpdate } from './leaseSelectors';
+import { selectRentPeriod } from './periodSelectors';
+
+function selectPeriodDocuments(state, rentPeriodId) {
+  return selectRecordsBy(state, 'documents', 'rentPeriodId', rentPeriodId);
+}
+
+function selectHasPeriodHistory(state, rentPeriodId) {
+  return (
+    selectRecordsBy(state, 'payments', 'rentPeriodId', rentPeriodId).length > 0 ||
+    selectPeriodDocuments(state, rentPeriodId).length > 0
+  );
+}
+
+function buildPeriodChanges(state, updatedLease) {
+  return selectRecordsBy(state, 'rentPeriods', 'leaseId', updatedLease.id).flatMap((period) => {
+    const updatedPeriod = reconcilePeriod(
+      period,
+      updatedLease,
+      selectHasPeriodHistory(state, period.id),
+    );
+    if (!updatedPeriod) return [removeRecord('rentPeriods', period.id)];
+
+    const changedFields = getChangedFields(period, updatedPeriod);
+    if (Object.keys(changedFields).length === 0) return [];
+    return [upsertRecord('rentPeriods', { id: period.id, ...changedFields })];
+  });
+}
+
+/** Lists the periods with a payment or a document that periodChanges correct, ascending by month. */
+function listCorrectedPeriods(state, periodChanges) {
+  const correctedPeriods = periodChanges
+    .filter(
+      ({ id, fields }) => (!fields || hasBilledField(fields)) && selectHasPeriodHistory(state, id),
+    )
+    .filter(({ id }) => selectRecord(state, 'rentPeriods', id))
+    .map(({ id, fields }) => {
+      const { month, paidCents, totalCents } = selectRentPeriod(state, id);
+      const updatedTotalCents = fields ? (fields.totalCents ?? totalCents) : 0;
+      return {
+        id,
+        month,
+        paidCents,
+        totalCents: updatedTotalCents,
+        balanceCents: Math.max(updatedTotalCents - paidCents, 0),
+        excessCents: Math.max(paidCents - updatedTotalCents, 0),
+      };
+    });
+  const periodsById = new Map(correctedPeriods.map((period) => [period.id, period]));
+  return [...periodsById.values()].sort((first, second) => (first.month < second.month ? -1 : 1));
+}
+
+/**
+ * Predicts what the server does with changes: { recordChanges, correctedPeriods, documentsToVoid }.
+ * The landlord confirms the last two before the update is queued.
+ */
+export function planLeaseUpdate(state, leaseId, changes) {
+  const lease = selectLease(state, leaseId);
+  const updatedLease = applyLeaseChanges(lease, changes, selectToday(state));
+  const periodChanges = buildPeriodChanges(state, updatedLease);
+
+  // A rejected update is already shown, and this one is merged into it. Its periods count too:
+  // another phone may have issued a document for one of them.
+  const rejectedChanges = selectRejectedUpdate(state, leaseId)?.changes ?? [];
+  const correctedPeriods = listCorrectedPeriods(state, [
+    ...rejectedChanges.filter(({ collection }) => collection === 'rentPeriods'),
+    ...periodChanges,
+  ]);
+
+  return {
+    recordChanges: [
+      upsertRecord('leases', { id: leaseId, ...getChangedFields(lease, updatedLease) }),
+      ...periodChanges,
+    ],
+    correctedPeriods,
+    documentsToVoid: correctedPeriods
+      .flatMap(({ id }) => selectPeriodDocuments(state, id))
+      .filter((document) => !document.voidedAt),
+  };
+}
