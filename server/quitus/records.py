@@ -67,6 +67,11 @@ def delete_record(record: Base) -> None:
     db.session.flush()
 
 
+def match_fields(model: type[OwnedRecord], **values: object) -> list[ColumnElement[bool]]:
+    """Return an equality condition for each of `values` that is not None."""
+    return [getattr(model, name) == value for name, value in values.items() if value is not None]
+
+
 def contains_id(json_column: InstrumentedAttribute[Any], record_id: UUID) -> ColumnElement[bool]:
     """Match rows whose JSON value holds `record_id` at any depth."""
     return cast(json_column, Text).contains(str(record_id))

@@ -7,10 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from quitus.database import SyncedRecord
 
+RentDocumentKind = Literal["receipt", "acknowledgment", "notice"]
 DocumentKind = Literal[
-    "receipt",
-    "acknowledgment",
-    "notice",
+    RentDocumentKind,
     "inspection",
     "rentRevision",
     "depositStatement",
@@ -24,6 +23,7 @@ class Document(SyncedRecord):
     __tablename__ = "documents"
     __table_args__ = (
         UniqueConstraint("landlord_id", "number"),
+        Index(None, "landlord_id", "kind", "issued_on"),
         Index(
             "uq_documents_live_receipt",
             "rent_period_id",

@@ -2,26 +2,15 @@ from datetime import date
 from typing import Literal
 from uuid import UUID
 
-from pydantic import ConfigDict
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from quitus.api.schemas import Schema
 from quitus.column_types import TypedJson
 from quitus.database import SyncedRecord
+from quitus.leases.schedule import LeaseSchedule
+from quitus.leases.terms import LeaseTerm
 
 LeaseStatus = Literal["active", "ended"]
-
-
-class LeaseTerm(Schema):
-    """The rent, charges and tenants that apply from `effective_date` until the next term."""
-
-    model_config = ConfigDict(frozen=True)
-
-    effective_date: date
-    rent_cents: int
-    charges_cents: int
-    tenant_ids: list[UUID]
 
 
 class Lease(SyncedRecord):
@@ -56,3 +45,13 @@ class Lease(SyncedRecord):
     @property
     def tenant_ids(self) -> list[UUID]:
         return self.terms[-1].tenant_ids
+
+    @property
+    def schedule(self) -> LeaseSchedule:
+        return LeaseSchedule(
+            start_date=self.start_date,
+            end_date=self.end_date,
+            due_day=self.due_day,
+            notice_lead_days=self.notice_lead_days,
+            created_on=self.created_on,
+        )

@@ -1,9 +1,31 @@
 from datetime import date
+from typing import Annotated
 from uuid import UUID
 
-from quitus.api.schemas import Schema
-from quitus.leases.models import Lease, LeaseStatus, LeaseTerm
+from pydantic import AfterValidator, Field
+from sqlalchemy import ColumnElement
+
+from quitus.api.fields import AmountCents, CalendarDate, Flag, Month, NonNegativeAmountCents
+from quitus.api.paging import PageQuery, PageReply
+from quitus.api.schemas import PatchSchema, Schema, omittable
+from quitus.leases.models import Lease, LeaseStatus
+from quitus.leases.terms import LeaseTerm
+from quitus.records import contains_id, match_fields
 from quitus.sync.collections import register_collection
+
+MAX_TENANT_COUNT = 10
+
+
+def remove_duplicates(record_ids: list[UUID]) -> list[UUID]:
+    return list(dict.fromkeys(record_ids))
+
+
+TenantIds = Annotated[
+    list[UUID], Field(min_length=1, max_length=MAX_TENANT_COUNT), AfterValidator(remove_duplicates)
+]
+DueDay = Annotated[int, Field(strict=True, ge=1, le=28)]
+NoticeLeadDays = Annotated[int, Field(strict=True, ge=0, le=15)]
+Quarter = Annotated[int, Field(strict=True, ge=1, le=4)]
 
 
 @register_collection(Lease)
@@ -29,3 +51,71 @@ class LeaseReply(Schema):
     deposit_received_on: date | None
     keys_returned_on: date | None
     exit_matches_entry: bool | None
+
+
+class LeasePage(PageReply[LeaseReply]):
+    pass
+
+
+class LeaseQuery(PageQuery):
+    property_id: UUID | None = None
+    tenant_id: UUID | None = None
+
+    def build_conditions(self) -> list[ColumnElement[bool]]:
+        conditions = match_fields(Lease, property_id=self.property_id)
+        if self.tenant_id is not None:
+            conditions.append(contains_id(Lease.terms, self.tenant_id))
+        return conditions
+
+
+class LeaseCreate(Schema):
+    id: UUID
+    property_id: UUID
+    tenant_ids: TenantIds
+    start_date: CalendarDate
+    end_date: CalendarDate | None = None
+    rent_cents: AmountCents
+    charges_cents: NonNegativeAmountCents = 0
+    due_day: DueDay
+    notice_lead_days: NoticeLeadDays = 5
+    auto_send_notice: Flag = False
+    auto_send_receipt: Flag = False
+    created_on: CalendarDate | None = Field(
+        default=None, description="The day on which the lease was entered. Defaults to today."
+    )
+    revision_date: CalendarDate | None = None
+    revision_quarter: Quarter | None = None
+    deposit_cents: NonNegativeAmountCents | None = None
+    deposit_received_on: CalendarDate | None = None
+    keys_returned_on: CalendarDate | None = None
+    exit_matches_entry: Flag | None = None
+
+
+class LeasePatch(PatchSchema):
+    property_id: UUID = omittable()
+    tenant_ids: TenantIds = omittable()
+    start_date: CalendarDate = omittable()
+    end_date: CalendarDate | None = omittable()
+    rent_cents: AmountCents = omittable()
+    charges_cents: NonNegativeAmountCents = omittable()
+    due_day: DueDay = omittable()
+    notice_lead_days: NoticeLeadDays = omittable()
+    auto_send_notice: Flag = omittable()
+    auto_send_receipt: Flag = omittable()
+    revision_date: CalendarDate | None = omittable()
+    revision_quarter: Quarter | None = omittable()
+    deposit_cents: NonNegativeAmountCents | None = omittable()
+    deposit_received_on: CalendarDate | None = omittable()
+    keys_returned_on: CalendarDate | None = omittable()
+    exit_matches_entry: Flag | None = omittable()
+    effective_date: CalendarDate | None = Field(
+        default=None, description="Required with rentCents, chargesCents or tenantIds."
+    )
+    void_document_ids: list[UUID] = Field(
+        default=[], description="The live documents of the changed periods, which become void."
+    )
+
+
+class EarlierPeriodsCreate(Schema):
+    from_month: Month
+    paid: Flag

@@ -1,8 +1,14 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from quitus.api.schemas import Schema
+from pydantic import Field
+from sqlalchemy import ColumnElement
+
+from quitus.api.fields import AmountCents, CalendarDate, Flag, OptionalName
+from quitus.api.paging import PageQuery, PageReply
+from quitus.api.schemas import PatchSchema, Schema, omittable
 from quitus.payments.models import Payment, PaymentMethod
+from quitus.records import match_fields
 from quitus.sync.collections import register_collection
 
 
@@ -15,3 +21,36 @@ class PaymentReply(Schema):
     method: PaymentMethod
     payer_name: str | None
     created_at: datetime
+
+
+class PaymentPage(PageReply[PaymentReply]):
+    pass
+
+
+class PaymentQuery(PageQuery):
+    rent_period_id: UUID | None = None
+
+    def build_conditions(self) -> list[ColumnElement[bool]]:
+        return match_fields(Payment, rent_period_id=self.rent_period_id)
+
+
+class PaymentCreate(Schema):
+    id: UUID
+    rent_period_id: UUID
+    amount_cents: AmountCents
+    paid_on: CalendarDate
+    method: PaymentMethod
+    payer_name: OptionalName = None
+    settles_balance: Flag = Field(
+        default=False, description="Record no more than the period's remaining balance."
+    )
+
+
+class PaymentPatch(PatchSchema):
+    amount_cents: AmountCents = omittable()
+    paid_on: CalendarDate = omittable()
+    method: PaymentMethod = omittable()
+    payer_name: OptionalName = omittable()
+    reissued_document_id: UUID | None = Field(
+        default=None, description="The id of the document that replaces the voided ones."
+    )

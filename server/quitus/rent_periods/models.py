@@ -1,17 +1,18 @@
+from collections.abc import Iterable
 from datetime import date
-from typing import Literal
 from uuid import UUID
 
 from pydantic import ConfigDict
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from quitus.api.fields import Name, SignedAmountCents
 from quitus.api.schemas import Schema
 from quitus.column_types import TypedJson
-from quitus.database import SyncedRecord
-
-RentPeriodStatus = Literal["due", "partial", "paid", "late"]
+from quitus.database import SyncedRecord, db
+from quitus.landlords.models import Landlord
+from quitus.rent_periods.rules import RentPeriodStatus, get_rent_period_status
 
 
 class Adjustment(Schema):
@@ -36,10 +37,31 @@ class RentPeriod(SyncedRecord):
     adjustments: Mapped[list[Adjustment]] = mapped_column(TypedJson(list[Adjustment]), default=list)
     tenant_ids: Mapped[list[UUID]]
     backfilled: Mapped[bool] = mapped_column(default=False)
-    paid_cents: Mapped[int] = mapped_column(default=0)
-    status: Mapped[RentPeriodStatus] = mapped_column(default="due")
+    # Both sums are stored so that SQL can select unpaid periods.
+    total_cents: Mapped[int]
+    paid_cents: Mapped[int] = mapped_column(BigInteger, default=0)
+
+    @hybrid_property
+    def is_paid(self) -> bool:
+        return self.paid_cents >= self.total_cents
 
     @property
-    def total_cents(self) -> int:
-        adjustment_cents = sum(adjustment.amount_cents for adjustment in self.adjustments)
+    def is_receiptable(self) -> bool:
+        """A period with nothing to pay counts as paid, but has no receipt."""
+        return self.is_paid and self.total_cents > 0
+
+    @property
+    def status(self) -> RentPeriodStatus:
+        # The session already holds the landlord, so this runs no query.
+        landlord = db.session.get_one(Landlord, self.landlord_id)
+        return get_rent_period_status(
+            total_cents=self.total_cents,
+            paid_cents=self.paid_cents,
+            due_date=self.due_date,
+            grace_end_date=self.grace_end_date,
+            today=landlord.get_today(),
+        )
+
+    def calculate_total_cents(self, adjustments: Iterable[Adjustment]) -> int:
+        adjustment_cents = sum(adjustment.amount_cents for adjustment in adjustments)
         return self.rent_cents + self.charges_cents + adjustment_cents

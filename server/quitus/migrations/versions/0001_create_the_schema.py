@@ -345,13 +345,16 @@ def upgrade() -> None:
         sa.Column("landlord_id", sa.Uuid(), nullable=False),
         sa.Column("lease_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("format", sa.String(32), nullable=False),
         sa.Column("entry_inspection_id", sa.Uuid(), nullable=True),
-        sa.Column("status", sa.String(32), nullable=False),
-        sa.Column("date", sa.Date(), nullable=False),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("status", sa.String(32), nullable=False),
         sa.Column("version", sa.Uuid(), nullable=False),
-        sa.Column("content", postgresql.JSONB(), nullable=False),
+        sa.Column("conflict_of_id", sa.Uuid(), nullable=True),
+        sa.Column("draft", postgresql.JSONB(), nullable=False),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("signed_content", sa.Text(), nullable=True),
+        sa.Column("content_hash", sa.Text(), nullable=True),
         sa.Column("changed_version", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -367,6 +370,12 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["lease_id"], ["leases.id"], name=op.f("fk_inspections_lease_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_inspections")),
+    )
+    op.create_index(
+        op.f("ix_inspections_entry_inspection_id"),
+        "inspections",
+        ["entry_inspection_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_inspections_landlord_id_changed_version"),
@@ -396,8 +405,8 @@ def upgrade() -> None:
         sa.Column("adjustments", postgresql.JSONB(), nullable=False),
         sa.Column("tenant_ids", postgresql.JSONB(), nullable=False),
         sa.Column("backfilled", sa.Boolean(), nullable=False),
-        sa.Column("paid_cents", sa.Integer(), nullable=False),
-        sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("paid_cents", sa.BigInteger(), nullable=False),
         sa.Column("changed_version", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -473,6 +482,12 @@ def upgrade() -> None:
         op.f("ix_documents_landlord_id_created_at_id"),
         "documents",
         ["landlord_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_documents_landlord_id_kind_issued_on"),
+        "documents",
+        ["landlord_id", "kind", "issued_on"],
         unique=False,
     )
     op.create_index(op.f("ix_documents_lease_id"), "documents", ["lease_id"], unique=False)

@@ -1,0 +1,20 @@
+from quitus.documents.issuing import can_issue_documents, issue_rent_document
+from quitus.landlords.models import Landlord
+from quitus.leases.models import Lease
+from quitus.records import get_record
+from quitus.rent_periods.models import RentPeriod
+from quitus.sends.service import queue_send
+
+
+def send_automatic_receipt(landlord: Landlord, period: RentPeriod) -> None:
+    """Issue and queue the receipt if `period` is paid and its lease asks for it.
+
+    Call it only for a period that was unpaid, or whose receipt was replaced, in this transaction:
+    that is what keeps a resubscription or a new toggle from sending a backlog.
+    """
+    if period.backfilled or not period.is_receiptable:
+        return
+    lease = get_record(landlord, Lease, period.lease_id)
+    if not lease.auto_send_receipt or not can_issue_documents(landlord):
+        return
+    queue_send(issue_rent_document(landlord, period, "receipt"), automatic=True)

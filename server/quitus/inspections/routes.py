@@ -1,0 +1,63 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from quitus.api.paging import Page, get_page
+from quitus.api.request_cycle import get_current_landlord
+from quitus.inspections import service, signing
+from quitus.inspections.models import Inspection
+from quitus.inspections.schemas import (
+    InspectionCreate,
+    InspectionPage,
+    InspectionQuery,
+    InspectionReply,
+    InspectionSave,
+    InspectionSign,
+)
+from quitus.records import get_record
+
+blueprint = APIBlueprint("inspections", __name__, url_prefix="/inspections")
+
+
+@blueprint.get("")
+@blueprint.input(InspectionQuery, location="query")
+@blueprint.output(InspectionPage)
+def list_inspections(query_data: InspectionQuery) -> Page[Inspection]:
+    return get_page(get_current_landlord(), Inspection, query_data, *query_data.build_conditions())
+
+
+@blueprint.post("")
+@blueprint.input(InspectionCreate)
+@blueprint.output(InspectionReply, status_code=201)
+def create_inspection(json_data: InspectionCreate) -> Inspection:
+    """Create a draft. Its photos may be uploaded later."""
+    return service.create_inspection(get_current_landlord(), json_data)
+
+
+@blueprint.get("/<uuid:inspection_id>")
+@blueprint.output(InspectionReply)
+def get_inspection(inspection_id: UUID) -> Inspection:
+    return get_record(get_current_landlord(), Inspection, inspection_id)
+
+
+@blueprint.patch("/<uuid:inspection_id>")
+@blueprint.input(InspectionSave)
+@blueprint.output(InspectionReply)
+def save_inspection(inspection_id: UUID, json_data: InspectionSave) -> Inspection:
+    """Save a draft. A stale baseVersion creates a second draft, returned under its own id."""
+    return service.save_inspection(get_current_landlord(), inspection_id, json_data)
+
+
+@blueprint.delete("/<uuid:inspection_id>")
+@blueprint.output({}, status_code=204)
+def delete_inspection(inspection_id: UUID) -> None:
+    """Delete a draft."""
+    service.delete_inspection(get_record(get_current_landlord(), Inspection, inspection_id))
+
+
+@blueprint.post("/<uuid:inspection_id>/sign")
+@blueprint.input(InspectionSign)
+@blueprint.output(InspectionReply)
+def sign_inspection(inspection_id: UUID, json_data: InspectionSign) -> Inspection:
+    """Save the draft as PATCH does, then lock it and issue its numbered document."""
+    return signing.sign_inspection(get_current_landlord(), inspection_id, json_data)

@@ -1,0 +1,141 @@
+from collections.abc import Mapping
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from quitus.database import db
+from quitus.documents.models import Document
+from quitus.errors import ConflictError, InvalidFieldError
+from quitus.inspections.models import Inspection
+from quitus.landlords.models import Landlord
+from quitus.leases.models import Lease
+from quitus.leases.schedule import MAX_EARLIER_MONTH_COUNT
+from quitus.leases.schemas import LeaseCreate, LeasePatch
+from quitus.leases.tenants import load_tenants
+from quitus.leases.terms import TERM_FIELDS, LeaseTerm, apply_term_change, move_terms_start
+from quitus.months import add_months, get_month
+from quitus.properties.models import Property
+from quitus.records import (
+    add_record,
+    delete_record,
+    find_record,
+    get_record,
+    has_records,
+    list_records,
+    update_record,
+)
+from quitus.rent_periods.corrections import recompute_lease_periods
+from quitus.rent_periods.creation import create_scheduled_periods
+from quitus.rent_periods.models import RentPeriod
+
+PERIOD_DEFINING_FIELDS = {"start_date", "end_date", "due_day", *TERM_FIELDS}
+NON_COLUMN_FIELDS = {"effective_date", "void_document_ids", *TERM_FIELDS}
+
+
+def create_lease(landlord: Landlord, fields: LeaseCreate) -> Lease:
+    existing_lease = find_record(landlord, Lease, fields.id)
+    if existing_lease is not None:
+        return existing_lease
+
+    values = dict(fields)
+    term = LeaseTerm(effective_date=fields.start_date, **select_term_fields(values))
+    lease = Lease(landlord_id=landlord.id, terms=[term], **select_column_fields(values))
+    lease.created_on = resolve_created_on(landlord, fields.created_on)
+    lease.first_month = lease.schedule.get_first_month()
+    check_end_date(lease.start_date, lease.end_date)
+    link_parties(landlord, lease, fields.tenant_ids)
+    advance_lease(landlord, add_record(lease))
+    return lease
+
+
+def update_lease(landlord: Landlord, lease: Lease, patch: LeasePatch) -> Lease:
+    changes = patch.get_changes()
+    check_end_date(patch.start_date or lease.start_date, changes.get("end_date", lease.end_date))
+    if patch.property_id not in (None, lease.property_id):
+        get_record(landlord, Property, patch.property_id)
+        reject_lease_with_documents(landlord, lease)
+
+    update_record(lease, select_column_fields(changes))
+    lease.terms = build_updated_terms(lease, patch)
+    lease.first_month = lease.schedule.get_first_month()
+    if changes.keys() & {"property_id", "tenant_ids", "end_date"}:
+        link_parties(landlord, lease, patch.tenant_ids or lease.tenant_ids)
+    if changes.keys() & PERIOD_DEFINING_FIELDS:
+        recompute_lease_periods(landlord, lease, patch.void_document_ids)
+    advance_lease(landlord, lease)
+    return lease
+
+
+def advance_lease(landlord: Landlord, lease: Lease) -> None:
+    """Create the periods owed by today and set the status. Running it again changes nothing."""
+    lease.status = "ended" if lease.schedule.has_ended(landlord.get_today()) else "active"
+    create_scheduled_periods(landlord, lease)
+
+
+def delete_lease(landlord: Landlord, lease: Lease) -> None:
+    reject_lease_with_documents(landlord, lease)
+    periods = list_records(landlord, RentPeriod, RentPeriod.lease_id == lease.id)
+    if any(period.paid_cents for period in periods):
+        raise ConflictError("lease_in_use", f"Lease {lease.id} has payments")
+    for period in periods:
+        db.session.delete(period)
+    db.session.flush()
+    delete_record(lease)
+
+
+def build_updated_terms(lease: Lease, patch: LeasePatch) -> list[LeaseTerm]:
+    terms = move_terms_start(lease.terms, lease.start_date)
+    term_changes = select_term_fields(patch.get_changes())
+    if not term_changes:
+        return terms
+    if patch.effective_date is None:
+        message = "rentCents, chargesCents and tenantIds need an effectiveDate"
+        raise InvalidFieldError("effectiveDate", "required", message)
+    if lease.schedule.has_ended(patch.effective_date):
+        message = f"effectiveDate must not be after endDate {lease.end_date}"
+        raise InvalidFieldError("effectiveDate", "date_out_of_range", message)
+    return apply_term_change(terms, patch.effective_date, term_changes)
+
+
+def link_parties(landlord: Landlord, lease: Lease, tenant_ids: list[UUID]) -> None:
+    """Check that the property and tenants exist, and restore them if the lease is active.
+
+    Another phone may have archived one of them while this change waited in a queue.
+    """
+    rental = get_record(landlord, Property, lease.property_id)
+    tenants = load_tenants(landlord, tenant_ids)
+    if not lease.schedule.has_ended(landlord.get_today()):
+        for record in (rental, *tenants):
+            update_record(record, {"archived": False})
+
+
+def resolve_created_on(landlord: Landlord, created_on: date | None) -> date:
+    today = landlord.get_today()
+    if created_on is None:
+        return today
+    oldest_month = add_months(get_month(today), -MAX_EARLIER_MONTH_COUNT)
+    if get_month(created_on) < oldest_month:
+        message = f"createdOn must be in {oldest_month} or later"
+        raise InvalidFieldError("createdOn", "date_out_of_range", message)
+    return created_on
+
+
+def check_end_date(start_date: date, end_date: date | None) -> None:
+    if end_date is not None and end_date <= start_date:
+        message = f"endDate {end_date} must be after startDate {start_date}"
+        raise InvalidFieldError("endDate", "end_before_start", message)
+
+
+def reject_lease_with_documents(landlord: Landlord, lease: Lease) -> None:
+    if has_records(landlord, Document, Document.lease_id == lease.id):
+        raise ConflictError("lease_in_use", f"Lease {lease.id} has documents")
+    if has_records(landlord, Inspection, Inspection.lease_id == lease.id):
+        raise ConflictError("lease_in_use", f"Lease {lease.id} has inspections")
+
+
+def select_term_fields(values: Mapping[str, Any]) -> dict[str, Any]:
+    return {name: value for name, value in values.items() if name in TERM_FIELDS}
+
+
+def select_column_fields(values: Mapping[str, Any]) -> dict[str, Any]:
+    return {name: value for name, value in values.items() if name not in NON_COLUMN_FIELDS}

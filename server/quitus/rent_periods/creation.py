@@ -1,0 +1,92 @@
+"""Creates the periods of a lease: scheduled, requested, or earlier than its first month."""
+
+from collections.abc import Iterable
+from dataclasses import asdict
+from uuid import uuid5
+
+from sqlalchemy import select
+
+from quitus.database import db
+from quitus.errors import InvalidFieldError
+from quitus.landlords.models import Landlord
+from quitus.leases.models import Lease
+from quitus.leases.schedule import MAX_EARLIER_MONTH_COUNT
+from quitus.months import add_months, get_month
+from quitus.payments.models import Payment
+from quitus.records import add_record, find_record
+from quitus.rent_periods.models import RentPeriod
+from quitus.rent_periods.rules import build_period_values, get_rent_period_id
+
+MAX_COMING_MONTH_COUNT = 120
+
+
+def create_scheduled_periods(landlord: Landlord, lease: Lease) -> list[RentPeriod]:
+    months = lease.schedule.list_scheduled_months(landlord.get_today())
+    return create_missing_periods(lease, months)
+
+
+def ensure_period(landlord: Landlord, lease: Lease, month: str) -> RentPeriod:
+    """Return the period of `month`, creating it if the lease has none yet."""
+    existing_period = find_record(landlord, RentPeriod, get_rent_period_id(lease.id, month))
+    if existing_period is not None:
+        return existing_period
+
+    latest_month = max(lease.first_month, get_month(landlord.get_today()))
+    min_month = add_months(lease.first_month, -MAX_EARLIER_MONTH_COUNT)
+    max_month = add_months(latest_month, MAX_COMING_MONTH_COUNT)
+    if not min_month <= month <= max_month:
+        message = f"month must be {min_month} to {max_month}"
+        raise InvalidFieldError("month", "date_out_of_range", message)
+    return add_record(build_period(lease, month))
+
+
+def create_earlier_periods(lease: Lease, from_month: str, *, is_paid: bool) -> None:
+    earlier_months = lease.schedule.list_earlier_months()
+    if from_month not in earlier_months:
+        message = (
+            f"fromMonth must be one of the lease's last {MAX_EARLIER_MONTH_COUNT} months"
+            f" before {lease.first_month}"
+        )
+        raise InvalidFieldError("fromMonth", "date_out_of_range", message)
+
+    months = [month for month in earlier_months if month >= from_month]
+    for period in create_missing_periods(lease, months):
+        if is_paid and not period.is_paid:
+            period.paid_cents = period.total_cents
+            db.session.add(build_backfill_payment(period))
+
+
+def create_missing_periods(lease: Lease, months: Iterable[str]) -> list[RentPeriod]:
+    stored_months = set(
+        db.session.scalars(select(RentPeriod.month).where(RentPeriod.lease_id == lease.id))
+    )
+    periods = [build_period(lease, month) for month in months if month not in stored_months]
+    db.session.add_all(periods)
+    db.session.flush()
+    return periods
+
+
+def build_period(lease: Lease, month: str) -> RentPeriod:
+    values = build_period_values(lease.schedule, lease.terms, month)
+    if values is None:
+        raise InvalidFieldError("month", "month_outside_lease", f"{month} is outside the lease")
+    return RentPeriod(
+        id=get_rent_period_id(lease.id, month),
+        landlord_id=lease.landlord_id,
+        lease_id=lease.id,
+        month=month,
+        total_cents=values.rent_cents + values.charges_cents,
+        **asdict(values),
+    )
+
+
+def build_backfill_payment(period: RentPeriod) -> Payment:
+    """The phone derives the same id, so its pending copy is replaced by this one."""
+    return Payment(
+        id=uuid5(period.id, "backfill"),
+        landlord_id=period.landlord_id,
+        rent_period_id=period.id,
+        amount_cents=period.total_cents,
+        paid_on=period.due_date,
+        method="transfer",
+    )
