@@ -302,6 +302,7 @@ def upgrade() -> None:
         sa.Column("due_day", sa.Integer(), nullable=False),
         sa.Column("notice_lead_days", sa.Integer(), nullable=False),
         sa.Column("auto_send_notice", sa.Boolean(), nullable=False),
+        sa.Column("auto_send_notice_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("auto_send_receipt", sa.Boolean(), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("terms", postgresql.JSONB(), nullable=False),
