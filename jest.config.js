@@ -27,6 +27,8 @@ const nativeConfig = {
   setupFilesAfterEnv: ['<rootDir>/test/setupNativeModules.js'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/emptyStylesheet.js',
+    // Metro reads the package's sources; its compiled form lacks the types that codegen needs.
+    '^react-native-pdf-renderer$': 'react-native-pdf-renderer/src',
     // One copy of the gesture registry must serve the components and the test utilities.
     '^react-native-gesture-handler$': 'react-native-gesture-handler/src/index.ts',
     '^react-native-gesture-handler/jest-utils$':
@@ -46,13 +48,14 @@ module.exports = {
       displayName: 'ios',
       preset: 'jest-expo/ios',
       testMatch: ['**/*.test.js'],
-      testPathIgnorePatterns: ['<rootDir>/src/domain/'],
+      testPathIgnorePatterns: ['<rootDir>/src/domain/', '\\.android\\.test\\.js$'],
     },
     {
       ...nativeConfig,
       displayName: 'android',
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/src/adapters/**/*.test.js', '<rootDir>/test/productionEntry.test.js'],
+      testPathIgnorePatterns: ['\\.ios\\.test\\.js$'],
     },
   ],
 };

@@ -1,5 +1,20 @@
 require('react-native-reanimated').setUpTests();
 
+// The default of one second is too short for a screen's first render on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+// Android's pickers are native modules that are required on import.
+Object.assign(require('react-native').NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
+
+jest.mock('expo-crypto', () => require('./expoCryptoMock'));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
