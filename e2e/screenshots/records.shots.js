@@ -86,7 +86,7 @@ test('search, archive and offline', async ({ page, app, landlord, capture }) => 
 
 test('a bounced address', async ({ app, landlord, capture }) => {
   const { tenant, rentPeriod } = await landlord.createRental({
-    tenant: { email: 'bounce@example.com', phone: '06 12 34 56 78' },
+    tenant: { email: 'refuse@example.com', phone: '06 12 34 56 78' },
   });
   const notice = await landlord.api.create('/documents', {
     kind: 'notice',

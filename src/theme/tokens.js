@@ -15,6 +15,7 @@ const light = {
   strong: '#C4C9D2',
   white: '#FFFFFF',
   success: '#16A34A',
+  'success-strong': '#15803D',
   danger: '#B91C1C',
   inverse: '#111827',
   'inverse-muted': '#D1D5DB',
