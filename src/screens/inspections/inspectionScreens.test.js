@@ -1,0 +1,188 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildRental, buildSubscription } from '../../../test/factories';
+import {
+  buildCheckedItem,
+  buildExitItem,
+  buildTestInspection,
+  buildTestItem,
+  buildTestRoom,
+} from '../../../test/inspectionFactories';
+import { renderApp } from '../../../test/renderApp';
+import { selectInspection } from '../../features/inspections/selectors';
+import { navigationRef } from '../../navigation/navigationRef';
+import { selectRecords } from '../../sync';
+
+const { lease, records } = buildRental();
+
+beforeEach(() => jest.useFakeTimers());
+
+async function openDraft(routeName, overrides, otherInspections = []) {
+  const inspection = buildTestInspection({ leaseId: lease.id, ...overrides });
+  const { store, adapters } = await renderApp({
+    records: { ...records, inspections: [inspection, ...otherInspections] },
+    route: [routeName, { inspectionId: inspection.id, roomId: 'living' }],
+  });
+  const getDraft = () => selectInspection(store.getState(), inspection.id);
+  return { adapters, getDraft, getFirstItem: () => getDraft().rooms[0].items[0] };
+}
+
+/** Fires an event, then lets its write finish and a sheet or dialog open or close. */
+async function fireAndSettle(element, eventName, ...eventArguments) {
+  await act(async () => void fireEvent(element, eventName, ...eventArguments));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+const press = (name) => fireAndSettle(screen.getByRole('button', { name }), 'press');
+const typeText = (label, text) => fireAndSettle(screen.getByLabelText(label), 'changeText', text);
+const pressCondition = (name) =>
+  fireAndSettle(within(screen.getByLabelText('Walls')).getByRole('radio', { name }), 'press');
+const buildRooms = (...items) => [buildTestRoom({ items })];
+
+describe('a room', () => {
+  test('one tap sets a condition', async () => {
+    const { getFirstItem } = await openDraft('InspectionRoom');
+
+    await pressCondition('Fair');
+
+    expect(getFirstItem()).toMatchObject({ condition: 'fair', checked: true });
+  });
+
+  test('a lower condition than at entry is marked worse', async () => {
+    await openDraft('InspectionRoom', { kind: 'exit', rooms: buildRooms(buildExitItem()) });
+
+    await pressCondition('Poor');
+
+    expect(screen.getByText('Worse')).toBeOnTheScreen();
+  });
+
+  test('an item of the entry report cannot be removed from the exit', async () => {
+    await openDraft('InspectionRoom', { kind: 'exit', rooms: buildRooms(buildExitItem()) });
+
+    await press('More actions: Walls');
+
+    expect(screen.getByRole('button', { name: /Remove/ })).toBeDisabled();
+  });
+
+  test('a comment that could not be saved stays in its field', async () => {
+    const rooms = buildRooms(buildTestItem({ comment: 'Old' }));
+    const { adapters } = await openDraft('InspectionRoom', { rooms });
+    adapters.storage.multiSet.mockRejectedValue(new Error('disk full'));
+    adapters.storage.setItem.mockRejectedValue(new Error('disk full'));
+
+    await typeText('Comment: Walls', 'Old crack');
+    await fireAndSettle(screen.getByLabelText('Comment: Walls'), 'blur');
+
+    expect(screen.getByLabelText('Comment: Walls')).toHaveDisplayValue('Old crack');
+  });
+
+  test('a refused camera is explained', async () => {
+    const { adapters } = await openDraft('InspectionRoom');
+    adapters.camera.takePhoto.mockResolvedValue({ status: 'denied', uris: [] });
+
+    await press('Add a photo: Walls');
+    await press(/Take a photo/);
+
+    expect(screen.getByText('Quitus can’t use the camera')).toBeOnTheScreen();
+  });
+
+  test('the library offers only the free photo slots', async () => {
+    const rooms = buildRooms(buildTestItem({ photoUrls: ['/files/a.jpg', '/files/b.jpg'] }));
+    const { adapters } = await openDraft('InspectionRoom', { rooms });
+
+    await press('Add a photo: Walls');
+    await press(/Choose from the library/);
+
+    expect(adapters.camera.pickPhotos).toHaveBeenCalledWith(3);
+  });
+});
+
+describe('an edit after a signature', () => {
+  const signedOnce = { rooms: buildRooms(buildCheckedItem()), signatures: [{ role: 'landlord' }] };
+
+  test('changes nothing when the warning is declined', async () => {
+    const { getDraft } = await openDraft('InspectionRoom', signedOnce);
+
+    await pressCondition('Poor');
+    await press('Cancel');
+
+    expect(getDraft()).toMatchObject(signedOnce);
+  });
+
+  test('clears the signature when the warning is accepted', async () => {
+    const { getDraft } = await openDraft('InspectionRoom', signedOnce);
+
+    await pressCondition('Poor');
+    await press('Edit and clear');
+
+    expect(getDraft().signatures).toEqual([]);
+  });
+});
+
+describe('meters', () => {
+  test('a reading takes a decimal comma', async () => {
+    const { getDraft } = await openDraft('InspectionMeters');
+
+    await typeText('Water', '312,4');
+
+    expect(getDraft().meters.water).toBe(312.4);
+  });
+
+  test('unreadable text gives a message', async () => {
+    await openDraft('InspectionMeters');
+
+    await typeText('Water', '3.1.2');
+
+    expect(screen.getByText(/Enter the digits on the meter/)).toBeOnTheScreen();
+  });
+
+  test('a reading lower than at entry asks for confirmation', async () => {
+    const entry = buildTestInspection({ id: 'entry', leaseId: lease.id, status: 'signed' });
+    entry.meters.water = 198;
+    await openDraft('InspectionMeters', { kind: 'exit', entryInspectionId: 'entry' }, [entry]);
+
+    await typeText('Water', '19');
+    await press('Done');
+
+    expect(screen.getByText(/Water: 19, against 198 at move-in/)).toBeOnTheScreen();
+  });
+});
+
+describe('the summary', () => {
+  test('an unchecked item prevents signing', async () => {
+    await openDraft('InspectionSummary');
+
+    expect(screen.getByRole('button', { name: /Go to signatures/ })).toBeDisabled();
+  });
+
+  test('a blocker opens its room at the unchecked item', async () => {
+    await openDraft('InspectionSummary');
+
+    await press(/1 item to check/);
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'InspectionRoom',
+      params: { roomId: 'living', itemId: 'walls' },
+    });
+  });
+});
+
+test('an exit cannot start without a signed entry report', async () => {
+  await renderApp({ records, route: ['NewInspection', { leaseId: lease.id }] });
+
+  await fireAndSettle(screen.getByRole('radio', { name: 'Move-out' }), 'press');
+
+  expect(screen.getByRole('button', { name: 'Start the inspection' })).toBeDisabled();
+});
+
+test('no inspection starts after the trial', async () => {
+  const expired = buildSubscription({ trialEndsAt: '2027-03-01T00:00:00Z', active: false });
+  const { store } = await renderApp({
+    records: { ...records, subscriptions: [expired] },
+    route: ['NewInspection', { leaseId: lease.id }],
+  });
+
+  await press('Start the inspection');
+
+  expect(selectRecords(store.getState(), 'inspections')).toEqual([]);
+});
