@@ -67,7 +67,7 @@ export const enqueueOperations =
         return { operations };
       }),
     );
-    dispatch(requestSync());
+    if (!dispatch(getAccountRuntime()).holdTimersByGroupId.has(groupId)) dispatch(requestSync());
     return groupId;
   };
 
