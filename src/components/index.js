@@ -13,6 +13,7 @@ export { DateField, DateInput } from './form/DateField';
 export { FieldRow, FormCard, FormScreen } from './form/FormScreen';
 export { AmountField, DecimalField, EmailField, TextField } from './form/textFields';
 export { FormSheet } from './form/FormSheet';
+export { useFormSubmit } from './form/useFormSubmit';
 export { useField } from './form/useField';
 export { Avatar, Icon, IconDisc } from './Icon';
 export { Illustration } from './illustrations/Illustration';

@@ -1,7 +1,7 @@
-import { Children, useRef, useState } from 'react';
+import { Children } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -10,6 +10,7 @@ import { Card } from '../Card';
 import { Notice } from '../Notice';
 import { FooterActions } from '../scaffold/Footer';
 import { Screen } from '../scaffold/Screen';
+import { useFormSubmit } from './useFormSubmit';
 
 export function FormCard({ className = '', ...cardProps }) {
   return <Card className={`gap-3.5 ${className}`} {...cardProps} />;
@@ -43,37 +44,16 @@ export function FormScreen({
 }) {
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const [submitError, setSubmitError] = useState(null);
-  const isSubmitPending = useRef(false);
   const runUnguarded = useUnsavedChangesGuard(isDirty);
-
-  async function submitValues(values) {
-    Keyboard.dismiss();
-    try {
-      await runUnguarded(() => onSubmit(values));
-    } catch (error) {
-      setSubmitError(error);
-    }
-  }
-
-  // A second tap can arrive before the render that disables the button.
-  async function submitOnce() {
-    if (isSubmitPending.current) return;
-    isSubmitPending.current = true;
-    setSubmitError(null);
-    await form.handleSubmit(submitValues)();
-    isSubmitPending.current = false;
-  }
+  const { submit, submitError } = useFormSubmit(form, (values) =>
+    runUnguarded(() => onSubmit(values)),
+  );
 
   const footer = (
     <>
       {submitError && <Notice tone="late" message={getErrorMessage(submitError, errorNamespace)} />}
       <FooterActions hint={footerHint}>
-        <Button
-          label={submitLabel ?? t('actions.save')}
-          loading={isSubmitting}
-          onPress={submitOnce}
-        />
+        <Button label={submitLabel ?? t('actions.save')} loading={isSubmitting} onPress={submit} />
       </FooterActions>
     </>
   );

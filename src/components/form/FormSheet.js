@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmDiscard } from '../../hooks/useUnsavedChangesGuard';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -9,10 +10,11 @@ import { BottomSheet } from '../overlays/BottomSheet';
 import { useConfirm } from '../overlays/ConfirmProvider';
 import { useFormSubmit } from './useFormSubmit';
 
-/** Exposes the sheet's own `confirm`, since iOS presents a dialog only from the topmost modal. */
-function SheetConfirm({ ref }) {
+/** Exposes the sheet's own dialogs, since iOS presents one only from the topmost modal. */
+function SheetDialogs({ ref }) {
   const confirm = useConfirm();
-  useImperativeHandle(ref, () => confirm, [confirm]);
+  const confirmDiscard = useConfirmDiscard();
+  useImperativeHandle(ref, () => ({ confirm, confirmDiscard }));
   return null;
 }
 
@@ -34,25 +36,16 @@ export function FormSheet({
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [outcome, setOutcome] = useState(null);
-  const confirmRef = useRef(null);
+  const dialogs = useRef(null);
   const { submit, submitError } = useFormSubmit(form, async (values) => {
     if (outcome) return;
-    const result = await onSubmit(values, confirmRef.current);
+    const result = await onSubmit(values, dialogs.current.confirm);
     if (result !== false) setOutcome({ result });
   });
 
   async function requestClose() {
     if (outcome || isSubmitting) return;
-    const canClose =
-      !isDirty ||
-      (await confirmRef.current({
-        title: t('unsavedChanges.title'),
-        message: t('unsavedChanges.message'),
-        confirmLabel: t('actions.discard'),
-        cancelLabel: t('unsavedChanges.keepEditing'),
-        destructive: true,
-      }));
-    if (canClose) setOutcome({ result: undefined });
+    if (!isDirty || (await dialogs.current.confirmDiscard())) setOutcome({ result: undefined });
   }
 
   const footer = (
@@ -70,7 +63,7 @@ export function FormSheet({
       onClose={requestClose}
       onClosed={() => onClosed(outcome.result)}
     >
-      <SheetConfirm ref={confirmRef} />
+      <SheetDialogs ref={dialogs} />
       <FormProvider {...form}>{children}</FormProvider>
     </BottomSheet>
   );

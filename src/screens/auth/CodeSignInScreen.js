@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { getErrorCode, NETWORK_UNREACHABLE } from '../../api/ApiError';
 import { Button, FormCard, Notice, Screen, ScreenIntro, Text } from '../../components';
 import { CODE_LENGTH, CodeInput } from '../../features/auth/CodeInput';
 import { ResendCodeButton } from '../../features/auth/ResendCodeButton';
@@ -15,28 +16,28 @@ export function CodeSignInScreen({ route }) {
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
   const [code, setCode] = useState('');
-  const [error, setError] = useState(null);
+  const [errorCode, setErrorCode] = useState(null);
   const [isVerifying, setIsVerifying] = useState(false);
   const [wasResent, setWasResent] = useState(false);
 
   function replaceCode(nextCode) {
     setCode(nextCode);
-    setError(null);
+    setErrorCode(null);
     setWasResent(false);
   }
 
   // On success the navigator replaces this screen.
   async function verifyCode(enteredCode) {
     if (enteredCode.length < CODE_LENGTH) {
-      setError({ code: 'incomplete_code' });
+      setErrorCode('incomplete_code');
       return;
     }
-    setError(null);
+    setErrorCode(null);
     setIsVerifying(true);
     try {
       await dispatch(verifySignInCode({ email, code: enteredCode }));
-    } catch (verifyError) {
-      setError(verifyError);
+    } catch (error) {
+      setErrorCode(getErrorCode(error));
       setIsVerifying(false);
     }
   }
@@ -47,9 +48,9 @@ export function CodeSignInScreen({ route }) {
     if (nextCode.length === CODE_LENGTH) verifyCode(nextCode);
   }
 
-  const errorMessage = error && getErrorMessage(error, 'auth');
-  const isCodeError = CODE_ERRORS.includes(error?.code);
-  const canRetry = error?.code === 'network_unreachable' && code.length === CODE_LENGTH;
+  const errorMessage = errorCode && getErrorMessage(errorCode, 'auth');
+  const isCodeError = CODE_ERRORS.includes(errorCode);
+  const canRetry = errorCode === NETWORK_UNREACHABLE && code.length === CODE_LENGTH;
   return (
     <Screen
       title={t('signIn')}
@@ -71,7 +72,7 @@ export function CodeSignInScreen({ route }) {
           onChange={changeCode}
         />
       </FormCard>
-      {error && !isCodeError && <Notice tone="late" message={errorMessage} />}
+      {errorCode && !isCodeError && <Notice tone="late" message={errorMessage} />}
       {wasResent && <Notice tone="paid" message={t('code.resent')} />}
       <ResendCodeButton
         email={email}
@@ -79,7 +80,7 @@ export function CodeSignInScreen({ route }) {
           replaceCode('');
           setWasResent(true);
         }}
-        onError={setError}
+        onError={(error) => setErrorCode(getErrorCode(error))}
       />
       <Text variant="secondary" className="px-6 text-center">
         {t('code.spamHint')}

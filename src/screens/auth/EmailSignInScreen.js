@@ -1,10 +1,18 @@
-import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { z } from 'zod';
 
-import { Button, EmailField, FormCard, Notice, Screen, ScreenIntro } from '../../components';
+import { NETWORK_UNREACHABLE } from '../../api/ApiError';
+import {
+  Button,
+  EmailField,
+  FormCard,
+  Notice,
+  Screen,
+  ScreenIntro,
+  useFormSubmit,
+} from '../../components';
 import { requiredEmail } from '../../domain/fields';
 import { requestSignInCode, selectIsSessionExpired } from '../../features/session';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -22,20 +30,17 @@ export function EmailSignInScreen({ navigation }) {
     isExpired ? selectLandlord(state)?.signInEmail : undefined,
   );
   const form = useZodForm(emailSchema, { email: accountEmail ?? '' });
-  const [requestError, setRequestError] = useState(null);
-
-  const submitEmail = form.handleSubmit(async ({ email }) => {
-    setRequestError(null);
+  const { submit, submitError } = useFormSubmit(form, async ({ email }) => {
     try {
       await dispatch(requestSignInCode(email));
       navigation.navigate('CodeSignIn', { email });
     } catch (error) {
-      if (error.fields?.email) form.setError('email', { message: 'invalid_email' });
-      else setRequestError(error);
+      if (!error.fields?.email) throw error;
+      form.setError('email', { message: 'invalid_email' });
     }
   });
 
-  const isUnreachable = requestError?.code === 'network_unreachable';
+  const isUnreachable = submitError?.code === NETWORK_UNREACHABLE;
   const copyKey = isExpired ? 'expired' : 'email';
   return (
     <Screen
@@ -46,7 +51,7 @@ export function EmailSignInScreen({ navigation }) {
           label={isUnreachable ? t('common:actions.retry') : t('email.submit')}
           icon={isUnreachable ? 'refresh' : undefined}
           loading={form.formState.isSubmitting}
-          onPress={submitEmail}
+          onPress={submit}
         />
       }
     >
@@ -60,11 +65,11 @@ export function EmailSignInScreen({ navigation }) {
             autoFocus={!accountEmail}
             readOnly={Boolean(accountEmail)}
             enterKeyHint="send"
-            onSubmitEditing={submitEmail}
+            onSubmitEditing={submit}
           />
         </FormCard>
       </FormProvider>
-      {requestError && <Notice tone="late" message={getErrorMessage(requestError, 'auth')} />}
+      {submitError && <Notice tone="late" message={getErrorMessage(submitError, 'auth')} />}
     </Screen>
   );
 }

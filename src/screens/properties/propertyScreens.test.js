@@ -1,12 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildLease, buildProperty, buildRental } from '../../../test/factories';
+import { fillField, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { selectOperations } from '../../sync';
 
-const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressButton = async (name) =>
-  act(async () => fireEvent.press(await screen.findByRole('button', { name })));
 const getBodies = (store) => selectOperations(store.getState()).map(({ body }) => body);
 
 function renderForm(overrides, options) {

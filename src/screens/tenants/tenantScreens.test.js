@@ -2,13 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildRental, buildTenant } from '../../../test/factories';
+import { fillField, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { saveTenant } from '../../features/tenants';
 import { selectOperations, selectRecord } from '../../sync';
 
-const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressButton = async (name) =>
-  act(async () => fireEvent.press(await screen.findByRole('button', { name })));
 const getRequests = (store) =>
   selectOperations(store.getState()).map(({ method, url, body }) => ({ method, url, body }));
 

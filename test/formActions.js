@@ -1,0 +1,11 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+export function fillField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** Presses the button called `name`, and waits for the promises that it started. */
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
