@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { FormCard, FormScreen, Text } from '../../components';
+import { FormCard, FormScreen, ScreenIntro } from '../../components';
 import { useToday } from '../../hooks/useToday';
 import { useZodForm } from '../../hooks/useZodForm';
 import { AutoSendFields } from './form/AutoSendFields';
@@ -30,9 +30,7 @@ export function OnboardingLeaseStep({ propertyId, tenantId, screenProps, onDone 
 
   return (
     <FormScreen {...screenProps} form={form} errorNamespace="leases" onSubmit={saveLease}>
-      <Text role="heading" variant="title" className="py-1">
-        {t('onboardingTitle')}
-      </Text>
+      <ScreenIntro title={t('onboardingTitle')} />
       {hasTenantsField && (
         <FormCard>
           <TenantsField />

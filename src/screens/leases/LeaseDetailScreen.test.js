@@ -1,0 +1,58 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPayment, buildRental, buildSubscription } from '../../../test/factories';
+import { renderApp } from '../../../test/renderApp';
+
+function renderLease({ lease, records }, extraRecords) {
+  return renderApp({
+    records: { ...records, ...extraRecords },
+    route: ['LeaseDetail', { leaseId: lease.id }],
+  });
+}
+
+test('shows the date of the next automatic notice', async () => {
+  await renderLease(buildRental({ lease: { autoSendNotice: true, dueDay: 10 } }));
+
+  expect(screen.getByText('Next on 5 April at 09:00, for April')).toBeOnTheScreen();
+});
+
+test('shows no automatic notice for a paid month', async () => {
+  const rental = buildRental({ lease: { autoSendNotice: true, dueDay: 10 } });
+
+  await renderLease(rental, { payments: [buildPayment(rental.rentPeriod)] });
+
+  expect(screen.getByText('Next on 5 May at 09:00, for May')).toBeOnTheScreen();
+});
+
+test('says that automatic sending is paused after the trial', async () => {
+  const subscriptions = [buildSubscription({ trialEndsAt: '2027-04-01T08:00:00Z' })];
+
+  await renderLease(buildRental({ lease: { autoSendReceipt: true } }), { subscriptions });
+
+  expect(screen.getByText('Automatic sending is paused until you subscribe.')).toBeOnTheScreen();
+});
+
+test('disables deletion once the lease has a payment', async () => {
+  const rental = buildRental();
+  await renderLease(rental, { payments: [buildPayment(rental.rentPeriod)] });
+
+  fireEvent.press(screen.getByRole('button', { name: 'More actions' }));
+
+  expect(await screen.findByRole('button', { name: /Delete the lease/ })).toBeDisabled();
+});
+
+test('lists a planned rent change in the history', async () => {
+  const rental = buildRental();
+  const [firstTerm] = rental.lease.terms;
+  const terms = [firstTerm, { ...firstTerm, effectiveDate: '2027-09-07', rentCents: 80922 }];
+
+  await renderLease(rental, { leases: [{ ...rental.lease, terms }] });
+
+  expect(screen.getByText('Rent €800.00 → €809.22')).toBeOnTheScreen();
+});
+
+test('shows the missing record screen for a deleted lease', async () => {
+  await renderLease(buildRental(), { leases: [] });
+
+  expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
+});

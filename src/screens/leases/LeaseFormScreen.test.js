@@ -1,0 +1,101 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPayment, buildRental } from '../../../test/factories';
+import { renderApp } from '../../../test/renderApp';
+import { selectOperations } from '../../sync';
+
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const typeRent = (text) => fireEvent.changeText(screen.getByLabelText('Rent'), text);
+
+function pickDate(name, date) {
+  pressButton(name);
+  fireEvent(screen.getByTestId('date-picker'), 'confirm', date);
+}
+
+async function waitForRequestBody(store) {
+  await waitFor(() => expect(selectOperations(store.getState())).toHaveLength(1));
+  return selectOperations(store.getState())[0].body;
+}
+
+describe('a new lease', () => {
+  function renderNewLeaseForm(overrides) {
+    const { property, tenant } = buildRental(overrides);
+    return renderApp({
+      records: { properties: [property], tenants: [tenant] },
+      route: ['LeaseForm', { propertyId: property.id, tenantId: tenant.id }],
+    });
+  }
+
+  test('is saved with the default schedule and no automatic sending', async () => {
+    const { store } = await renderNewLeaseForm();
+
+    typeRent('850,50');
+    pressButton('Save lease');
+
+    expect(await waitForRequestBody(store)).toMatchObject({
+      rentCents: 85050,
+      chargesCents: 0,
+      startDate: '2027-04-01',
+      dueDay: 5,
+      noticeLeadDays: 5,
+      autoSendNotice: false,
+      autoSendReceipt: false,
+    });
+  });
+
+  test('names each missing field', async () => {
+    await renderApp({ route: ['LeaseForm'] });
+
+    pressButton('Save lease');
+
+    expect(await screen.findByText('Choose a property.')).toBeOnTheScreen();
+    expect(screen.getByText('Add at least one tenant.')).toBeOnTheScreen();
+    expect(screen.getByText('This is required.')).toBeOnTheScreen();
+  });
+
+  test('refuses a start date after the end date, along with other errors', async () => {
+    await renderNewLeaseForm();
+    pickDate(/^End date/, '2027-05-31');
+    pickDate(/^Start date/, '2027-06-01');
+
+    pressButton('Save lease');
+
+    expect(await screen.findByText('The end date must be after the start date.')).toBeOnTheScreen();
+  });
+
+  test('warns when automatic sending has no address', async () => {
+    await renderNewLeaseForm({ tenant: { email: null } });
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Send receipts for me' }));
+
+    expect(await screen.findByText(/Léa Fontaine has no email address/)).toBeOnTheScreen();
+  });
+});
+
+describe('an edited rent', () => {
+  async function saveRent({ lease, records }) {
+    const { store } = await renderApp({ records, route: ['LeaseForm', { leaseId: lease.id }] });
+    typeRent('820');
+    pressButton('Save');
+    return waitForRequestBody(store);
+  }
+
+  test('corrects a lease without history from its start', async () => {
+    expect(await saveRent(buildRental())).toEqual({
+      rentCents: 82000,
+      effectiveDate: '2027-04-01',
+      voidDocumentIds: [],
+    });
+  });
+
+  test('applies from next month on a lease with a payment', async () => {
+    const { lease, rentPeriod, records } = buildRental();
+
+    const body = await saveRent({
+      lease,
+      records: { ...records, payments: [buildPayment(rentPeriod)] },
+    });
+
+    expect(body.effectiveDate).toBe('2027-05-01');
+  });
+});
