@@ -15,6 +15,8 @@ module.exports = defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
+    // A page that was reloaded offline counts as public, and needs this to reach the dev server.
+    permissions: ['local-network-access'],
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

@@ -1,7 +1,6 @@
 const { spawn } = require('node:child_process');
 const { randomUUID } = require('node:crypto');
 const { once } = require('node:events');
-const net = require('node:net');
 
 const { expect } = require('@playwright/test');
 
@@ -10,16 +9,9 @@ const { Landlord } = require('./Landlord');
 const { pythonPath, serverDirectory } = require('./paths');
 const { extractPdfText } = require('./pdf');
 
-const STARTUP_TIMEOUT_MS = 90_000;
+const SERVER_ARGUMENTS = ['-m', 'dev', '--host', '127.0.0.1', '--port', '0', '--temporary'];
+const LISTENING_PATTERN = /^API: http:\/\/localhost:(\d+)$/m;
 const DEFAULT_PROFILE = { fullName: 'Claire Moreau', address: '8 rue des Tanneurs\n69005 Lyon' };
-
-async function findFreePort() {
-  const server = net.createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Returns an address that no other test uses: the tests of a worker share one server. */
 function createEmailAddress() {
@@ -31,25 +23,25 @@ class DevServer {
   output = '';
 
   async start() {
-    const port = await findFreePort();
-    this.url = `http://127.0.0.1:${port}`;
-    this.api = createApiClient(this.url);
-    this.process = spawn(pythonPath, ['-m', 'dev', '--port', port, '--temporary'], {
-      cwd: serverDirectory,
-    });
+    this.process = spawn(pythonPath, SERVER_ARGUMENTS, { cwd: serverDirectory });
     this.process.stdout.on('data', (chunk) => (this.output += chunk));
     this.process.stderr.on('data', (chunk) => (this.output += chunk));
     this.exitPromise = once(this.process, 'close');
 
-    await Promise.race([
-      expect(() => this.api.get('/health')).toPass({
-        timeout: STARTUP_TIMEOUT_MS,
-        intervals: [250],
-      }),
+    this.url = `http://127.0.0.1:${await this.waitForPort()}`;
+    this.api = createApiClient(this.url);
+  }
+
+  waitForPort() {
+    return new Promise((resolve, reject) => {
+      this.process.stdout.on('data', () => {
+        const match = this.output.match(LISTENING_PATTERN);
+        if (match) resolve(match[1]);
+      });
       this.exitPromise.then(([exitCode]) => {
-        throw new Error(`The dev server exited with code ${exitCode}:\n${this.output}`);
-      }),
-    ]);
+        reject(new Error(`The dev server exited with code ${exitCode}:\n${this.output}`));
+      }, reject);
+    });
   }
 
   async stop() {
