@@ -91,7 +91,7 @@ th {
 
 .header {
   padding-bottom: 5mm;
-  border-bottom: 2pt solid #f36031;
+  border-bottom: 3px solid #f36031;
 }
 .subtitle {
   color: #5f6673;
