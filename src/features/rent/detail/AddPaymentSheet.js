@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { FormSheet } from '../../../components/form/FormSheet';
+import { FormSheet } from '../../../components';
 import { parseAmountCents } from '../../../domain/money';
 import { splitPayment } from '../../../domain/payments';
 import { useFormatters } from '../../../hooks/useFormatters';

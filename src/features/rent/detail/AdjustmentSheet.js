@@ -2,8 +2,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { AmountField, Notice, SegmentedField, showSnackbar, Text } from '../../../components';
-import { FormSheet } from '../../../components/form/FormSheet';
+import {
+  AmountField,
+  FormSheet,
+  Notice,
+  SegmentedField,
+  showSnackbar,
+  Text,
+} from '../../../components';
 import { parseAmountCents } from '../../../domain/money';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useZodForm } from '../../../hooks/useZodForm';

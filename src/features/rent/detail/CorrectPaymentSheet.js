@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { Notice, showSnackbar } from '../../../components';
-import { FormSheet } from '../../../components/form/FormSheet';
+import { FormSheet, Notice, showSnackbar } from '../../../components';
 import { parseAmountCents } from '../../../domain/money';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useFormatters } from '../../../hooks/useFormatters';

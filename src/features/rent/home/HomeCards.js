@@ -16,7 +16,7 @@ export function HomeCards({ month, onMonthChange }) {
   return (
     <>
       {showsSummary && <MonthSummaryCard month={month} onMonthChange={onMonthChange} />}
-      <ChecklistCard />
+      <ChecklistCard raised={!showsSummary} />
       <PendingBanner />
       <FlaggedTenantsNotice />
     </>
