@@ -3,6 +3,7 @@ from apiflask import APIFlask
 from quitus.adapters import Adapters
 from quitus.api.error_handlers import register_error_handlers
 from quitus.api.openapi import configure_openapi
+from quitus.api.request import ApiRequest
 from quitus.api.request_cycle import register_request_cycle
 from quitus.database import db
 from quitus.discovery import import_package_modules
@@ -21,6 +22,7 @@ def create_api() -> APIFlask:
         docs_path=None,
         static_folder=None,
     )
+    app.request_class = ApiRequest
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
     configure_openapi(app)
     register_error_handlers(app)

@@ -21,6 +21,7 @@ from quitus.live.server import create_socketio, serve_live_updates
 from quitus.migrations import migrate_database
 from quitus.settings import Settings
 from tests.factories import create_landlord
+from tests.rent_api import RentApi
 from tests.smtp_sink import SmtpSink
 from tests.support import ApiClient, FrozenClock, create_client
 
@@ -123,6 +124,11 @@ def landlord(app: APIFlask) -> Landlord:
 @pytest.fixture
 def client(app: APIFlask, landlord: Landlord) -> ApiClient:
     return create_client(app, landlord)
+
+
+@pytest.fixture
+def api(client: ApiClient) -> RentApi:
+    return RentApi(client)
 
 
 @pytest.fixture

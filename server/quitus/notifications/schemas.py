@@ -1,7 +1,10 @@
 from datetime import datetime
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
+from pydantic import Field
+
+from quitus.api.paging import PageReply
 from quitus.api.schemas import Schema
 from quitus.notifications.models import Notification, NotificationKind
 from quitus.sync.collections import register_collection
@@ -18,3 +21,11 @@ class NotificationReply(Schema):
     tenant_id: UUID | None
     lease_id: UUID | None
     data: dict[str, Any]
+
+
+class NotificationPage(PageReply[NotificationReply]):
+    pass
+
+
+class ReadRequest(Schema):
+    ids: Annotated[list[UUID], Field(max_length=5_000)]

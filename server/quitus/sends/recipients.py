@@ -1,16 +1,19 @@
+from collections.abc import Sequence
+from uuid import UUID
+
 from sqlalchemy import select
 
 from quitus.database import db
-from quitus.documents.models import Document
 from quitus.tenants.models import Tenant
 
 
-def list_document_tenants(document: Document) -> list[Tenant]:
-    tenants = db.session.scalars(select(Tenant).where(Tenant.id.in_(document.tenant_ids)))
-    return sorted(tenants, key=lambda tenant: document.tenant_ids.index(tenant.id))
+def list_tenants(tenant_ids: Sequence[UUID]) -> list[Tenant]:
+    """Return the tenants in the order of `tenant_ids`, which come from an owned record."""
+    tenants = db.session.scalars(select(Tenant).where(Tenant.id.in_(tenant_ids)))
+    return sorted(tenants, key=lambda tenant: tenant_ids.index(tenant.id))
 
 
-def list_recipient_emails(document: Document) -> list[str]:
-    """Return the tenants' current addresses, each once."""
-    tenants = list_document_tenants(document)
-    return list(dict.fromkeys(tenant.email for tenant in tenants if tenant.email))
+def list_usable_emails(tenants: Sequence[Tenant]) -> list[str]:
+    """Return the current addresses that have not bounced, each once."""
+    emails = (tenant.email for tenant in tenants if tenant.email and not tenant.email_suspect)
+    return list(dict.fromkeys(emails))

@@ -1,0 +1,53 @@
+from pathlib import Path
+from typing import Self
+
+from pydantic import SecretStr, ValidationError, model_validator
+
+from quitus.api.fields import Email
+from quitus.mail.mailer import SmtpSecurity
+from quitus.settings import Settings
+
+
+class ProductionSettings(Settings):
+    mail_from_address: Email
+    bounce_address: Email | None = None
+    redis_url: str
+    files_directory: Path
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: SmtpSecurity = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    imap_host: str | None = None
+    imap_port: int = 993
+    imap_username: str = ""
+    imap_password: SecretStr = SecretStr("")
+
+    @model_validator(mode="after")
+    def check_smtp_credentials(self) -> Self:
+        if bool(self.smtp_username) != bool(self.smtp_password):
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
+        if self.smtp_username and self.smtp_security == "none":
+            raise ValueError("SMTP_SECURITY=none would send SMTP_PASSWORD unencrypted")
+        return self
+
+    @model_validator(mode="after")
+    def check_bounce_mailbox(self) -> Self:
+        values = [self.bounce_address, self.imap_host, self.imap_username, self.imap_password]
+        if any(values) and not all(values):
+            raise ValueError(
+                "BOUNCE_ADDRESS, IMAP_HOST, IMAP_USERNAME and IMAP_PASSWORD must be set together"
+            )
+        return self
+
+
+def load_settings() -> ProductionSettings:
+    """Exit with one line for each missing or invalid environment variable."""
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        problems = (
+            f"{'_'.join(map(str, detail['loc'])).upper() or 'Environment'}: {detail['msg']}"
+            for detail in error.errors()
+        )
+        raise SystemExit("\n".join(["Invalid configuration", *problems])) from None

@@ -1,0 +1,188 @@
+import pytest
+from apiflask import APIFlask
+
+from quitus.jobs.runner import run_due_jobs
+from quitus.landlords.models import Landlord
+from tests.factories import subscribe_landlord
+from tests.rent_api import RentApi, extract_pdf_text
+from tests.sending.helpers import (
+    list_notification_kinds,
+    pull_records,
+    run_jobs_at,
+    send_and_run_jobs,
+    sign_up_at,
+)
+from tests.smtp_sink import SmtpSink
+from tests.support import FrozenClock
+
+DUE_ON_DAY_10 = {"dueDay": 10, "noticeLeadDays": 5, "autoSendNotice": True}
+
+
+def count_emails_at(clock: FrozenClock, smtp_sink: SmtpSink, *iso_instants: str) -> list[int]:
+    email_counts = []
+    for iso_instant in iso_instants:
+        run_jobs_at(clock, iso_instant)
+        email_counts.append(len(smtp_sink.emails))
+    return email_counts
+
+
+def read_attachment_text(smtp_sink: SmtpSink) -> str:
+    [pdf] = smtp_sink.emails[-1].get_attachments().values()
+    return extract_pdf_text(pdf)
+
+
+def test_notice_leaves_at_0900_on_its_day(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
+) -> None:
+    api.create_lease(**DUE_ON_DAY_10)
+
+    counts = count_emails_at(clock, smtp_sink, "2027-04-05T08:59+02:00", "2027-04-05T09:00+02:00")
+
+    [send] = pull_records(api, "sendLogs")
+    assert (counts, send["state"], send["automatic"]) == ([0, 1], "sent", True)
+    assert "A-2027-0001" in read_attachment_text(smtp_sink)
+
+
+def test_notice_leaves_once(api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink) -> None:
+    api.create_lease(**DUE_ON_DAY_10)
+
+    assert count_emails_at(clock, smtp_sink, "2027-04-05T07:00Z", "2027-04-06T07:00Z") == [1, 1]
+
+
+def test_notices_are_off_by_default(api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink) -> None:
+    api.create_lease(dueDay=10)
+
+    assert count_emails_at(clock, smtp_sink, "2027-04-05T07:00Z") == [0]
+
+
+def test_notice_for_the_1st_leaves_in_the_previous_month(
+    app: APIFlask, clock: FrozenClock, smtp_sink: SmtpSink
+) -> None:
+    api = sign_up_at(app, clock, "2027-02-15T12:00Z")
+    api.create_lease(startDate="2027-02-01", dueDay=1, noticeLeadDays=5, autoSendNotice=True)
+
+    counts = count_emails_at(clock, smtp_sink, "2027-02-24T08:59+01:00", "2027-02-24T09:00+01:00")
+
+    assert counts == [0, 1]
+    assert "March 2027" in smtp_sink.emails[0].subject
+
+
+@pytest.mark.parametrize(
+    ("time_zone", "due_day", "minute_before", "expected_instant"),
+    [
+        ("Europe/Paris", 27, "2027-03-27T07:59Z", "2027-03-27T08:00Z"),
+        ("Europe/Paris", 28, "2027-03-28T06:59Z", "2027-03-28T07:00Z"),
+        ("Pacific/Noumea", 28, "2027-03-27T21:59Z", "2027-03-27T22:00Z"),
+        ("Pacific/Marquesas", 28, "2027-03-28T18:29Z", "2027-03-28T18:30Z"),
+    ],
+)
+def test_0900_is_in_the_landlords_time_zone(
+    app: APIFlask,
+    clock: FrozenClock,
+    smtp_sink: SmtpSink,
+    time_zone: str,
+    due_day: int,
+    minute_before: str,
+    expected_instant: str,
+) -> None:
+    api = sign_up_at(app, clock, "2027-03-20T12:00Z")
+    api.client.patch("/landlord", json={"timeZone": time_zone})
+    api.create_lease(startDate="2027-03-01", dueDay=due_day, noticeLeadDays=0, autoSendNotice=True)
+
+    assert count_emails_at(clock, smtp_sink, minute_before, expected_instant) == [0, 1]
+
+
+@pytest.mark.parametrize(
+    ("restart_instant", "expected_count"),
+    [("2027-04-07T03:00+02:00", 1), ("2027-04-10T23:59+02:00", 1), ("2027-04-11T00:00+02:00", 0)],
+)
+def test_missed_notice_leaves_at_once_until_the_due_date(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink, restart_instant: str, expected_count: int
+) -> None:
+    api.create_lease(**DUE_ON_DAY_10)
+
+    assert count_emails_at(clock, smtp_sink, restart_instant) == [expected_count]
+
+
+def test_new_lease_waits_for_the_next_0900(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
+) -> None:
+    clock.set_now("2027-04-06T14:00+02:00")
+    api.create_lease(**DUE_ON_DAY_10)
+
+    instants = ["2027-04-06T14:01+02:00", "2027-04-07T00:00+02:00", "2027-04-07T09:00+02:00"]
+    assert count_emails_at(clock, smtp_sink, *instants) == [0, 0, 1]
+
+
+def test_new_toggle_waits_for_the_next_0900(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
+) -> None:
+    lease = api.create_lease(dueDay=10)
+    clock.set_now("2027-04-06T14:00+02:00")
+    api.patch_lease(lease, autoSendNotice=True)
+
+    instants = ["2027-04-06T14:01+02:00", "2027-04-07T09:00+02:00"]
+    assert count_emails_at(clock, smtp_sink, *instants) == [0, 1]
+
+
+def test_months_paid_in_advance_get_no_notice(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink, landlord: Landlord
+) -> None:
+    subscribe_landlord(landlord)
+    lease = api.create_lease(**DUE_ON_DAY_10)
+    for month in ["2027-04", "2027-05", "2027-06"]:
+        api.create_payment(api.ensure_period(lease, month))
+
+    instants = [f"2027-{month}-05T07:00Z" for month in ["04", "05", "06", "07"]]
+    assert count_emails_at(clock, smtp_sink, *instants) == [0, 0, 0, 1]
+
+
+def test_notice_asks_only_for_the_balance(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
+) -> None:
+    period = api.create_period(rentCents=10_000, chargesCents=0, **DUE_ON_DAY_10)
+    api.create_payment(period, amountCents=500)
+
+    run_jobs_at(clock, "2027-04-05T07:00Z")
+
+    assert "€95.00" in read_attachment_text(smtp_sink)
+
+
+def test_notice_sent_by_hand_replaces_the_automatic_one(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
+) -> None:
+    send_and_run_jobs(api, api.create_document(api.create_period(**DUE_ON_DAY_10), "notice"))
+
+    assert count_emails_at(clock, smtp_sink, "2027-04-05T07:00Z") == [1]
+
+
+def test_missing_email_notifies_once_and_takes_no_number(api: RentApi, clock: FrozenClock) -> None:
+    api.create_lease(tenantIds=[api.create_tenant(email=None)["id"]], **DUE_ON_DAY_10)
+
+    run_jobs_at(clock, "2027-04-05T07:00Z")
+    run_jobs_at(clock, "2027-04-06T07:00Z")
+
+    assert (list_notification_kinds(api), pull_records(api, "documents")) == (["sendBlocked"], [])
+
+
+def test_notices_pause_without_a_plan_and_resume_with_one(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink, landlord: Landlord
+) -> None:
+    api.create_lease(startDate="2027-05-01", **DUE_ON_DAY_10)
+
+    counts = count_emails_at(clock, smtp_sink, "2027-05-05T07:00Z")
+    subscribe_landlord(landlord)
+    counts += count_emails_at(clock, smtp_sink, "2027-05-06T00:00Z", "2027-05-06T07:00Z")
+
+    assert counts == [0, 0, 1]
+
+
+def test_automatic_send_queued_before_the_expiry_is_cancelled(
+    api: RentApi, clock: FrozenClock
+) -> None:
+    api.create_paid_period(autoSendReceipt=True)
+    clock.advance(days=15)
+
+    run_due_jobs()
+
+    assert [send["state"] for send in pull_records(api, "sendLogs")] == ["cancelled"]

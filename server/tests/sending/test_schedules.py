@@ -1,0 +1,67 @@
+from datetime import UTC, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+from hypothesis import given
+from hypothesis import strategies as st
+
+from quitus.landlords.models import Landlord
+from quitus.schedules.times import get_next_instant
+from tests.factories import commit_record
+from tests.rent_api import RentApi
+from tests.sending.helpers import run_jobs_at
+from tests.support import ApiClient, FrozenClock
+
+
+def test_period_is_created_at_local_midnight_on_the_1st(api: RentApi, clock: FrozenClock) -> None:
+    lease = api.create_lease(dueDay=10)
+
+    run_jobs_at(clock, "2027-04-30T23:59+02:00")
+    months_before_midnight = api.list_months(lease)
+    run_jobs_at(clock, "2027-05-01T00:00+02:00")
+
+    assert (months_before_midnight, api.list_months(lease)) == (["2027-04"], ["2027-04", "2027-05"])
+
+
+def test_missed_months_are_created_up_to_the_lease_end(api: RentApi, clock: FrozenClock) -> None:
+    lease = api.create_lease(endDate="2027-06-15")
+
+    run_jobs_at(clock, "2027-09-01T10:00Z")
+
+    assert api.list_months(lease) == ["2027-04", "2027-05", "2027-06"]
+    assert api.get_record("/leases", lease)["status"] == "ended"
+
+
+def test_one_landlords_failure_does_not_stop_the_others(
+    landlord: Landlord, other_client: ApiClient, clock: FrozenClock
+) -> None:
+    commit_record(landlord, {"reminder_time": "corrupt"})
+    other_api = RentApi(other_client)
+    lease = other_api.create_lease(dueDay=10)
+
+    run_jobs_at(clock, "2027-05-01T10:00Z")
+
+    assert other_api.list_months(lease) == ["2027-04", "2027-05"]
+
+
+def test_job_health_fails_while_due_work_waits(client: ApiClient, clock: FrozenClock) -> None:
+    clock.advance(minutes=16)
+    status_before_run = client.get("/health/jobs").status_code
+
+    run_jobs_at(clock, "2027-04-02T08:16Z")
+
+    assert (status_before_run, client.get("/health/jobs").status_code) == (503, 200)
+
+
+@given(
+    st.sampled_from([datetime(2027, 3, 27, tzinfo=UTC), datetime(2027, 10, 30, tzinfo=UTC)]),
+    st.timedeltas(timedelta(), timedelta(days=2)),
+    st.times(),
+)
+def test_next_run_is_within_25_hours_across_daylight_saving(
+    day_before_change: datetime, offset: timedelta, time_of_day: time
+) -> None:
+    now = day_before_change + offset
+
+    instant = get_next_instant(now.astimezone(ZoneInfo("Europe/Paris")), [time_of_day])
+
+    assert now < instant <= now + timedelta(hours=25)
