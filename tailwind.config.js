@@ -16,8 +16,11 @@ module.exports = {
   corePlugins: { fontWeight: false },
   theme: {
     extend: {
-      // ThemeScope gives these variables the values of the current palette.
-      colors: mapValues(palettes.light, (_, name) => `var(--color-${name})`),
+      // ThemeScope sets these variables. White stays a literal, which `bg-white/20` requires.
+      colors: {
+        ...mapValues(palettes.light, (_, name) => `var(--color-${name})`),
+        white: palettes.light.white,
+      },
       fontFamily: fontFamilies,
       fontSize: mapValues(typeScale, ({ size, lineHeight, letterSpacing = 0 }) => [
         `${size}px`,

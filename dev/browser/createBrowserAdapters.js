@@ -1,3 +1,5 @@
+import './fontWeights.css';
+
 import { crypto } from '../../src/adapters/crypto';
 import { images } from '../../src/adapters/images';
 import { locale } from '../../src/adapters/locale';

@@ -68,7 +68,7 @@ test('search, archive and offline', async ({ page, app, landlord, capture }) => 
   await app.open(landlord);
 
   await app.navigate('Tenants');
-  await page.getByRole('searchbox').fill('le');
+  await page.getByRole('searchbox').fill('ga');
   await capture('tenants/search');
   await page.getByRole('searchbox').fill('Dupont');
   await capture('tenants/no-results');

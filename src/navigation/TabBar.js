@@ -4,7 +4,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from '../components';
 
 const TAB_ICONS = {
-  Home: 'home-variant',
+  Home: 'home',
   Properties: 'office-building',
   Tenants: 'account-group',
   Inspections: 'clipboard-check',

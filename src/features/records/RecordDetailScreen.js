@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import {
   Button,
+  EmptyState,
   FooterActions,
   HeaderButton,
   HeaderMenu,
@@ -46,7 +47,7 @@ export function RecordDetailScreen({ collection, record, title, summary, childre
     onPress: () => navigation.navigate('LeaseForm', { [idParam]: id }),
   };
   const footer = (
-    <FooterActions hint={archived ? t('archivedHint') : t('noLeaseHint')}>
+    <FooterActions hint={archived ? t('archivedHint') : undefined}>
       <Button {...(archived ? restoreAction : addLeaseAction)} />
     </FooterActions>
   );
@@ -69,6 +70,13 @@ export function RecordDetailScreen({ collection, record, title, summary, childre
     >
       {summary}
       <RejectedNotice recordId={id} />
+      {leases.length === 0 && !archived && (
+        <EmptyState
+          illustration="documents"
+          title={t('records:noLeaseYet')}
+          message={t('noLeaseHint')}
+        />
+      )}
       {leases.length > 0 && (
         <>
           <SectionHeader
