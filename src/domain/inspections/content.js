@@ -4,6 +4,7 @@ import { isInventory } from './presets';
 import {
   getKeyCount,
   getMeterDifference,
+  getMeterReading,
   KEY_KINDS,
   METER_KINDS,
   UNIT_BY_METER_KIND,
@@ -31,8 +32,8 @@ function buildMeters(inspection, entry, registerPhotos) {
   const meters = [];
   const meterPhotos = [];
   for (const kind of METER_KINDS) {
-    const reading = inspection.meters[kind];
-    const entryReading = entry?.meters[kind] ?? null;
+    const reading = getMeterReading(inspection, kind);
+    const entryReading = getMeterReading(entry, kind);
     const photoUrl = inspection.meterPhotoUrls[kind];
     if (reading === null && entryReading === null && !photoUrl) continue;
     const photos = registerPhotos(photoUrl ? [photoUrl] : [], { meterKind: kind });

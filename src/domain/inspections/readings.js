@@ -34,6 +34,11 @@ export function parseMeterReading(text) {
   return reading <= MAX_METER_READING ? reading : null;
 }
 
+/** @returns {number | null} null when the meter was not read, or when there is no `inspection` */
+export function getMeterReading(inspection, kind) {
+  return inspection?.meters[kind] ?? null;
+}
+
 /** @returns {number | null} the consumption to three decimals, or null without both readings */
 export function getMeterDifference(reading, entryReading) {
   if (reading === null || entryReading === null) return null;
@@ -42,9 +47,9 @@ export function getMeterDifference(reading, entryReading) {
 
 /** @returns {string[]} the kinds of meter that read less than in `entry` */
 export function listLowerMeterKinds(inspection, entry) {
-  if (!entry) return [];
   return METER_KINDS.filter(
-    (kind) => getMeterDifference(inspection.meters[kind], entry.meters[kind]) < 0,
+    (kind) =>
+      getMeterDifference(getMeterReading(inspection, kind), getMeterReading(entry, kind)) < 0,
   );
 }
 

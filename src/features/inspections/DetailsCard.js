@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { FormCard } from '../../components';
+import { DateInput, FormCard } from '../../components';
 import { MAX_ADDRESS_LENGTH } from '../../domain/inspections/limits';
-import { DateInput } from './DateInput';
 import { DraftInput } from './DraftInput';
 import { getReportType } from './labels';
 import { selectEntryOf } from './selectors';
@@ -23,7 +22,7 @@ export function DetailsCard({ inspection, editDraft }) {
         value={inspection.date}
         minimumDate={entryDate}
         error={inspection.date < entryDate ? t('blockers.dateBeforeEntry') : undefined}
-        onChange={(date) => saveFields({ date })}
+        onChange={(date) => date !== inspection.date && saveFields({ date })}
       />
       {reportType === 'exit' && (
         <DraftInput

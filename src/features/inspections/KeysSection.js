@@ -1,27 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row, RowGroup, SectionHeader, Text } from '../../components';
+import { Row, RowGroup, SectionHeader } from '../../components';
 import { stepKeyCount } from '../../domain/inspections/edits';
 import { MAX_KEY_COUNT } from '../../domain/inspections/limits';
 import { getKeyCount, KEY_KINDS } from '../../domain/inspections/readings';
-import { joinDetails } from './labels';
+import { KeyComparison } from './comparisons';
 import { Stepper } from './Stepper';
 
 const USUAL_KEY_KINDS = ['door', 'building', 'mailbox'];
-
-function EntryKeyCount({ count, entryCount }) {
-  const { t } = useTranslation('inspections');
-  const isShort = count < entryCount;
-  return (
-    <Text variant="secondary" color={isShort ? 'late' : 'muted'}>
-      {joinDetails([
-        `${t('item.atEntry')} ${entryCount}`,
-        isShort && t('keys.short', { count: entryCount - count }),
-      ])}
-    </Text>
-  );
-}
 
 export function KeysSection({ keys, entryKeys, isExit, editDraft }) {
   const { t } = useTranslation('inspections');
@@ -41,14 +28,11 @@ export function KeysSection({ keys, entryKeys, isExit, editDraft }) {
         {shownKinds.map((kind) => {
           const label = t(`keys.kinds.${kind}`);
           const count = getKeyCount(keys, kind);
-          const entryCount = getKeyCount(entryKeys, kind);
           return (
             <Row
               key={kind}
               title={label}
-              subtitle={
-                entryCount > 0 ? <EntryKeyCount count={count} entryCount={entryCount} /> : undefined
-              }
+              subtitle={<KeyComparison count={count} entryCount={getKeyCount(entryKeys, kind)} />}
               action={
                 <Stepper
                   label={label}

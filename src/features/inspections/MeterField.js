@@ -6,38 +6,21 @@ import { setMeterReading } from '../../domain/inspections/edits';
 import { getPhotoUrls } from '../../domain/inspections/photos';
 import {
   formatMeterInput,
-  getMeterDifference,
+  getMeterReading,
   parseMeterReading,
   UNIT_BY_METER_KIND,
 } from '../../domain/inspections/readings';
 import { useFormatters } from '../../hooks/useFormatters';
-import { joinDetails } from './labels';
+import { MeterComparison } from './comparisons';
 import { EditablePhotoStrip } from './PhotoStrip';
 import { useTypedText } from './useTypedText';
-
-function EntryComparison({ reading, entryReading, unit }) {
-  const { t } = useTranslation('inspections');
-  const { formatNumber } = useFormatters();
-  const difference = getMeterDifference(reading, entryReading);
-  const isLower = difference < 0;
-
-  return (
-    <Text variant="secondary" color={isLower ? 'partial' : 'muted'}>
-      {joinDetails([
-        `${t('item.atEntry')} ${formatNumber(entryReading)}`,
-        isLower && t('meters.lower'),
-        difference > 0 && t('meters.used', { amount: formatNumber(difference), unit }),
-      ])}
-    </Text>
-  );
-}
 
 export function MeterField({ inspection, kind, entryReading, autoFocus, editDraft, photoImport }) {
   const { t } = useTranslation('inspections');
   const { language } = useFormatters();
   const label = t(`meters.kinds.${kind}`);
   const unit = UNIT_BY_METER_KIND[kind];
-  const reading = inspection.meters[kind];
+  const reading = getMeterReading(inspection, kind);
   const target = { meterKind: kind };
   // Unreadable text is saved as no reading, so that a truncated number is never signed.
   const textProps = useTypedText(formatMeterInput(reading, language), (text) =>
@@ -73,9 +56,7 @@ export function MeterField({ inspection, kind, entryReading, autoFocus, editDraf
           {t('meters.invalid')}
         </Text>
       )}
-      {entryReading !== null && (
-        <EntryComparison reading={reading} entryReading={entryReading} unit={unit} />
-      )}
+      <MeterComparison reading={reading} entryReading={entryReading} unit={unit} />
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function MetersCard({ meters, keysCount, onOpen }) {
           key={kind}
           icon={ICON_BY_METER_KIND[kind]}
           label={t(`meters.kinds.${kind}`)}
-          value={meters[kind] === null ? null : formatNumber(meters[kind])}
+          value={typeof meters[kind] === 'number' ? formatNumber(meters[kind]) : null}
           caption={t(`meters.captions.${kind}`)}
           onPress={() => onOpen(kind)}
         />

@@ -37,7 +37,14 @@ export function PhotoTile({ url, label, size, onPress }) {
       onPress={onPress}
     >
       <Icon name="image-outline" />
-      {uri && <Image source={{ uri }} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} />}
+      {uri && (
+        <Image
+          source={{ uri }}
+          recyclingKey={url}
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <UploadIndicator url={url} />
     </Pressable>
   );

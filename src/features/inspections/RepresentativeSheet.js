@@ -1,8 +1,7 @@
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { BottomSheet, Button, Text, TextField } from '../../components';
+import { FormSheet, Text, TextField } from '../../components';
 import { buildRequiredText } from '../../domain/fields';
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../domain/inspections/limits';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -12,31 +11,26 @@ const representativeSchema = z.object({
   address: buildRequiredText(MAX_ADDRESS_LENGTH),
 });
 
-export function RepresentativeSheet({ visible, signerName, onSave, onClose }) {
+/** Open while mounted. `onClosed` receives `{name, address}`, or undefined when dismissed. */
+export function RepresentativeSheet({ signerName, onClosed }) {
   const { t } = useTranslation('inspections');
   const form = useZodForm(representativeSchema, { name: '', address: '' });
-  const submitRepresentative = form.handleSubmit((representative) => {
-    onSave(representative);
-    onClose();
-  });
 
   return (
-    <BottomSheet
-      visible={visible}
+    <FormSheet
+      form={form}
       title={t('representative.title')}
-      onClose={onClose}
-      footer={<Button label={t('common:actions.save')} onPress={submitRepresentative} />}
+      onSubmit={(representative) => representative}
+      onClosed={onClosed}
     >
       <Text color="muted">{t('representative.explanation', { name: signerName })}</Text>
-      <FormProvider {...form}>
-        <TextField
-          name="name"
-          label={t('representative.name')}
-          autoCapitalize="words"
-          nextField="address"
-        />
-        <TextField name="address" label={t('representative.address')} multiline />
-      </FormProvider>
-    </BottomSheet>
+      <TextField
+        name="name"
+        label={t('representative.name')}
+        autoCapitalize="words"
+        nextField="address"
+      />
+      <TextField name="address" label={t('representative.address')} multiline />
+    </FormSheet>
   );
 }

@@ -125,12 +125,15 @@ export function SignerTurn({ inspection, signer, greetingName, isLast, steps, on
         })}
         onPress={() => (representative ? changeRepresentative(null) : representativeSheet.open())}
       />
-      <RepresentativeSheet
-        visible={representativeSheet.visible}
-        signerName={signer.name}
-        onSave={changeRepresentative}
-        onClose={representativeSheet.close}
-      />
+      {representativeSheet.visible && (
+        <RepresentativeSheet
+          signerName={signer.name}
+          onClosed={(entered) => {
+            representativeSheet.close();
+            if (entered) changeRepresentative(entered);
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -67,7 +67,7 @@ export function ZoomablePhoto({ url, label, onSwipe }) {
           <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
             <Image
               source={{ uri }}
-              alt={label}
+              accessibilityLabel={label}
               contentFit="contain"
               style={StyleSheet.absoluteFill}
             />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ActionMenu, Button, FormCard, Screen, SectionHeader } from '../../components';
-import { MAIN_METER_KINDS, METER_KINDS } from '../../domain/inspections/readings';
+import { getMeterReading, MAIN_METER_KINDS, METER_KINDS } from '../../domain/inspections/readings';
 import { KeysSection } from '../../features/inspections/KeysSection';
 import { MeterField } from '../../features/inspections/MeterField';
 import { selectEntryOf } from '../../features/inspections/selectors';
@@ -18,12 +18,11 @@ function InspectionMeters({ inspection, navigation, route }) {
   const editDraft = useDraftEdit(inspection.id);
   const photoImport = usePhotoImport(inspection.id);
   const confirmLowerMeters = useConfirmLowerMeters(inspection);
-  const getEntryReading = (kind) => entry?.meters[kind] ?? null;
   const [shownKinds, setShownKinds] = useState(() =>
     METER_KINDS.filter(
       (kind) =>
         MAIN_METER_KINDS.includes(kind) ||
-        (inspection.meters[kind] ?? getEntryReading(kind)) !== null ||
+        (getMeterReading(inspection, kind) ?? getMeterReading(entry, kind)) !== null ||
         kind in inspection.meterPhotoUrls,
     ),
   );
@@ -48,7 +47,7 @@ function InspectionMeters({ inspection, navigation, route }) {
             key={kind}
             inspection={inspection}
             kind={kind}
-            entryReading={getEntryReading(kind)}
+            entryReading={getMeterReading(entry, kind)}
             autoFocus={route.params.field === kind}
             editDraft={editDraft}
             photoImport={photoImport}

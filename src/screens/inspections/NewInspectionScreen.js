@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import {
   Button,
+  DateInput,
   EmptyState,
   FooterActions,
   FormCard,
@@ -12,7 +13,6 @@ import {
   Screen,
 } from '../../components';
 import { summarizeTenantNames } from '../../domain/tenants';
-import { DateInput } from '../../features/inspections/DateInput';
 import { KindChoice } from '../../features/inspections/KindChoice';
 import { joinDetails } from '../../features/inspections/labels';
 import { LeaseSituation } from '../../features/inspections/LeaseSituation';

@@ -30,7 +30,7 @@ function SignatureRow({ signature }) {
         {uri && (
           <Image
             source={{ uri }}
-            alt={t('report.signatureOf', { name })}
+            accessibilityLabel={t('report.signatureOf', { name })}
             contentFit="contain"
             style={StyleSheet.absoluteFill}
           />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { RowGroup, SectionHeader, Text } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { KeyComparison, MeterComparison } from '../comparisons';
 import { joinDetails } from '../labels';
 import { PhotoStrip } from '../PhotoStrip';
 import { ReportItem } from './ReportItem';
@@ -16,16 +17,12 @@ export function Fact({ label, text }) {
   );
 }
 
-function Reading({ label, value, comparison, isAlarming, photoUrls = [] }) {
+function Reading({ label, value, comparison, photoUrls = [] }) {
   return (
     <View className="flex-row items-center gap-3 py-2.5">
       <View className="flex-1">
         <Text weight="medium">{label}</Text>
-        {comparison && (
-          <Text variant="secondary" color={isAlarming ? 'late' : 'muted'}>
-            {comparison}
-          </Text>
-        )}
+        {comparison}
       </View>
       {photoUrls.length > 0 && <PhotoStrip title={label} photoUrls={photoUrls} size={44} />}
       <Text variant="label">{value}</Text>
@@ -36,20 +33,12 @@ function Reading({ label, value, comparison, isAlarming, photoUrls = [] }) {
 function MeterReading({ meter, photos }) {
   const { t } = useTranslation('inspections');
   const { formatNumber } = useFormatters();
-  const { kind, unit, difference } = meter;
-  const comparison =
-    meter.hasEntryReading &&
-    joinDetails([
-      `${t('item.atEntry')} ${formatNumber(meter.entryReading)}`,
-      difference < 0 && t('meters.lower'),
-      difference > 0 && t('meters.used', { amount: formatNumber(difference), unit }),
-    ]);
+  const { kind, unit, reading, entryReading } = meter;
   return (
     <Reading
       label={t(`meters.kinds.${kind}`)}
-      value={meter.hasReading ? `${formatNumber(meter.reading)} ${unit}` : t('meters.notRead')}
-      comparison={comparison}
-      isAlarming={difference < 0}
+      value={meter.hasReading ? `${formatNumber(reading)} ${unit}` : t('meters.notRead')}
+      comparison={<MeterComparison reading={reading} entryReading={entryReading} unit={unit} />}
       photoUrls={photos.filter((photo) => photo.meterKind === kind).map((photo) => photo.url)}
     />
   );
@@ -102,8 +91,7 @@ export function ReportFacts({ content }) {
                 key={key.kind}
                 label={t('report.key', { kind: t(`keys.kinds.${key.kind}`) })}
                 value={key.count}
-                comparison={key.hasEntryCount && `${t('item.atEntry')} ${key.entryCount}`}
-                isAlarming={key.isShort}
+                comparison={<KeyComparison count={key.count} entryCount={key.entryCount} />}
               />
             ))}
           </RowGroup>
