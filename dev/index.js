@@ -1,13 +1,26 @@
 import { registerRootComponent } from 'expo';
+import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
 import { createApp } from '../src/app/createApp';
 import { DevSignIn } from './DevSignIn';
 
-// Each set of adapters is loaded only on its own platform: neither can be evaluated on the other.
-const adapters =
-  Platform.OS === 'web'
-    ? require('./browser/createBrowserAdapters').createBrowserAdapters()
-    : require('./createPhoneAdapters').createPhoneAdapters();
+function createDevApp(adapters) {
+  return createApp({ ...adapters, WelcomeAccessory: DevSignIn });
+}
 
-registerRootComponent(createApp({ ...adapters, WelcomeAccessory: DevSignIn }));
+if (Platform.OS === 'web') {
+  const { createBrowserAdapters } = require('./browser/createBrowserAdapters');
+  registerRootComponent(createDevApp(createBrowserAdapters()));
+} else {
+  // The native PDF view cannot be bundled for a browser, and Metro bundles import() only on demand.
+  const PhoneApp = lazy(async () => {
+    const { createPhoneAdapters } = await import('./createPhoneAdapters');
+    return { default: createDevApp(createPhoneAdapters()) };
+  });
+  registerRootComponent(() => (
+    <Suspense>
+      <PhoneApp />
+    </Suspense>
+  ));
+}
