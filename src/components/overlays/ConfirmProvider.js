@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -9,14 +9,23 @@ import { ThemedModal } from './ThemedModal';
 const ConfirmContext = createContext(null);
 
 /**
- * Returns confirm({title, message, confirmLabel, cancelLabel, destructive}), which resolves to a
- * boolean after the dialog has closed. A null cancelLabel leaves only the confirm button.
+ * Returns confirm({title, message, content, confirmLabel, cancelLabel, destructive}), which resolves
+ * to a boolean after the dialog has closed. `content` is an element shown under the message.
+ * A null cancelLabel leaves only the confirm button.
  */
 export function useConfirm() {
   return useContext(ConfirmContext);
 }
 
-function ConfirmDialog({ title, message, confirmLabel, cancelLabel, destructive, onAnswered }) {
+function ConfirmDialog({
+  title,
+  message,
+  content,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  onAnswered,
+}) {
   const { t } = useTranslation();
   const [answer, setAnswer] = useState(null);
   const recordAnswer = (isConfirmed) => setAnswer((firstAnswer) => firstAnswer ?? isConfirmed);
@@ -28,13 +37,16 @@ function ConfirmDialog({ title, message, confirmLabel, cancelLabel, destructive,
       animationOut="fadeOut"
       onClose={() => recordAnswer(false)}
       onClosed={() => onAnswered(answer)}
-      className="items-center justify-center p-6"
+      className="items-center justify-center px-6 py-16"
     >
-      <View className="w-full max-w-sm gap-2 rounded-sheet bg-surface p-5">
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        {Boolean(message) && <Text color="muted">{message}</Text>}
+      <View className="w-full max-w-sm shrink gap-2 rounded-sheet bg-surface p-5">
+        <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2">
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {Boolean(message) && <Text color="muted">{message}</Text>}
+          {content}
+        </ScrollView>
         <View className="mt-3 gap-2">
           <Button
             label={confirmLabel ?? t('actions.confirm')}
