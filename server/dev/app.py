@@ -7,6 +7,7 @@ from pydantic import SecretStr
 
 from dev.clock import OffsetClock
 from dev.control_routes import create_control_blueprint
+from dev.demo.routes import create_demo_blueprint
 from dev.email_routes import create_email_blueprint
 from dev.fake_push import FakePush
 from dev.job_loop import JobLoop
@@ -49,6 +50,7 @@ def create_dev_server(database_url: str, files_directory: Path, sink: SmtpSink) 
     serve_live_updates(app, socketio)
     CORS(app, expose_headers=["Sync-Version", "Content-Disposition"], max_age=600)
     app.register_blueprint(sign_in_blueprint)
+    app.register_blueprint(create_demo_blueprint(clock))
     app.register_blueprint(create_email_blueprint(sink))
     app.register_blueprint(create_control_blueprint(clock, job_loop, push))
     return DevServer(app, job_loop)

@@ -75,6 +75,7 @@ def build_period(lease: Lease, month: str) -> RentPeriod:
         landlord_id=lease.landlord_id,
         lease_id=lease.id,
         month=month,
+        adjustments=[],
         total_cents=values.rent_cents + values.charges_cents,
         **asdict(values),
     )

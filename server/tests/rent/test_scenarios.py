@@ -69,8 +69,8 @@ def test_receipt_prints_both_payment_dates(api: RentApi, clock: FrozenClock) -> 
 
     text = api.get_pdf_text(api.create_document(period))
 
-    assert "3 March 2027 Transfer €512.30" in text
-    assert "12 March 2027 Transfer €337.90" in text
+    assert "3 March 2027 Bank transfer €512.30" in text
+    assert "12 March 2027 Bank transfer €337.90" in text
 
 
 def test_three_months_paid_at_once_give_three_receipts_and_no_notice(api: RentApi) -> None:
