@@ -29,6 +29,10 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
+    // Plain HTTP is allowed only on the local network, where the dev server runs.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     privacyManifests: privacyManifest,
   },
 

@@ -64,6 +64,8 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
+        { property: 'formatToParts', message: 'Hermes on iOS lacks NumberFormat.formatToParts.' },
+        { property: 'throwIfAborted', message: 'React Native has only AbortSignal.aborted.' },
         { property: 'toSorted', message: 'Hermes lacks toSorted: use [...array].sort().' },
       ],
     },

@@ -12,7 +12,7 @@ function readJson(relativePath) {
   return JSON.parse(fs.readFileSync(path.join(outputDirectory, relativePath), 'utf8'));
 }
 
-// Hermes's compiler is published for x86-64 only, so the bundles stay JavaScript.
+// Hermes's compiler is not published for Linux on Arm, so the bundles stay JavaScript.
 const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
 const exportOptions = ['--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
 execFileSync('npx', ['expo', 'export', ...platformOptions, ...exportOptions], {

@@ -9,6 +9,9 @@ const { screenshotDirectory } = require('./paths');
 const TRANSITION_DURATION_MS = 450;
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
+// react-native-web leaves aria-modal on a modal that another one covers, but removes its role.
+const COVERED_MODAL_SELECTOR = '[aria-modal]:not([role])';
+
 const setLanguage = (page, language) =>
   page.evaluate((value) => window.preview.changeLanguage(value), language);
 
@@ -38,6 +41,7 @@ async function checkAccessibility(page, name) {
   // The legacy mode analyses in the page itself instead of opening another one.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .exclude(COVERED_MODAL_SELECTOR)
     .options({ resultTypes: ['violations'] })
     .analyze();
   const findings = violations
