@@ -43,16 +43,18 @@ export function FormScreen({
   ...screenProps
 }) {
   const { t } = useTranslation();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const runUnguarded = useUnsavedChangesGuard(isDirty);
   const { submit, submitError } = useFormSubmit(form, (values) =>
     runUnguarded(() => onSubmit(values)),
   );
 
+  // An invalid picker takes no focus, so its error can be out of view.
+  const hint = Object.keys(errors).length > 0 ? t('checkFields') : footerHint;
   const footer = (
     <>
       {submitError && <Notice tone="late" message={getErrorMessage(submitError, errorNamespace)} />}
-      <FooterActions hint={footerHint}>
+      <FooterActions hint={hint}>
         <Button label={submitLabel ?? t('actions.save')} loading={isSubmitting} onPress={submit} />
       </FooterActions>
     </>

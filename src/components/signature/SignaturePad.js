@@ -60,11 +60,7 @@ export function SignaturePad({ ref, caption, height = 240, onChange, onDrawingCh
 
   useImperativeHandle(ref, () => ({
     clear: () => replaceStrokes([]),
-    exportPng: () =>
-      new Promise((resolve) => {
-        // iOS wraps base64 in lines of 64 characters.
-        exportRef.current.toDataURL((base64) => resolve(base64.replace(/\s/g, '')));
-      }),
+    exportPng: () => new Promise((resolve) => exportRef.current.toDataURL(resolve)),
   }));
 
   // Android's locationX and locationY jump when the finger leaves the pad; page coordinates do not.
