@@ -20,7 +20,7 @@ def create_api() -> APIFlask:
         version="1.0.0",
         spec_path=None,
         docs_path=None,
-        static_folder=None,
+        static_folder=None,  # type: ignore[arg-type]  # Flask accepts None.
     )
     app.request_class = ApiRequest
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint
@@ -14,7 +15,7 @@ from quitus.sync.versions import lock_landlord
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
-FILE_RESPONSE = {
+FILE_RESPONSE: Any = {
     "description": "The stored bytes",
     "content": {mime_type: {} for mime_type in MIME_TYPES.values()},
 }
