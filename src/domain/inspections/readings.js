@@ -21,14 +21,21 @@ export const KEY_KINDS = [
 ];
 
 const READING_PATTERN = /^(\d+([.,]\d{0,3})?|[.,]\d{1,3})$/;
+const WHOLE_GROUPED_PATTERN = /^[1-9]\d{0,2}([.,]\d{3})+$/;
+const DECIMAL_GROUPED_PATTERN = /^\d{1,3}((,\d{3})+\.|(\.\d{3})+,)\d*$/;
+
+function removeGrouping(digits, unit) {
+  if (unit === 'kWh' && WHOLE_GROUPED_PATTERN.test(digits)) return digits.replace(/[.,]/g, '');
+  return DECIMAL_GROUPED_PATTERN.test(digits) ? digits.replace(/[.,](?=.*[.,])/g, '') : digits;
+}
 
 /**
- * Parses a reading such as `18 420`, `0312,4` or `312.4 m3`. A comma or a point is always the
- * decimal separator, since water and gas meters show three decimals.
+ * Parses a reading such as `18 420`, `0312,4` or `1,312.4 m3`. `18,420` is a whole number of kWh,
+ * but has three decimals in m³, as water and gas meters do.
  * @returns {number | null} null when `text` is not a reading
  */
-export function parseMeterReading(text) {
-  const digits = text.replace(/\s/g, '').replace(/(kwh|m3|m³)$/i, '');
+export function parseMeterReading(text, unit) {
+  const digits = removeGrouping(text.replace(/\s/g, '').replace(/(kwh|m3|m³)$/i, ''), unit);
   if (!READING_PATTERN.test(digits)) return null;
   const reading = Number(digits.replace(',', '.'));
   return reading <= MAX_METER_READING ? reading : null;

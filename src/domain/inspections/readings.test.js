@@ -11,16 +11,25 @@ test.each([
   ['312,', 312],
   [',5', 0.5],
   ['0', 0],
+  ['1,312.4', 1312.4],
+  ['1.312,4', 1312.4],
 ])('parses the reading %j', (text, expected) => {
-  expect(parseMeterReading(text)).toBe(expected);
+  expect(parseMeterReading(text, 'm³')).toBe(expected);
 });
 
 test.each(['', ',', 'abc', '-4', '1.2.3', '1,2345', '1e5', '10000000000'])(
   'rejects the reading %j',
   (text) => {
-    expect(parseMeterReading(text)).toBeNull();
+    expect(parseMeterReading(text, 'm³')).toBeNull();
   },
 );
+
+test.each([
+  ['kWh', 18420],
+  ['m³', 18.42],
+])('reads 18,420 in %s as %d', (unit, expected) => {
+  expect(parseMeterReading('18,420', unit)).toBe(expected);
+});
 
 test('the difference is exact to three decimals', () => {
   const thousandths = fc.integer({ min: 0, max: 999_999_999 });

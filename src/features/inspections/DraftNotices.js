@@ -4,16 +4,16 @@ import { useSelector } from 'react-redux';
 
 import { Notice } from '../../components';
 import { getAddendumDeadline } from '../../domain/inspections/signing';
-import { useFormatters } from '../../hooks/useFormatters';
 import { selectRecord } from '../../sync';
 import { RejectedNotice } from '../sync/RejectedNotice';
 import { selectEntryOf } from './selectors';
+import { useInlineDate } from './useInlineDate';
 
 /** Tells what is particular about a draft: a conflict, signatures already given, its entry report. */
 export function DraftNotices({ inspection }) {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
+  const formatDate = useInlineDate();
   const entry = useSelector((state) => selectEntryOf(state, inspection));
   const original = useSelector((state) =>
     selectRecord(state, 'inspections', inspection.conflictOfId),

@@ -6,10 +6,10 @@ import { useSelector } from 'react-redux';
 
 import { Chip, ProgressBar, Row, Text } from '../../components';
 import { getProgress } from '../../domain/inspections/progress';
-import { useFormatters } from '../../hooks/useFormatters';
 import { selectRecordSyncState } from '../../sync';
 import { getReportType, ICON_BY_REPORT_TYPE, joinDetails } from './labels';
 import { isSigned, selectTenantSummary } from './selectors';
+import { useInlineDate } from './useInlineDate';
 
 function getStatusChip(inspection, syncState) {
   if (syncState === 'rejected') return { status: 'rejected', tone: 'late', icon: 'alert-circle' };
@@ -40,7 +40,7 @@ function DraftProgress({ inspection }) {
 export const InspectionRow = memo(function InspectionRow({ inspection }) {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
+  const formatDate = useInlineDate();
   const tenantSummary = useSelector((state) => selectTenantSummary(state, inspection));
   const syncState = useSelector((state) => selectRecordSyncState(state, inspection.id));
   const reportType = getReportType(inspection);

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Notice, Row, RowGroup, SwitchRow } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
 import { ICON_BY_REPORT_TYPE } from './labels';
 import {
   selectLastReport,
@@ -10,11 +9,12 @@ import {
   selectLeaseProperty,
   selectSignedEntry,
 } from './selectors';
+import { useInlineDate } from './useInlineDate';
 
 /** Shows what the lease's earlier reports mean for a new inspection of `kind`. */
 export function LeaseSituation({ leaseId, kind, copiesLastReport, ...handlers }) {
   const { t } = useTranslation('inspections');
-  const { formatDate } = useFormatters();
+  const formatDate = useInlineDate();
   const entry = useSelector((state) => selectSignedEntry(state, leaseId));
   const existing = useSelector(
     (state) =>

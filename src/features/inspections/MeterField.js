@@ -24,9 +24,10 @@ export function MeterField({ inspection, kind, entryReading, autoFocus, editDraf
   const target = { meterKind: kind };
   // Unreadable text is saved as no reading, so that a truncated number is never signed.
   const textProps = useTypedText(formatMeterInput(reading, language), (text) =>
-    editDraft((draft) => setMeterReading(draft, kind, parseMeterReading(text))),
+    editDraft((draft) => setMeterReading(draft, kind, parseMeterReading(text, unit))),
   );
-  const isInvalid = textProps.value.trim() !== '' && parseMeterReading(textProps.value) === null;
+  const isInvalid =
+    textProps.value.trim() !== '' && parseMeterReading(textProps.value, unit) === null;
 
   return (
     <View className="gap-1.5">

@@ -8,7 +8,7 @@ import { ICON_BY_METER_KIND } from './labels';
 
 function Tile({ icon, label, value, caption, onPress }) {
   const { t } = useTranslation('inspections');
-  const text = value ?? t('common:actions.add');
+  const text = value ?? t('meters.enter');
   return (
     <Pressable
       role="button"

@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 
 import { Card, ProgressBar, Text } from '../../components';
 import { getProgress } from '../../domain/inspections/progress';
-import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from './labels';
 import { selectLeaseProperty, selectTenantSummary } from './selectors';
+import { useInlineDate } from './useInlineDate';
 
 export function OverviewProgress({ inspection }) {
   const { t } = useTranslation('inspections');
@@ -31,7 +31,7 @@ export function OverviewProgress({ inspection }) {
 
 /** The card that overlaps the band: the property, the tenants, the date and a status `chip`. */
 export function OverviewCard({ inspection, chip, children }) {
-  const { formatDate } = useFormatters();
+  const formatDate = useInlineDate();
   const label = useSelector((state) => selectLeaseProperty(state, inspection.leaseId)?.label);
   const tenantSummary = useSelector((state) => selectTenantSummary(state, inspection));
 

@@ -40,8 +40,8 @@ export function RoomsSection({ rooms, editDraft, onOpenRoom }) {
     return { icon, label: t('room.other'), onPress };
   }
 
-  const addableTypes = ROOM_TYPES.filter(
-    (type) => type !== 'inventory' || !rooms.some(isInventory),
+  const presetTypes = ROOM_TYPES.filter(
+    (type) => type !== 'other' && (type !== 'inventory' || !rooms.some(isInventory)),
   );
 
   return (
@@ -64,7 +64,7 @@ export function RoomsSection({ rooms, editDraft, onOpenRoom }) {
       <ActionMenu
         visible={typeSheet.visible}
         title={t('room.add')}
-        actions={addableTypes.map(buildTypeAction)}
+        actions={['other', ...presetTypes].map(buildTypeAction)}
         onClose={typeSheet.close}
       />
       <RoomMenu sheet={menuSheet} nameSheet={nameSheet} rooms={rooms} editDraft={editDraft} />

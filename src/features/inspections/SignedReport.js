@@ -12,7 +12,6 @@ import {
   Text,
 } from '../../components';
 import { getAddendumDeadline } from '../../domain/inspections/signing';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { DocumentRow, selectDocumentSendState } from '../documents';
 import { DocumentFooter } from '../documents/DocumentFooter';
@@ -21,6 +20,7 @@ import { getReportType, ICON_BY_REPORT_TYPE } from './labels';
 import { OverviewCard } from './OverviewCard';
 import { ReportScreen } from './report/ReportScreen';
 import { selectInspectionDocument, selectLatestInspection, selectSignedEntry } from './selectors';
+import { useInlineDate } from './useInlineDate';
 import { useOpenNewInspection } from './useOpenNewInspection';
 import { useStartInspection } from './useStartInspection';
 
@@ -28,7 +28,7 @@ import { useStartInspection } from './useStartInspection';
 function EntryActions({ inspection }) {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
+  const formatDate = useInlineDate();
   const today = useToday();
   const openNewInspection = useOpenNewInspection();
   const startInspection = useStartInspection((inspectionId) =>

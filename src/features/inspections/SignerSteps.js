@@ -24,7 +24,7 @@ export function SignerSteps({ signers, currentSigner, onSelect }) {
               role="button"
               aria-label={t(`signature.steps.${state}`, { name: signer.name })}
               disabled={state !== 'waiting'}
-              className="min-h-11 max-w-full justify-center active:opacity-70"
+              className="min-h-11 max-w-[46%] justify-center active:opacity-70"
               onPress={() => onSelect(signer)}
             >
               <Chip {...chip} label={signer.name} />

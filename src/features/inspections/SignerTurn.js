@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   Button,
@@ -20,6 +20,9 @@ import { getProgress } from '../../domain/inspections/progress';
 import { joinDetails } from './labels';
 import { RepresentativeSheet } from './RepresentativeSheet';
 import { useSheet } from './useSheet';
+
+// The pad captures drags, so on a short phone it shrinks to keep the checkbox in view.
+const MIN_HEIGHT_FOR_TALL_PAD = 780;
 
 function ReadReportCard({ inspection }) {
   const { t } = useTranslation('inspections');
@@ -55,6 +58,7 @@ function getHintKey({ hasSignature, isApproved, isLast }) {
 /** One person's turn. Mount it with a key per signer, so that nothing carries over to the next. */
 export function SignerTurn({ inspection, signer, greetingName, isLast, steps, onSign }) {
   const { t } = useTranslation('inspections');
+  const { height: windowHeight } = useWindowDimensions();
   const padRef = useRef(null);
   const representativeSheet = useSheet();
   const [representative, setRepresentative] = useState(null);
@@ -110,7 +114,7 @@ export function SignerTurn({ inspection, signer, greetingName, isLast, steps, on
       <SignaturePad
         ref={padRef}
         caption={caption}
-        height={240}
+        height={windowHeight < MIN_HEIGHT_FOR_TALL_PAD ? 150 : 240}
         onChange={setHasSignature}
         onDrawingChange={setIsDrawing}
       />

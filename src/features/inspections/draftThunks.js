@@ -10,9 +10,11 @@ import {
 } from '../../sync';
 import { buildSaveOperation, buildStartOperation, buildSubject } from './operations';
 import {
+  isSigned,
   selectDraft,
   selectInspection,
   selectLastReport,
+  selectLeaseInspections,
   selectLeaseProperty,
   selectSignedEntry,
 } from './selectors';
@@ -31,12 +33,20 @@ function buildFirstDraft(state, { leaseId, kind, format, date, copiesLastReport,
   return buildEntryDraft({ ...options, lastReport });
 }
 
-/** Creates a draft and resolves to its id. An exit or an addendum needs a signed entry report. */
+/**
+ * Creates a draft and resolves to its id. An exit or an addendum needs a signed entry report.
+ * The lease's unfinished paper report or addendum is resumed instead of being created again.
+ */
 export const startInspection =
   ({ format = 'full', ...options }) =>
   async (dispatch, getState, { adapters: { crypto, clock } }) => {
     const state = getState();
     const { leaseId, kind } = options;
+    const resumedDraft = selectLeaseInspections(state, leaseId).find(
+      (other) => format !== 'full' && other.format === format && !isSigned(other),
+    );
+    if (resumedDraft) return resumedDraft.id;
+
     const refersToEntry = kind === 'exit' || format === 'addendum';
     const inspection = {
       id: crypto.createUuid(),

@@ -35,6 +35,15 @@ async function startEntry() {
 
 const appendRemark = (text) => (draft) => ({ ...draft, remarks: draft.remarks + text });
 
+test('an unfinished paper report is resumed', async () => {
+  const { lease, records } = buildRental();
+  const { store } = createTestStore({ records });
+  const options = { leaseId: lease.id, kind: 'entry', format: 'paper', date: '2027-04-01' };
+  const firstId = await store.dispatch(startInspection(options));
+
+  expect(await store.dispatch(startInspection(options))).toBe(firstId);
+});
+
 describe('editing', () => {
   test('keystrokes that overlap are all applied, in order', async () => {
     const { editDraft, getInspection } = await startEntry();

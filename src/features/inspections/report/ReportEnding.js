@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, RowGroup, SectionHeader, Text } from '../../../components';
 import { useFileUri } from '../../../hooks/useFileUri';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { PhotoStrip } from '../PhotoStrip';
+import { useInlineDate } from '../useInlineDate';
 import { Fact } from './ReportFacts';
 
 function SignatureRow({ signature }) {
   const { t } = useTranslation('inspections');
-  const { formatDate } = useFormatters();
+  const formatDate = useInlineDate();
   const uri = useFileUri(signature.signatureUrl);
   const { name, role, representative, signedOn, signedTime } = signature;
 
@@ -43,7 +43,7 @@ function SignatureRow({ signature }) {
 /** What follows the rooms: remarks, attached photos and, in a document's snapshot, signatures. */
 export function ReportEnding({ content }) {
   const { t } = useTranslation('inspections');
-  const { formatDate } = useFormatters();
+  const formatDate = useInlineDate();
   const { remarks, addenda, photos, format, signatures = [] } = content;
 
   return (

@@ -1,0 +1,121 @@
+const { randomUUID } = require('node:crypto');
+
+const { expect } = require('@playwright/test');
+
+const { drawSignature } = require('./gestures');
+
+/** The steps of an inspection, as a landlord performs them. */
+class InspectionFlow {
+  constructor(app) {
+    this.app = app;
+    this.page = app.page;
+  }
+
+  getButton(name) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Screens lower in the stack stay in the page, so only visible text counts. */
+  getText(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getCondition(itemName, condition) {
+    return this.page
+      .getByRole('radiogroup', { name: itemName, exact: true })
+      .getByRole('radio', { name: condition });
+  }
+
+  getRow(title) {
+    return this.page.getByRole('button').filter({ has: this.page.getByText(title, { exact: true }) });
+  }
+
+  press(name) {
+    return this.getButton(name).click();
+  }
+
+  /** Chooses an action in the open menu, and waits until the menu has closed. */
+  async chooseAction(label) {
+    await this.getRow(label).last().click();
+    await expect(this.page.getByRole('dialog').getByText(label, { exact: true })).toBeHidden();
+  }
+
+  async start(lease) {
+    await this.app.navigate('NewInspection', { leaseId: lease.id });
+    await this.press('Start the inspection');
+    await expect(this.getText('Draft saved')).toBeVisible();
+  }
+
+  async addComment(itemName, comment) {
+    const input = this.page.getByRole('textbox', { name: `Comment: ${itemName}` });
+    const openButton = this.getButton(`Add a comment: ${itemName}`);
+    await expect(input.or(openButton)).toBeVisible();
+    if (await openButton.isVisible()) await openButton.click();
+    await input.fill(comment);
+  }
+
+  /** Adds `photoCount` photos to an item, a meter or a report that has none yet. */
+  async addPhotos(title, photoCount) {
+    await this.press(`Add a photo: ${title}`);
+    await this.app.choosePhotos(this.getRow('Choose from the library'), photoCount);
+    await expect(this.getButton(`${title}, photo ${photoCount}`)).toBeVisible({ timeout: 20_000 });
+  }
+
+  async openSummary() {
+    await this.press('More actions');
+    await this.chooseAction('Review and sign');
+  }
+
+  /** From the editor, marks the unchecked items good or unchanged and opens the signatures. */
+  async openSignatures() {
+    await this.openSummary();
+    await this.page.getByRole('button', { name: /^Mark the rest/ }).click();
+    await this.press('Go to signatures');
+  }
+
+  async drawAndApprove() {
+    await drawSignature(this.page.getByTestId('signature-pad'));
+    await this.page.getByRole('checkbox', { name: 'Read and approved' }).click();
+  }
+
+  async signAs(name) {
+    const heading = this.getText(`${name}, it’s your turn`);
+    await expect(heading).toBeVisible();
+    await this.drawAndApprove();
+    await this.page.getByRole('button', { name: /^Sign and/ }).click();
+    await expect(heading).toBeHidden();
+  }
+
+  async signAsLandlordAndTenant() {
+    await this.signAs('Claire Moreau');
+    await this.signAs('Léa');
+    await expect(this.getButton('Open the PDF')).toBeVisible();
+  }
+
+  /** From the editor, changes the remarks offline while another phone changes them too. */
+  async editOnBothPhones(landlord) {
+    await this.app.synchronize();
+    await this.app.goOffline();
+    await this.page.getByRole('textbox', { name: 'General remarks' }).fill('From this phone');
+    const [stored] = await landlord.getRecords('inspections');
+    const { id, status, signedAt, contentHash, conflictOfId, version, ...draft } = stored;
+    await landlord.api.patch(`/inspections/${id}`, {
+      ...draft,
+      baseVersion: version,
+      version: randomUUID(),
+      remarks: 'From the other phone',
+    });
+    await this.app.goOnline();
+    await expect(this.getText('This is a second draft')).toBeVisible();
+  }
+
+  /** Resolves to the text of the report's PDF, as the phone renders it. */
+  async readPdf() {
+    await this.press('Open the PDF');
+    const pages = this.page.getByTestId('pdf-page');
+    await expect(pages.first()).toBeVisible({ timeout: 60_000 });
+    return (await pages.allTextContents()).join(' ').replace(/\s+/g, ' ');
+  }
+}
+
+module.exports = { InspectionFlow };
