@@ -108,3 +108,11 @@ def test_pages_cover_every_record_once(client: ApiClient) -> None:
 
     assert sorted(item["id"] for item in first_page["items"] + last_page["items"]) == sorted(ids)
     assert last_page["nextCursor"] is None
+
+
+def test_empty_reply_has_a_sync_version_and_no_content_type(client: ApiClient) -> None:
+    created = client.post("/properties", json=build_property_request()).json
+
+    response = client.delete(f"/properties/{created['id']}")
+
+    assert (response.headers["Sync-Version"], response.content_type) == ("3", None)

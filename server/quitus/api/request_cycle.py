@@ -49,7 +49,7 @@ def get_bearer_token() -> str:
 def register_request_cycle(app: Flask) -> None:
     app.before_request(begin_request)
     app.after_request(commit_request)
-    app.after_request(add_privacy_headers)
+    app.after_request(set_common_headers)
 
 
 def begin_request() -> Response | None:
@@ -89,7 +89,10 @@ def commit_request(response: Response) -> Response:
     return response
 
 
-def add_privacy_headers(response: Response) -> Response:
+def set_common_headers(response: Response) -> Response:
     response.headers["Cache-Control"] = "no-store"
     response.headers["X-Content-Type-Options"] = "nosniff"
+    if response.status_code == 204:
+        # Flask defaults to text/html, which the app takes for a captive portal.
+        response.headers.remove("Content-Type")
     return response
