@@ -51,13 +51,13 @@ function LeaseDetail({ lease }) {
 
   return (
     <Screen
-      title={property?.label ?? t('detail.title')}
+      title={t('detail.title')}
       actions={headerActions}
       footer={footer}
       overlap
       onRefresh={() => dispatch(synchronize())}
     >
-      <LeaseSummaryCard lease={lease} />
+      <LeaseSummaryCard lease={lease} property={property} />
       <LeaseRejection leaseId={lease.id} />
       <PendingBanner />
       <PeriodLedger leaseId={lease.id} onAddEarlierMonths={actions.addEarlierMonths?.onPress} />

@@ -1,14 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPayment, buildRental } from '../../../test/factories';
+import { fillField, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { selectOperations } from '../../sync';
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const typeRent = (text) => fireEvent.changeText(screen.getByLabelText('Rent'), text);
-
-function pickDate(name, date) {
-  pressButton(name);
+async function pickDate(name, date) {
+  await pressButton(name);
   fireEvent(screen.getByTestId('date-picker'), 'confirm', date);
 }
 
@@ -29,8 +27,8 @@ describe('a new lease', () => {
   test('is saved with the default schedule and no automatic sending', async () => {
     const { store } = await renderNewLeaseForm();
 
-    typeRent('850,50');
-    pressButton('Save lease');
+    fillField('Rent', '850,50');
+    await pressButton('Save lease');
 
     expect(await waitForRequestBody(store)).toMatchObject({
       rentCents: 85050,
@@ -46,7 +44,7 @@ describe('a new lease', () => {
   test('names each missing field', async () => {
     await renderApp({ route: ['LeaseForm'] });
 
-    pressButton('Save lease');
+    await pressButton('Save lease');
 
     expect(await screen.findByText('Choose a property.')).toBeOnTheScreen();
     expect(screen.getByText('Add at least one tenant.')).toBeOnTheScreen();
@@ -55,10 +53,10 @@ describe('a new lease', () => {
 
   test('refuses a start date after the end date, along with other errors', async () => {
     await renderNewLeaseForm();
-    pickDate(/^End date/, '2027-05-31');
-    pickDate(/^Start date/, '2027-06-01');
+    await pickDate(/^End date/, '2027-05-31');
+    await pickDate(/^Start date/, '2027-06-01');
 
-    pressButton('Save lease');
+    await pressButton('Save lease');
 
     expect(await screen.findByText('The end date must be after the start date.')).toBeOnTheScreen();
   });
@@ -75,8 +73,8 @@ describe('a new lease', () => {
 describe('an edited rent', () => {
   async function saveRent({ lease, records }) {
     const { store } = await renderApp({ records, route: ['LeaseForm', { leaseId: lease.id }] });
-    typeRent('820');
-    pressButton('Save');
+    fillField('Rent', '820');
+    await pressButton('Save');
     return waitForRequestBody(store);
   }
 

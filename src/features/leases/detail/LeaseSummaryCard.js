@@ -8,7 +8,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { selectCurrentTenants, selectCurrentTerm } from '../leaseSelectors';
 import { LeaseStatusChip } from '../LeaseStatusChip';
 
-export function LeaseSummaryCard({ lease }) {
+export function LeaseSummaryCard({ lease, property }) {
   const { t } = useTranslation('leases');
   const { formatCents, formatDate, formatDayOfMonth } = useFormatters();
   const term = useSelector((state) => selectCurrentTerm(state, lease.id));
@@ -23,7 +23,9 @@ export function LeaseSummaryCard({ lease }) {
         <LeaseStatusChip lease={lease} />
       </View>
       <Text variant="display">{formatCents(term.rentCents + term.chargesCents)}</Text>
-      <Text variant="secondary">{joinTenantNames(tenants)}</Text>
+      <Text variant="secondary">
+        {[joinTenantNames(tenants), property?.label].filter(Boolean).join(' · ')}
+      </Text>
       <Divider className="mb-2 mt-3" />
       <ValueRow label={t('fields.rent')} value={formatCents(term.rentCents)} />
       <ValueRow label={t('fields.charges')} value={formatCents(term.chargesCents)} />

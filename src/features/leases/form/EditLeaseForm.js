@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { FormCard, FormScreen, showSnackbar } from '../../../components';
+import { FormScreen, showSnackbar } from '../../../components';
 import { getTermChanges, TERM_FIELDS } from '../../../domain/leaseTerms';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useZodForm } from '../../../hooks/useZodForm';
@@ -21,21 +21,10 @@ import { LeaseFields } from './LeaseFields';
 import { getAmountValues, leaseSchema, parseAmountValues } from './leaseSchema';
 import { EffectiveDateField } from './ScheduleFields';
 
-/** Asks for the effective date once the rent, the charges or the tenants differ from term. */
-function TermChangeDate({ lease, term }) {
-  const { t } = useTranslation('leases');
-  const values = useWatch();
-  const termChanges = getTermChanges(term, {
-    tenantIds: values.tenantIds,
-    ...parseAmountValues(values),
-  });
-  if (Object.keys(termChanges).length === 0) return null;
-
-  return (
-    <FormCard>
-      <EffectiveDateField lease={{ ...lease, ...values }} hint={t('form.effectiveDateHint')} />
-    </FormCard>
-  );
+/** Whether the rent, the charges or the tenants in the form's values differ from term. */
+function hasTermChanges(term, values) {
+  const termValues = { tenantIds: values.tenantIds, ...parseAmountValues(values) };
+  return Object.keys(getTermChanges(term, termValues)).length > 0;
 }
 
 function getLeaseChanges(initialLease, { effectiveDate, ...values }) {
@@ -51,7 +40,7 @@ function getLeaseChanges(initialLease, { effectiveDate, ...values }) {
 export function EditLeaseForm({ lease }) {
   const { t } = useTranslation('leases');
   const navigation = useNavigation();
-  const { formatAmountInput } = useFormatters();
+  const { formatAmountInput, formatDate } = useFormatters();
   const saveLeaseChanges = useLeaseUpdate(lease.id);
   const term = useSelector((state) => selectCurrentTerm(state, lease.id));
   const effectiveDate = useSelector((state) => selectDefaultEffectiveDate(state, lease));
@@ -64,6 +53,9 @@ export function EditLeaseForm({ lease }) {
     ...getAmountValues(term, formatAmountInput),
     effectiveDate: isCreateRejected ? lease.startDate : effectiveDate,
   });
+
+  const typedValues = useWatch({ control: form.control });
+  const needsEffectiveDate = !isCreateRejected && hasTermChanges(initialLease, typedValues);
 
   async function saveLease(values) {
     const changes = getLeaseChanges(initialLease, values);
@@ -82,12 +74,21 @@ export function EditLeaseForm({ lease }) {
       leading="close"
       form={form}
       errorNamespace="leases"
+      footerHint={
+        needsEffectiveDate &&
+        t('form.termChangeHint', { date: formatDate(typedValues.effectiveDate) })
+      }
       onSubmit={saveLease}
     >
       <RejectedNotice recordId={lease.id} />
-      <LeaseFields isPropertyLocked={hasHistory && !isCreateRejected}>
-        {!isCreateRejected && <TermChangeDate lease={lease} term={initialLease} />}
-      </LeaseFields>
+      <LeaseFields
+        isPropertyLocked={hasHistory && !isCreateRejected}
+        effectiveDateField={
+          needsEffectiveDate && (
+            <EffectiveDateField lease={typedValues} hint={t('form.effectiveDateHint')} />
+          )
+        }
+      />
     </FormScreen>
   );
 }

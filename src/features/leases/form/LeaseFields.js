@@ -7,8 +7,8 @@ import { RentFields } from './RentFields';
 import { OptionalEndDateField, ScheduleFields } from './ScheduleFields';
 import { TenantsField } from './TenantsField';
 
-/** Every field of a lease. children follow the rent and the dates. */
-export function LeaseFields({ isPropertyLocked = false, children }) {
+/** Every field of a lease. effectiveDateField follows the amounts, and preview the dates. */
+export function LeaseFields({ isPropertyLocked = false, effectiveDateField, preview }) {
   const { t } = useTranslation('leases');
   return (
     <>
@@ -19,10 +19,11 @@ export function LeaseFields({ isPropertyLocked = false, children }) {
       <SectionHeader title={t('form.rentSection')} />
       <FormCard>
         <RentFields />
+        {effectiveDateField}
         <ScheduleFields />
         <OptionalEndDateField />
       </FormCard>
-      {children}
+      {preview}
       <SectionHeader title={t('autoSend.title')} />
       <AutoSendFields hasLeadDaysField />
     </>

@@ -34,9 +34,7 @@ export function NewLeaseForm({ propertyId, tenantId }) {
       errorNamespace="leases"
       onSubmit={saveLease}
     >
-      <LeaseFields>
-        <FirstPeriodPreview />
-      </LeaseFields>
+      <LeaseFields preview={<FirstPeriodPreview />} />
       {earlierMonthsSheet}
     </FormScreen>
   );

@@ -1,31 +1,23 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import { FormSheet } from '../../../components';
-import { buildTermChange, getTermOn } from '../../../domain/leaseTerms';
-import { useZodForm } from '../../../hooks/useZodForm';
 import { tenantChangeSchema } from '../form/leaseSchema';
 import { EffectiveDateField } from '../form/ScheduleFields';
 import { TenantsField } from '../form/TenantsField';
-import { selectNextChangeDate } from '../leaseSelectors';
-import { useLeaseUpdate } from '../useLeaseUpdate';
+import { useTermChangeForm } from './useTermChangeForm';
 
 export function ChangeTenantsSheet({ lease, onClosed }) {
   const { t } = useTranslation('leases');
-  const saveLeaseChanges = useLeaseUpdate(lease.id);
-  const effectiveDate = useSelector((state) => selectNextChangeDate(state, lease));
-  const [initialTerm] = useState(getTermOn(lease, effectiveDate));
-  const form = useZodForm(tenantChangeSchema, { tenantIds: initialTerm.tenantIds, effectiveDate });
+  const { form, saveValues } = useTermChangeForm(lease, tenantChangeSchema, ({ tenantIds }) => ({
+    tenantIds,
+  }));
 
   return (
     <FormSheet
       form={form}
       title={t('actions.changeTenants')}
       errorNamespace="leases"
-      onSubmit={(values, confirm) =>
-        saveLeaseChanges(buildTermChange(initialTerm, values), confirm)
-      }
+      onSubmit={saveValues}
       onClosed={onClosed}
     >
       <TenantsField />
