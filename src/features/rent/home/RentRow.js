@@ -15,6 +15,8 @@ import { getPeriodNote } from './periodNote';
 import { SwipeAction } from './SwipeAction';
 import { useRowAction } from './useRowAction';
 
+const FAILED_RECEIPT_STATES = ['failed', 'bounced', 'rejected'];
+
 // Every value is a primitive or a stable record, so a change to another period renders nothing.
 function selectRowData(state, rentPeriodId) {
   const period = selectRentPeriod(state, rentPeriodId);
@@ -38,8 +40,8 @@ function RentRowContent({ data, viewedMonth }) {
   const { language, formatCents } = useFormatters();
   const navigation = useNavigation();
   const action = useRowAction(period, receiptState);
-  const showsMonth = period.month !== viewedMonth;
-  const note = getPeriodNote({ ...data, showsMonth }, { t, language, today });
+  const note = getPeriodNote(data, { t, language, today, viewedMonth });
+  const hasProblem = data.isRejected || FAILED_RECEIPT_STATES.includes(receiptState);
   const amount = formatCents(period.totalCents);
   const statusLabel = t(`common:rentStatus.${status}`);
 
@@ -50,12 +52,18 @@ function RentRowContent({ data, viewedMonth }) {
         leading={<Avatar initials={initials} />}
         title={title}
         subtitle={
-          <Text variant="secondary">
-            {propertyLabel} ·{' '}
-            <Text variant="secondary" color={note.isProblem ? 'late' : 'muted'}>
-              {note.text}
+          // Two texts, so that a narrow row wraps between the label and the note.
+          <View className="flex-row flex-wrap">
+            <View className="max-w-full flex-row">
+              <Text variant="secondary" numberOfLines={1} className="shrink">
+                {propertyLabel}
+              </Text>
+              <Text variant="secondary">{'\u00a0·\u00a0'}</Text>
+            </View>
+            <Text variant="secondary" color={hasProblem ? 'late' : 'muted'} className="shrink">
+              {note}
             </Text>
-          </Text>
+          </View>
         }
         trailing={
           <View className="items-end gap-1">
@@ -69,7 +77,7 @@ function RentRowContent({ data, viewedMonth }) {
         onPress={() =>
           !isSwiping.get() && navigation.navigate('RentPeriodDetail', { rentPeriodId: period.id })
         }
-        accessibilityLabel={[title, propertyLabel, amount, statusLabel, note.text].join(', ')}
+        accessibilityLabel={[title, propertyLabel, amount, statusLabel, note].join(', ')}
         accessibilityActions={action ? [{ name: 'advance', label: action.label }] : []}
         onAccessibilityAction={() => action.run()}
       />

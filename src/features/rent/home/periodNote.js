@@ -1,13 +1,5 @@
-import {
-  countDaysBetween,
-  formatDate,
-  formatMonth,
-  getMonth,
-  getYear,
-} from '../../../domain/dates';
+import { countDaysBetween, formatDate, formatMonth, getYear } from '../../../domain/dates';
 import { formatCents } from '../../../domain/money';
-
-const FAILED_RECEIPT_STATES = ['failed', 'bounced', 'rejected'];
 
 function describeDueDate({ dueDate, status }, { t, language, today }) {
   const dayCount = countDaysBetween(today, dueDate);
@@ -17,26 +9,26 @@ function describeDueDate({ dueDate, status }, { t, language, today }) {
   return t('row.dueOn', { date: formatDate(dueDate, language, 'short') });
 }
 
-function describeProgress(period, receiptState, context) {
-  const { t, language, today } = context;
+/** Returns null for a period on which nothing has happened yet. */
+function describeProgress({ period, receiptState, isRejected }, { t, language }) {
+  if (isRejected) return t('row.rejected');
   if (period.excessCents > 0) {
     return t('row.toRefund', { amount: formatCents(period.excessCents, language) });
   }
   if (period.status === 'paid') return t(`row.receipt.${receiptState}`);
-  if (period.paidCents > 0) {
-    return t('row.left', { amount: formatCents(period.balanceCents, language) });
-  }
-  return period.month < getMonth(today) ? null : describeDueDate(period, context);
+  if (period.paidCents === 0) return null;
+  return t('row.left', { amount: formatCents(period.balanceCents, language) });
 }
 
-/** Returns the words after the property's label on a row, and whether they report a problem. */
-export function getPeriodNote({ period, receiptState, isRejected, showsMonth }, context) {
-  const { t, language, today } = context;
+/** Returns the words that follow the property's label on a row of `context.viewedMonth`. */
+export function getPeriodNote(rowData, context) {
+  const { period } = rowData;
+  const { language, today, viewedMonth } = context;
+  const progress = describeProgress(rowData, context);
+  if (period.month === viewedMonth) return progress ?? describeDueDate(period, context);
+
   const monthStyle = getYear(period.periodStart) === getYear(today) ? 'name' : 'medium';
-  const progress = isRejected ? t('row.rejected') : describeProgress(period, receiptState, context);
-  const month = (showsMonth || !progress) && formatMonth(period.month, language, monthStyle);
-  return {
-    text: [month, progress].filter(Boolean).join(' · '),
-    isProblem: isRejected || FAILED_RECEIPT_STATES.includes(receiptState),
-  };
+  const month = formatMonth(period.month, language, monthStyle);
+  if (progress) return `${month} · ${progress}`;
+  return period.month < viewedMonth ? month : describeDueDate(period, context);
 }
