@@ -1,0 +1,22 @@
+const { expect, MAIN_VARIANTS, test } = require('../support');
+const { addRefusedTenant, saveTenantForm } = require('../support/rejections');
+
+test('pending and rejected changes', async ({ page, app, landlord, capture }) => {
+  const { tenant } = await landlord.createRental();
+  await app.open(landlord);
+  await app.navigate('PendingItems');
+  await capture('sync/empty');
+
+  await addRefusedTenant(page, app);
+  await app.navigate('Home');
+  await expect(page.getByText('1 change needs your attention').first()).toBeVisible();
+  await capture('sync/home-rejected');
+
+  await app.goOffline();
+  await saveTenantForm(page, app, { tenantId: tenant.id }, { 'Phone (optional)': '0612345678' });
+  await app.navigate('PendingItems');
+  await capture('sync/pending-and-rejected', MAIN_VARIANTS);
+
+  await page.getByRole('button', { name: 'Discard', exact: true }).click();
+  await capture('sync/discard-dialog');
+});
