@@ -23,13 +23,16 @@ PLANK_LENGTH = 420
 def draw_signature(name: str) -> Image.Image:
     """Draw slanted loops of varying height, underlined, at twice the final size."""
     random = Random(name)
-    loop_heights = [400, *(random.choice([130, 170, 220, 360]) for _ in range(5))]
+    loop_count = random.randint(4, 8)
+    loop_heights = [400, *(random.choice([110, 160, 240, 380]) for _ in range(loop_count - 1))]
+    slant = random.uniform(0.05, 0.6)
     points: list[Point] = []
     for loop_index, height in enumerate(loop_heights):
         for step in range(60):
             angle = 2 * pi * step / 60
             rise = height * (1 - cos(angle)) / 2
-            x = 170 + 205 * (loop_index + step / 60) + height * 0.26 * sin(angle) + rise * 0.35
+            progress = (loop_index + step / 60) / loop_count
+            x = 170 + 1200 * progress + height * 0.26 * sin(angle) + rise * slant
             points.append((x, 520 - rise - x * 0.03))
     end_x, end_y = points[-1]
     points += [(end_x + step * 8, end_y - step**2 * 0.12) for step in range(1, 32)]
