@@ -99,10 +99,11 @@ export function selectRejectedUpdate(state, leaseId) {
 
 function selectHasSentNotice(state, rentPeriodId) {
   return selectRecordsBy(state, 'documents', 'rentPeriodId', rentPeriodId).some(
-    ({ id, kind, voidedAt }) =>
+    ({ id, kind }) =>
       kind === 'notice' &&
-      !voidedAt &&
-      selectRecordsBy(state, 'sendLogs', 'documentId', id).length > 0,
+      selectRecordsBy(state, 'sendLogs', 'documentId', id).some(
+        (sendLog) => sendLog.state !== 'cancelled',
+      ),
   );
 }
 

@@ -49,7 +49,6 @@ function listCorrectedPeriods(state, periodChanges) {
       return {
         id,
         month,
-        paidCents,
         totalCents: updatedTotalCents,
         balanceCents: Math.max(updatedTotalCents - paidCents, 0),
         excessCents: Math.max(paidCents - updatedTotalCents, 0),

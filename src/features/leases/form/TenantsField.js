@@ -53,8 +53,10 @@ function SelectedTenant({ tenant, onRemove }) {
 
 export function TenantsField() {
   const { t } = useTranslation('leases');
-  const { value: tenantIds, error, onChange } = useField('tenantIds');
-  const selectedTenants = useSelector((state) => selectTenants(state, tenantIds), shallowEqual);
+  const { value, error, onChange } = useField('tenantIds');
+  const selectedTenants = useSelector((state) => selectTenants(state, value), shallowEqual);
+  // Leaves out a tenant whom another phone deleted, so that the next edit drops that id.
+  const tenantIds = selectedTenants.map((tenant) => tenant.id);
   const options = useSelector((state) => selectRecords(state, 'tenants'))
     .filter((tenant) => !tenant.archived && !tenantIds.includes(tenant.id))
     .map((tenant) => ({

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice, Text, ValueRow } from '../../components';
+import { sumCents } from '../../domain/money';
+import { useFormatters } from '../../hooks/useFormatters';
+
+function Section({ title, children }) {
+  return (
+    <View className="gap-0.5 rounded-control bg-inset px-3.5 py-3">
+      <Text variant="secondary" weight="semibold" color="neutral">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** Shows a plan of planLeaseUpdate: the money at stake, the new amounts and the documents to void. */
+export function CorrectionSummary({ correctedPeriods, documentsToVoid }) {
+  const { t } = useTranslation('leases');
+  const { formatCents, formatMonthTitle } = useFormatters();
+  const excessCents = sumCents(correctedPeriods, 'excessCents');
+  const balanceCents = sumCents(correctedPeriods, 'balanceCents');
+
+  return (
+    <View className="gap-2 pt-1">
+      {excessCents > 0 && (
+        <Notice
+          tone="partial"
+          icon="cash-refund"
+          title={t('correction.excess', { amount: formatCents(excessCents) })}
+        />
+      )}
+      {balanceCents > 0 && (
+        <Notice
+          tone="due"
+          icon="cash-clock"
+          title={t('correction.balance', { amount: formatCents(balanceCents) })}
+        />
+      )}
+      <Section title={t('correction.periodsHeading', { count: correctedPeriods.length })}>
+        {correctedPeriods.map(({ id, month, totalCents }) => (
+          <ValueRow key={id} label={formatMonthTitle(month)} value={formatCents(totalCents)} />
+        ))}
+      </Section>
+      {documentsToVoid.length > 0 && (
+        <Section title={t('correction.documentsHeading', { count: documentsToVoid.length })}>
+          {documentsToVoid.map(({ id, kind, number }) => (
+            <ValueRow
+              key={id}
+              label={t(`documents:shortKinds.${kind}`)}
+              value={number ?? t('documents:numberPending')}
+            />
+          ))}
+        </Section>
+      )}
+    </View>
+  );
+}
