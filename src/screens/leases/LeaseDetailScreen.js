@@ -12,14 +12,13 @@ import {
 import { getLeaseStatus } from '../../domain/leases';
 import { InspectionList } from '../../features/inspections/InspectionList';
 import { AutoSendSection } from '../../features/leases/detail/AutoSendSection';
-import { LeaseRejection } from '../../features/leases/detail/LeaseRejection';
+import { LeaseSyncStatus } from '../../features/leases/detail/LeaseSyncStatus';
 import { LeaseSummaryCard } from '../../features/leases/detail/LeaseSummaryCard';
 import { PartiesSection } from '../../features/leases/detail/PartiesSection';
 import { PeriodLedger } from '../../features/leases/detail/PeriodLedger';
 import { TermHistory } from '../../features/leases/detail/TermHistory';
 import { useLeaseActions } from '../../features/leases/detail/useLeaseActions';
 import { selectLease } from '../../features/leases/leaseSelectors';
-import { PendingBanner } from '../../features/sync/PendingBanner';
 import { useToday } from '../../hooks/useToday';
 import { selectRecord, synchronize } from '../../sync';
 
@@ -58,8 +57,7 @@ function LeaseDetail({ lease }) {
       onRefresh={() => dispatch(synchronize())}
     >
       <LeaseSummaryCard lease={lease} property={property} />
-      <LeaseRejection leaseId={lease.id} />
-      <PendingBanner />
+      <LeaseSyncStatus leaseId={lease.id} />
       <PeriodLedger leaseId={lease.id} onAddEarlierMonths={actions.addEarlierMonths?.onPress} />
       {isActive && <AutoSendSection lease={lease} />}
       <PartiesSection

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Button, showErrorSnackbar } from '../../../components';
+import { selectRecordRejection } from '../../../sync';
+import { PendingBanner } from '../../sync/PendingBanner';
+import { RejectedNotice } from '../../sync/RejectedNotice';
+import { useLeaseUpdate } from '../useLeaseUpdate';
+
+/** Shows the pending banner, or else why the server refused a change of the lease and its fix. */
+export function LeaseSyncStatus({ leaseId }) {
+  const { t } = useTranslation('leases');
+  const navigation = useNavigation();
+  const saveLeaseChanges = useLeaseUpdate(leaseId);
+  const operation = useSelector((state) => selectRecordRejection(state, leaseId));
+  if (!operation) return <PendingBanner />;
+
+  const reviewDocuments = () =>
+    saveLeaseChanges({}).catch((error) => showErrorSnackbar(error, 'leases'));
+  const openForm = () => navigation.navigate('LeaseForm', { leaseId });
+  return (
+    <>
+      <RejectedNotice recordId={leaseId} />
+      {operation.rejection.code === 'documents_affected' ? (
+        <Button variant="secondary" label={t('correction.review')} onPress={reviewDocuments} />
+      ) : (
+        <Button variant="secondary" label={t('sync:rejection.fix')} onPress={openForm} />
+      )}
+    </>
+  );
+}
