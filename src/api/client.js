@@ -14,7 +14,7 @@ function throwApiError(error) {
 }
 
 function rejectHtmlReply(response) {
-  if (response.headers['content-type']?.startsWith('text/html')) {
+  if (response.data && response.headers['content-type']?.startsWith('text/html')) {
     throw new ApiError({ code: NETWORK_UNREACHABLE });
   }
   return response;

@@ -230,3 +230,13 @@ describe('operations with one mergeKey', () => {
     expect(phone.api.getWrites().map(({ body }) => body.version)).toEqual(['v2', 'v2', 'v3']);
   });
 });
+
+test('an empty 204 reply confirms the operation whatever its content type', async () => {
+  const headers = { 'content-type': 'text/html', 'sync-version': '2' };
+  phone.api.scriptReply('POST /payments', { status: 204, data: '', headers });
+  await phone.dispatch(queueCreate('payments', { id: 'payment-1' }));
+
+  await phone.dispatch(synchronize());
+
+  expect(phone.select(selectPendingItems)).toEqual([]);
+});

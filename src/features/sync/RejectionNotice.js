@@ -7,8 +7,11 @@ import { discardOperation, retryOperation, selectRecord } from '../../sync';
 import { getFixRoute } from './fixRoutes';
 import { getRejectionMessage } from './rejectionMessage';
 
-/** The reason why the server refused `operation`, with Fix, Retry and Discard. */
-export function RejectionNotice({ operation }) {
+/**
+ * The reason why the server refused `operation`, with Fix, Retry and Discard.
+ * `onFix` replaces the default Fix, which opens the record's screen.
+ */
+export function RejectionNotice({ operation, onFix }) {
   const { t } = useTranslation('sync');
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -35,8 +38,9 @@ export function RejectionNotice({ operation }) {
     },
     { label: t('discard.confirm'), onPress: confirmDiscard },
   ];
-  if (fixRoute && fixRoute[0] !== route.name) {
-    actions.unshift({ label: t('rejection.fix'), onPress: () => navigation.navigate(...fixRoute) });
+  if (onFix || (fixRoute && fixRoute[0] !== route.name)) {
+    const onPress = onFix ?? (() => navigation.navigate(...fixRoute));
+    actions.unshift({ label: t('rejection.fix'), onPress });
   }
 
   return (
