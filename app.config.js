@@ -6,7 +6,8 @@ const APPLICATION_ID = 'app.quitus.mobile';
 const BRAND_COLOR = '#F36031';
 const RELEASE_PROFILES = ['preview', 'production'];
 
-const { EAS_BUILD_PROFILE: buildProfile, QUITUS_API_URL: apiUrl } = process.env;
+const buildProfile = process.env.EAS_BUILD_PROFILE;
+const apiUrl = process.env.QUITUS_API_URL;
 
 if (RELEASE_PROFILES.includes(buildProfile) && !apiUrl?.startsWith('https://')) {
   throw new Error(`The ${buildProfile} profile needs an https:// QUITUS_API_URL, got "${apiUrl}".`);
