@@ -27,7 +27,9 @@ class InspectionFlow {
   }
 
   getRow(title) {
-    return this.page.getByRole('button').filter({ has: this.page.getByText(title, { exact: true }) });
+    return this.page
+      .getByRole('button')
+      .filter({ has: this.page.getByText(title, { exact: true }) });
   }
 
   press(name) {
