@@ -7,5 +7,8 @@ export function fillField(label, text) {
 /** Presses the button called `name`, and waits for the promises that it started. */
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not returned: it can wait on a dialog that the test answers next.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }

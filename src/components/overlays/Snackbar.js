@@ -8,7 +8,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 // Clears the tab bar and a pinned footer.
-const BOTTOM_CLEARANCE = 84;
+const BOTTOM_CLEARANCE = 72;
 
 const TONE_ICONS = {
   success: { name: 'check-circle', color: 'inverse-success' },

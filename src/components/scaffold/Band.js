@@ -86,11 +86,14 @@ export function Band({
   const insets = useSafeAreaInsets();
   const leadingButton = LEADING_BUTTONS[leading];
   return (
-    <View className="overflow-hidden bg-brand pb-3" style={{ paddingTop: insets.top + 8 }}>
-      <View
-        className="absolute -right-10 h-[200px] w-[200px] rounded-full bg-white/10"
-        style={{ top: insets.top - 136 }}
-      />
+    <View className="bg-brand pb-3" style={{ paddingTop: insets.top + 8 }}>
+      <View className="absolute inset-0 overflow-hidden">
+        {/* A lighter disc would take the white text above it below a contrast of 3. */}
+        <View
+          className="absolute -right-10 h-[200px] w-[200px] rounded-full bg-white/[0.06]"
+          style={{ top: insets.top - 136 }}
+        />
+      </View>
       <View className="min-h-11 flex-row items-center gap-2 px-3.5">
         {leadingButton && (
           <HeaderButton

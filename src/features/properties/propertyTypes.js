@@ -13,6 +13,7 @@ export function getPropertyIcon(type) {
   return ICONS_BY_TYPE[type];
 }
 
+/** Shortens an address for a list row: one line, without its postcode. */
 export function formatAddressLine(address) {
-  return address.replace(/,?\s*\n\s*/g, ', ');
+  return address.replace(/,?\s*\n\s*/g, ', ').replace(/, \d{5} /, ', ');
 }

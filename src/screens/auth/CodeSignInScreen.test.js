@@ -32,6 +32,17 @@ test('a pasted code is verified without its spaces', async () => {
   ]);
 });
 
+test('typing after a refused code starts a new one', async () => {
+  const { api } = await renderScreen();
+  api.scriptReply(VERIFY_ROUTE, buildErrorReply(400, 'invalid_code'));
+  enterCode('123456');
+  await screen.findByText('Invalid or expired code.');
+
+  enterCode('1234569');
+
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('9');
+});
+
 test('an incomplete code does not use up a guess', async () => {
   const { api } = await renderScreen();
   enterCode('123');
