@@ -33,7 +33,7 @@ function LeaseDetail({ lease }) {
   const headerActions = (
     <>
       <HeaderButton {...edit} />
-      <HeaderMenu actions={Object.values(menuActions)} />
+      <HeaderMenu title={property?.label} actions={Object.values(menuActions)} />
     </>
   );
   const footer = (
