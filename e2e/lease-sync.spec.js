@@ -23,7 +23,7 @@ test('a receipt issued during an offline edit is voided only after a review', as
   await issueReceipt(landlord, rentPeriod);
 
   await app.goOnline();
-  await getButton(page, 'Review the documents').click();
+  await getButton(page, 'Fix').click();
   await getButton(page, 'Void it and save').click();
 
   await pollPeriods(landlord, 'totalCents').toEqual({ '2027-04': 75_000 });

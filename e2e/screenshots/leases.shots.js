@@ -149,6 +149,6 @@ test('rejected change', async ({ app, page, landlord, capture }) => {
 
   await landlord.api.create('/documents', { kind: 'notice', rentPeriodId: rentPeriod.id });
   await app.goOnline();
-  await page.getByRole('button', { name: 'Review the documents' }).waitFor();
+  await page.getByRole('button', { name: 'Fix' }).waitFor();
   await capture('leases/detail-rejected');
 });

@@ -95,10 +95,6 @@ export const selectRentPeriods = createSelector(
   (periodsOfEachLease) => periodsOfEachLease.flat(),
 );
 
-export const selectRentPeriodsById = createSelector([selectRentPeriods], (periods) =>
-  Object.fromEntries(periods.map((period) => [period.id, period])),
-);
-
 /** Returns the request that must precede any other about a period that is not stored yet. */
 export function buildEnsurePeriodOperations(state, { id, leaseId, month }) {
   if (selectRecord(state, 'rentPeriods', id)) return [];

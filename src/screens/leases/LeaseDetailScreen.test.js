@@ -3,6 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPayment, buildRental, buildSubscription } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 
+// Sheet animations would otherwise update state after a test has ended.
+jest.useFakeTimers();
+
 function renderLease({ lease, records }, extraRecords) {
   return renderApp({
     records: { ...records, ...extraRecords },

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Button, showErrorSnackbar } from '../../../components';
+import { showErrorSnackbar } from '../../../components';
 import { selectRecordRejection } from '../../../sync';
 import { PendingBanner } from '../../sync/PendingBanner';
 import { RejectedNotice } from '../../sync/RejectedNotice';
@@ -10,7 +9,6 @@ import { useLeaseUpdate } from '../useLeaseUpdate';
 
 /** Shows the pending banner, or else why the server refused a change of the lease and its fix. */
 export function LeaseSyncStatus({ leaseId }) {
-  const { t } = useTranslation('leases');
   const navigation = useNavigation();
   const saveLeaseChanges = useLeaseUpdate(leaseId);
   const operation = useSelector((state) => selectRecordRejection(state, leaseId));
@@ -19,14 +17,8 @@ export function LeaseSyncStatus({ leaseId }) {
   const reviewDocuments = () =>
     saveLeaseChanges({}).catch((error) => showErrorSnackbar(error, 'leases'));
   const openForm = () => navigation.navigate('LeaseForm', { leaseId });
+  const isDocumentConflict = operation.rejection.code === 'documents_affected';
   return (
-    <>
-      <RejectedNotice recordId={leaseId} />
-      {operation.rejection.code === 'documents_affected' ? (
-        <Button variant="secondary" label={t('correction.review')} onPress={reviewDocuments} />
-      ) : (
-        <Button variant="secondary" label={t('sync:rejection.fix')} onPress={openForm} />
-      )}
-    </>
+    <RejectedNotice recordId={leaseId} onFix={isDocumentConflict ? reviewDocuments : openForm} />
   );
 }
