@@ -2,8 +2,8 @@ const fs = require('node:fs/promises');
 
 const { expect, extractPdfText, test } = require('./support');
 const { createRentDocument, sendDocument } = require('./support/documents');
+const { pressButton } = require('./support/forms');
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getPdfPage = (page) => page.getByTestId('pdf-page');
 
 async function openViewer(app, landlord, document) {
@@ -12,19 +12,19 @@ async function openViewer(app, landlord, document) {
 }
 
 async function chooseMenuAction(page, name) {
-  await getButton(page, 'More actions').click();
+  await pressButton(page, 'More actions');
   await page.getByRole('button', { name }).click();
 }
 
 async function reissueInViewer(page) {
   await chooseMenuAction(page, /Void and reissue/);
   await expect(page.getByText('Void and reissue?')).toBeVisible();
-  await getButton(page, 'Void and reissue').click();
+  await pressButton(page, 'Void and reissue');
 }
 
 async function sharePdf(page) {
   const downloadPromise = page.waitForEvent('download');
-  await getButton(page, 'Share').click();
+  await pressButton(page, 'Share');
   const download = await downloadPromise;
   const text = await extractPdfText(await fs.readFile(await download.path()));
   return { fileName: download.suggestedFilename(), text };
@@ -41,7 +41,7 @@ test('search and a filter lead to a document and its PDF', async ({ page, app, l
   await page.getByRole('tab', { name: 'Documents' }).click();
   await page.getByPlaceholder('Search by tenant or number').fill('MARCH');
   await expect(rows).toHaveCount(2);
-  await getButton(page, 'Type').click();
+  await pressButton(page, 'Type');
   await page.getByRole('radio', { name: 'Payment acknowledgment' }).click();
   await expect(rows).toHaveCount(1);
   await rows.click();
@@ -54,9 +54,9 @@ test('a resend is confirmed, and gives a second email', async ({ page, app, land
   await sendDocument(landlord, document);
   await openViewer(app, landlord, document);
 
-  await getButton(page, 'Resend').click();
+  await pressButton(page, 'Resend');
   await expect(page.getByText('Send it again?')).toBeVisible();
-  await getButton(page, 'Resend').last().click();
+  await page.getByRole('button', { name: 'Resend' }).last().click();
 
   await expect.poll(() => landlord.getSentEmails()).toHaveLength(2);
 });
@@ -68,9 +68,9 @@ test('a bounced address is corrected and the document resent', async ({ page, ap
   await openViewer(app, landlord, document);
   await expect(page.getByText('The address refuse@example.com was refused.')).toBeVisible();
 
-  await getButton(page, 'Fix address').click();
+  await pressButton(page, 'Fix address');
   await page.getByLabel('Email of Léa Fontaine').fill('lea@example.com');
-  await getButton(page, 'Save and send').click();
+  await pressButton(page, 'Save and send');
 
   await expect(page.getByRole('button', { name: /Q-2027-0001.*Sent/ })).toBeVisible();
   expect((await landlord.getSentEmails()).at(-1).to).toEqual(['lea@example.com']);
@@ -81,7 +81,7 @@ test('a void document keeps its number and shows the mark', async ({ page, app, 
   await openViewer(app, landlord, document);
 
   await chooseMenuAction(page, 'Void this document');
-  await getButton(page, 'Void').click();
+  await pressButton(page, 'Void');
 
   await expect(getPdfPage(page)).toContainText(/Q-2027-0001[^]*has been voided/);
   await expect
@@ -159,7 +159,7 @@ test('names with markup stay exact in the app, the PDFs and the email', async ({
   await openViewer(app, landlord, document);
 
   const sharedPdf = await sharePdf(page);
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
   await expect.poll(() => landlord.getSentEmails()).toHaveLength(1);
 
   const [email] = await landlord.getSentEmails();

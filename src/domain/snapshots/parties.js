@@ -1,4 +1,5 @@
 // The server builds the same values; contract/snapshots.json binds the two.
+import { getTenantName } from '../tenants';
 
 /** Copies landlord, property and tenants into the snapshot fields that every kind shares. */
 export function buildPartiesSnapshot({ landlord, property, tenants }) {
@@ -18,6 +19,6 @@ export function buildPartiesSnapshot({ landlord, property, tenants }) {
       furnished: property.furnished,
       surfaceM2: property.surfaceM2 ?? null,
     },
-    tenantNames: tenants.map((tenant) => `${tenant.firstName} ${tenant.lastName}`.trim()),
+    tenantNames: tenants.map(getTenantName),
   };
 }

@@ -3,16 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button, FooterActions, useConfirm } from '../../components';
-import { selectDocumentSendState, selectTenantsToFix } from './selectors';
+import { selectDocumentSendState, selectIsSettledRequest, selectTenantsToFix } from './selectors';
 import { useSendDocument } from './useSendDocument';
 import { useShareDocument } from './useShareDocument';
 
-const BLOCKED_STATES = ['waiting', 'queued', 'rejected', 'void'];
+const BLOCKED_STATES = ['waiting', 'queued', 'rejected'];
 const SEND_LABEL_KEYS = {
   sent: 'send.resend',
   bounced: 'send.resend',
   failed: 'common:actions.retry',
 };
+
+/** Selects the reason why Send is disabled, or null. */
+function selectSendBlocker(state, document) {
+  const sendState = selectDocumentSendState(state, document.id);
+  if (BLOCKED_STATES.includes(sendState)) return sendState;
+  return selectIsSettledRequest(state, document) ? 'settled' : null;
+}
 
 function ShareButton({ documentId }) {
   const { t } = useTranslation();
@@ -36,7 +43,7 @@ function ShareButton({ documentId }) {
   );
 }
 
-function SendButton({ document, sendState }) {
+function SendButton({ document, sendState, disabled }) {
   const { t } = useTranslation('documents');
   const confirm = useConfirm();
   const send = useSendDocument();
@@ -64,7 +71,7 @@ function SendButton({ document, sendState }) {
         isFixingAddress ? 'send.fixAddress' : (SEND_LABEL_KEYS[sendState] ?? 'common:actions.send'),
       )}
       icon={isFixingAddress ? 'email-edit-outline' : 'send'}
-      disabled={BLOCKED_STATES.includes(sendState)}
+      disabled={disabled}
       onPress={sendOrResend}
     />
   );
@@ -74,11 +81,13 @@ export function DocumentFooter({ document, onReissue }) {
   const { t } = useTranslation('documents');
   const sendState = useSelector((state) => selectDocumentSendState(state, document.id));
   const isVoid = Boolean(document.voidedAt);
-  const isSendDisabled = !isVoid && BLOCKED_STATES.includes(sendState);
+  const blocker = useSelector((state) => selectSendBlocker(state, document));
   return (
-    <FooterActions hint={isSendDisabled && t(`send.blocked.${sendState}`)}>
+    <FooterActions hint={!isVoid && blocker && t(`send.blocked.${blocker}`)}>
       <ShareButton documentId={document.id} />
-      {!isVoid && <SendButton document={document} sendState={sendState} />}
+      {!isVoid && (
+        <SendButton document={document} sendState={sendState} disabled={Boolean(blocker)} />
+      )}
       {isVoid && onReissue && (
         <Button label={t('reissue.action')} icon="file-refresh-outline" onPress={onReissue} />
       )}

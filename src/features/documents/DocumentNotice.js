@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { Notice } from '../../components';
 import { toDateString } from '../../domain/dates';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectIsOnline } from '../../sync';
+import { selectIsOnline, selectRecordSyncState } from '../../sync';
 import { RejectedNotice } from '../sync/RejectedNotice';
 import { selectDocumentSendState, selectLatestSendLog, selectLiveReceipt } from './selectors';
 
@@ -35,8 +35,12 @@ export function DocumentNotice({ document }) {
   const isOnline = useSelector(selectIsOnline);
   const sendState = useSelector((state) => selectDocumentSendState(state, document.id));
   const sendLog = useSelector((state) => selectLatestSendLog(state, document.id));
+  const isDocumentRejected = useSelector(
+    (state) => selectRecordSyncState(state, document.id) === 'rejected',
+  );
 
-  if (sendState === 'rejected') return <RejectedNotice recordId={document.id} />;
+  if (sendState === 'rejected')
+    return <RejectedNotice recordId={isDocumentRejected ? document.id : sendLog.id} />;
   if (sendState === 'void') return <VoidNotice document={document} />;
   if (sendState === 'bounced') {
     const { bouncedEmails } = sendLog;

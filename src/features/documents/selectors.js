@@ -1,6 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectRecord, selectRecordsBy, selectRecordSyncState, selectResolvedId } from '../../sync';
+import { selectRentPeriod } from '../leases/periodSelectors';
+
+const PAYMENT_REQUEST_KINDS = ['notice', 'overdueReminder'];
 
 const sortSendLogs = weakMapMemoize((sendLogs) =>
   [...sendLogs].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
@@ -37,6 +40,14 @@ export function selectDocumentSendState(state, documentId) {
   if (document.voidedAt) return 'void';
   const sendLog = selectLatestSendLog(state, documentId);
   return sendLog ? selectSendLogState(state, sendLog) : 'unsent';
+}
+
+/** Whether document asks for a payment that has since been made. The server refuses to email it. */
+export function selectIsSettledRequest(state, document) {
+  return (
+    PAYMENT_REQUEST_KINDS.includes(document.kind) &&
+    selectRentPeriod(state, document.rentPeriodId)?.balanceCents === 0
+  );
 }
 
 export function selectTenants(state, tenantIds) {

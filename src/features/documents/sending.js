@@ -1,3 +1,4 @@
+import { getTenantName } from '../../domain/tenants';
 import {
   buildUpdateOperation,
   enqueueOperations,
@@ -5,7 +6,6 @@ import {
   selectOperations,
   upsertRecord,
 } from '../../sync';
-import { getTenantName } from '../../domain/tenants';
 import { buildDocumentSubject } from './kinds';
 import { selectDocument, selectLatestSendLog, selectTenants } from './selectors';
 

@@ -56,7 +56,7 @@ export function useDocumentActions(document) {
     try {
       const documentId = await dispatch(reissueDocument(document.id));
       navigation.replace('DocumentViewer', { documentId });
-      showSnackbar({ tone: 'success', title: t('reissue.done') });
+      showSnackbar({ tone: 'success', title: t('reissue.done'), message: t('reissue.notSent') });
     } catch (error) {
       showErrorSnackbar(error, 'documents');
     }

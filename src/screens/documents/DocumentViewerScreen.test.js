@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildReceiptedRental } from '../../../test/documentFactories';
 import { buildSendLog } from '../../../test/factories';
+import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { selectOperations } from '../../sync';
 
@@ -17,8 +18,6 @@ async function renderViewer({ sendLog, records, ...overrides } = {}) {
   const listQueuedBodies = () => selectOperations(store.getState()).map(({ body }) => body);
   return { adapters, listQueuedBodies };
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('a send made offline waits, and says why Send is disabled', async () => {
   await renderViewer();
@@ -83,6 +82,28 @@ test('keeping a bounced address confirms it and resends', async () => {
       { id: expect.any(String), resend: true },
     ]),
   );
+});
+
+test('a notice cannot be sent once its period is paid', async () => {
+  await renderViewer({ receipt: { kind: 'notice', pdfUrl: '/files/notice.pdf' } });
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test.each([
+  ['inspection', { kind: 'entry' }, 'Move-in inspection'],
+  ['inspection', { kind: 'exit' }, 'Move-out inspection'],
+  ['inspection', { kind: 'entry', isAddendum: true }, 'Inspection addendum'],
+  ['rentRevision', {}, 'Rent revision letter'],
+  ['depositStatement', {}, 'Deposit statement'],
+  ['overdueReminder', {}, 'Overdue reminder'],
+])('a stored %s %j opens as "%s"', async (kind, snapshotFields, title) => {
+  const snapshot = { landlord: {}, tenantNames: ['Léa Fontaine'], ...snapshotFields };
+
+  await renderViewer({ receipt: { kind, snapshot, rentPeriodId: null, pdfUrl: '/files/a.pdf' } });
+
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
 });
 
 test('a void document cannot be sent', async () => {
