@@ -1,7 +1,9 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
+from quitus.api.openapi import NO_CONTENT
 from quitus.api.paging import Page, get_page
 from quitus.api.request_cycle import get_current_landlord
 from quitus.inspections import service, signing
@@ -49,10 +51,11 @@ def save_inspection(inspection_id: UUID, json_data: InspectionSave) -> Inspectio
 
 
 @blueprint.delete("/<uuid:inspection_id>")
-@blueprint.output({}, status_code=204)
-def delete_inspection(inspection_id: UUID) -> None:
+@blueprint.doc(responses=NO_CONTENT)
+def delete_inspection(inspection_id: UUID) -> Response:
     """Delete a draft."""
     service.delete_inspection(get_record(get_current_landlord(), Inspection, inspection_id))
+    return Response(status=204)
 
 
 @blueprint.post("/<uuid:inspection_id>/sign")

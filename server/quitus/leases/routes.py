@@ -1,7 +1,9 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
+from quitus.api.openapi import NO_CONTENT
 from quitus.api.paging import Page, get_page
 from quitus.api.request_cycle import get_current_landlord
 from quitus.leases import service
@@ -51,11 +53,12 @@ def update_lease(lease_id: UUID, json_data: LeasePatch) -> Lease:
 
 
 @blueprint.delete("/<uuid:lease_id>")
-@blueprint.output({}, status_code=204)
-def delete_lease(lease_id: UUID) -> None:
+@blueprint.doc(responses=NO_CONTENT)
+def delete_lease(lease_id: UUID) -> Response:
     """Delete a lease that has no payment, document or inspection."""
     landlord = get_current_landlord()
     service.delete_lease(landlord, get_record(landlord, Lease, lease_id))
+    return Response(status=204)
 
 
 @blueprint.post("/<uuid:lease_id>/earlier-periods")

@@ -52,8 +52,9 @@ def update_payment(payment_id: UUID, json_data: PaymentPatch) -> Payment:
 
 
 @blueprint.delete("/<uuid:payment_id>")
-@blueprint.output({}, status_code=204)
-def delete_payment(payment_id: UUID) -> None:
+@blueprint.doc(responses=NO_CONTENT)
+def delete_payment(payment_id: UUID) -> Response:
     """Delete a payment and void the documents that counted it."""
     landlord = get_current_landlord()
     service.delete_payment(landlord, get_record(landlord, Payment, payment_id))
+    return Response(status=204)

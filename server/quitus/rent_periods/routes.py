@@ -1,7 +1,9 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
+from quitus.api.openapi import NO_CONTENT
 from quitus.api.paging import Page, get_page
 from quitus.api.request_cycle import get_current_landlord
 from quitus.leases.models import Lease
@@ -54,8 +56,9 @@ def update_rent_period(period_id: UUID, json_data: RentPeriodPatch) -> RentPerio
 
 
 @blueprint.delete("/<uuid:period_id>")
-@blueprint.output({}, status_code=204)
-def delete_rent_period(period_id: UUID) -> None:
+@blueprint.doc(responses=NO_CONTENT)
+def delete_rent_period(period_id: UUID) -> Response:
     """Delete an unused earlier or coming month."""
     landlord = get_current_landlord()
     delete_period(landlord, get_record(landlord, RentPeriod, period_id))
+    return Response(status=204)

@@ -3,7 +3,8 @@
 from collections import Counter
 from typing import Any
 
-from apiflask import APIFlask
+import pytest
+from flask import current_app
 from hypothesis import settings
 from hypothesis import strategies as st
 from hypothesis.stateful import (
@@ -39,9 +40,10 @@ def check_accepted_or_refused(response: Any) -> None:
 
 
 class RentMachine(RuleBasedStateMachine):
-    def __init__(self, app: APIFlask) -> None:
+    def __init__(self) -> None:
         super().__init__()
-        self.api = RentApi(create_client(app, create_landlord(f"{generate_id()}@example.com")))
+        landlord = create_landlord(f"{generate_id()}@example.com")
+        self.api = RentApi(create_client(current_app, landlord))
         self.payments: list[Record] = []
         self.documents: list[Record] = []
 
@@ -157,7 +159,8 @@ class RentMachine(RuleBasedStateMachine):
         assert all(periods_by_id[period_id]["status"] == "paid" for period_id in receipted_ids)
 
 
-def test_account_stays_consistent_after_any_sequence(app: APIFlask) -> None:
-    run_state_machine_as_test(  # type: ignore[no-untyped-call]
-        lambda: RentMachine(app), settings=settings(max_examples=15, stateful_step_count=15)
+@pytest.mark.usefixtures("app")
+def test_account_stays_consistent_after_any_sequence() -> None:
+    run_state_machine_as_test(
+        RentMachine, settings=settings(max_examples=15, stateful_step_count=15)
     )

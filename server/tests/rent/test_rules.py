@@ -50,7 +50,7 @@ def parse_schedule(lease: Case) -> LeaseSchedule:
         end_date=parse_optional_date(lease["endDate"]),
         due_day=lease["dueDay"],
         notice_lead_days=lease.get("noticeLeadDays", 5),
-        created_on=date.fromisoformat(lease.get("createdOn", lease["startDate"])),
+        created_on=date.fromisoformat(lease.get("createdOn") or lease["startDate"]),
     )
 
 
