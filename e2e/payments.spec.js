@@ -225,3 +225,31 @@ test.describe('on 15 June, with a lease that ended on 31 May', () => {
     expect(await listPaidCentsByMonth(landlord)).toEqual({ '2027-05': 85_000 });
   });
 });
+
+test.describe('with a lease from 2024 entered in January 2027', () => {
+  test.use({ now: '2027-01-11T10:00:00Z' });
+
+  test('months added as paid give receipts on request and no email', async ({
+    page,
+    app,
+    landlord,
+  }) => {
+    const { lease } = await landlord.createRental({
+      lease: { startDate: '2024-01-01', autoSendReceipt: true },
+    });
+    await landlord.api.post(`/leases/${lease.id}/earlier-periods`, {
+      fromMonth: '2026-10',
+      paid: true,
+    });
+    await app.open(landlord);
+    await expect(getRentRow(page)).toHaveCount(1);
+
+    for (const number of ['Q-2027-0001', 'Q-2027-0002', 'Q-2027-0003']) {
+      await pressButton(page, 'Previous month');
+      await dragRight(getRentRow(page, /no receipt yet/));
+      await expect(getSnackbar(page)).toContainText(number);
+    }
+
+    expect(await landlord.getSentEmails()).toEqual([]);
+  });
+});

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -14,14 +14,6 @@ export function swipeRow(rentPeriod, distance = 200) {
       { state: State.END, translationX: distance },
     ]),
   );
-}
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  // The handler's promise is not awaited, since it can wait for the answer to a dialog.
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
 
 export function listQueuedRequests(store) {

@@ -71,6 +71,11 @@ test('home and the swipe', async ({ page, app, landlord, capture }) => {
   await capture('rent/send-all', ['fr']);
 });
 
+test('home of the demo account', async ({ app, server, capture }) => {
+  await app.open(await server.createDemoLandlord());
+  await capture('rent/home-demo', ['fr', 'tall']);
+});
+
 test('home with arrears, long names and a bounce', async ({ app, landlord, capture }) => {
   const { lease } = await landlord.createRental({
     ...LONG_NAMES,

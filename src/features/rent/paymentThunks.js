@@ -133,10 +133,13 @@ export const deletePayment =
       ),
     );
 
-/** Reverses `settlePeriod`. A receipt that reached the server keeps its number and is voided. */
+/**
+ * Reverses `settlePeriod`. A receipt that reached the server keeps its number and is voided.
+ * Resolves to false when the swipe recorded nothing, because another phone had paid the period.
+ */
 export const undoSettlement =
   ({ groupId, paymentId }) =>
   async (dispatch) => {
     const isCancelled = await dispatch(cancelGroup(groupId));
-    if (!isCancelled) await dispatch(deletePayment(paymentId));
+    return isCancelled || Boolean(await dispatch(deletePayment(paymentId)));
   };

@@ -20,8 +20,11 @@ export function useSettlePeriod() {
 
   async function undo(settlement) {
     try {
-      await dispatch(undoSettlement(settlement));
-      showSnackbar({ title: t('snackbar.undone'), tone: 'info' });
+      const isUndone = await dispatch(undoSettlement(settlement));
+      showSnackbar({
+        title: t(isUndone ? 'snackbar.undone' : 'snackbar.paidElsewhere'),
+        tone: 'info',
+      });
     } catch (error) {
       showErrorSnackbar(error, 'rent');
     }

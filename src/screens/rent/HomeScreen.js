@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ListScreen } from '../../components';
@@ -17,6 +18,15 @@ import { selectLandlord, selectLoadState, synchronize } from '../../sync';
 
 const getItemKey = (item) => item.id;
 const getItemType = (item) => item.type;
+
+/** Leaves room to scroll the last row clear of the snackbar. */
+function ListFooter() {
+  return (
+    <View className="pb-16">
+      <SwipeHint />
+    </View>
+  );
+}
 
 /** Follows the current month, also past midnight, until the landlord picks another one. */
 function useViewedMonth() {
@@ -60,7 +70,7 @@ export function HomeScreen() {
         )
       }
       empty={isReady ? <HomeEmptyState /> : null}
-      ListFooterComponent={items.length > 0 ? <SwipeHint /> : null}
+      ListFooterComponent={items.length > 0 ? <ListFooter /> : null}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

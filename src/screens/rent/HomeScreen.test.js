@@ -11,8 +11,9 @@ import {
   buildSendLog,
   buildSubscription,
 } from '../../../test/factories';
+import { pressButton } from '../../../test/formActions';
 import { renderApp, renderWithStore } from '../../../test/renderApp';
-import { listQueuedRequests, pressButton, swipeRow } from '../../../test/rentActions';
+import { listQueuedRequests, swipeRow } from '../../../test/rentActions';
 import { getPeriodNote } from '../../features/rent/home/periodNote';
 import { navigationRef } from '../../navigation/navigationRef';
 import { selectOperations } from '../../sync';

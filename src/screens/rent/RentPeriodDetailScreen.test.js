@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDocument, buildPayment, buildRental } from '../../../test/factories';
+import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
-import { listQueuedRequests, pressButton } from '../../../test/rentActions';
+import { listQueuedRequests } from '../../../test/rentActions';
 import { selectOperations, selectRecords } from '../../sync';
 
 async function renderDetail({ lease, paidCents, hasReceipt = false } = {}) {

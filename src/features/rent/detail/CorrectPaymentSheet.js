@@ -58,7 +58,7 @@ export function CorrectPaymentSheet({ payment, onClosed }) {
       onSubmit={saveCorrection}
       onClosed={finish}
     >
-      <PaymentFields period={period} isFullBalance={typedCents === owedCents} />
+      <PaymentFields period={period} />
       {typedCents > 0 && typedCents !== payment.amountCents && (
         <BalanceNotice month={period.month} remainingCents={owedCents - typedCents} />
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
-import { AmountField, DateField, LinkButton, SegmentedField } from '../../../components';
+import { AmountField, DateField, LinkButton, SegmentedField, Text } from '../../../components';
 import { PAYMENT_METHODS } from '../../../domain/payments';
 import { getTenantName } from '../../../domain/tenants';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -41,7 +41,7 @@ function PayerField({ period }) {
   );
 }
 
-export function PaymentFields({ period, isFullBalance }) {
+export function PaymentFields({ period, isFullBalance = false }) {
   const { t } = useTranslation('rent');
   const { formatDate } = useFormatters();
   const today = useToday();
@@ -54,7 +54,14 @@ export function PaymentFields({ period, isFullBalance }) {
         selectTextOnFocus
         name="amountCents"
         label={t('payment.amount')}
-        suffix={isFullBalance ? t('payment.fullBalance') : '€'}
+        suffix={
+          <>
+            {isFullBalance && <Text variant="secondary">{t('payment.fullBalance')}</Text>}
+            <Text variant="heading" color="muted">
+              €
+            </Text>
+          </>
+        }
       />
       <DateField
         name="paidOn"

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
-import { Avatar, Card, RentStatusChip, Row, Text } from '../../../components';
 import { getTenantInitials, summarizeTenantNames } from '../../../domain/tenants';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectRecordSyncState, selectToday } from '../../../sync';
@@ -12,6 +11,7 @@ import { selectTenants } from '../../documents/selectors';
 import { selectRentPeriod } from '../../leases/periodSelectors';
 import { selectDisplayStatus, selectPeriodPropertyLabel, selectReceiptState } from '../selectors';
 import { getPeriodNote } from './periodNote';
+import { RentCard } from './RentCard';
 import { SwipeAction } from './SwipeAction';
 import { useRowAction } from './useRowAction';
 
@@ -47,46 +47,26 @@ function RentRowContent({ data, viewedMonth }) {
 
   // A pointer that dragged the row also clicks it on release.
   const renderRow = (isSwiping) => (
-    <Card padded={false} className="px-4 py-[3px]">
-      <Row
-        leading={<Avatar initials={initials} />}
-        title={title}
-        subtitle={
-          // Two texts, so that a narrow row wraps between the label and the note.
-          <View className="flex-row flex-wrap">
-            <View className="max-w-full flex-row">
-              <Text variant="secondary" numberOfLines={1} className="shrink">
-                {propertyLabel}
-              </Text>
-              <Text variant="secondary">{'\u00a0·\u00a0'}</Text>
-            </View>
-            <Text variant="secondary" color={hasProblem ? 'late' : 'muted'} className="shrink">
-              {note}
-            </Text>
-          </View>
-        }
-        trailing={
-          <View className="items-end gap-1">
-            <Text variant="row" weight="bold">
-              {amount}
-            </Text>
-            <RentStatusChip status={status} />
-          </View>
-        }
-
-        onPress={() =>
-          !isSwiping.get() && navigation.navigate('RentPeriodDetail', { rentPeriodId: period.id })
-        }
-        accessibilityLabel={[title, propertyLabel, amount, statusLabel, note].join(', ')}
-        accessibilityActions={action ? [{ name: 'advance', label: action.label }] : []}
-        onAccessibilityAction={() => action.run()}
-      />
-    </Card>
+    <RentCard
+      initials={initials}
+      title={title}
+      amount={amount}
+      status={status}
+      propertyLabel={propertyLabel}
+      note={note}
+      noteColor={hasProblem ? 'late' : 'muted'}
+      onPress={() =>
+        !isSwiping.get() && navigation.navigate('RentPeriodDetail', { rentPeriodId: period.id })
+      }
+      accessibilityLabel={[title, propertyLabel, amount, statusLabel, note].join(', ')}
+      accessibilityActions={action ? [{ name: 'advance', label: action.label }] : []}
+      onAccessibilityAction={() => action.run()}
+    />
   );
 
   return (
     <View className="mb-2.5">
-      <SwipeAction action={action} testID={`swipe-${period.id}`} renderRow={renderRow} />
+      <SwipeAction rowId={period.id} action={action} renderRow={renderRow} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -19,32 +20,33 @@ const RETURN_SPRING = { duration: 320, dampingRatio: 1 };
  * Reveals `action` (`{label, icon, className, run}`) under a row dragged to the right, and runs it
  * when the row is released past the threshold. `renderRow` receives the shared value `isSwiping`.
  */
-export function SwipeAction({ action, testID, renderRow }) {
+export function SwipeAction({ rowId, action, renderRow }) {
   const { haptics } = useAdapters();
   const offset = useSharedValue(0);
   const isPastThreshold = useSharedValue(false);
   const isSwiping = useSharedValue(false);
 
+  // The list recycles this component, and the next row must not inherit the offset.
+  useLayoutEffect(() => offset.set(0), [offset, rowId]);
+
   const playThreshold = () => haptics.playThreshold();
 
   function springBack() {
     'worklet';
-    offset.set(withSpring(0, RETURN_SPRING, (isFinished) => isSwiping.set(!isFinished)));
+    offset.set(withSpring(0, RETURN_SPRING, () => isSwiping.set(false)));
   }
 
-  async function runAction() {
-    await action.run();
-    springBack();
-  }
+  const runAction = () => action.run().finally(springBack);
 
   const pan = Gesture.Pan()
-    .withTestId(testID)
+    .withTestId(`swipe-${rowId}`)
     .enabled(Boolean(action))
     .activeOffsetX(ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => isSwiping.set(true))
+
     .onUpdate(({ translationX }) => {
       offset.set(Math.max(0, translationX));
+      isSwiping.set(true);
       const isPast = translationX >= THRESHOLD_DISTANCE;
       if (isPast && !isPastThreshold.get()) scheduleOnRN(playThreshold);
       isPastThreshold.set(isPast);
