@@ -49,6 +49,29 @@ test('search and a filter lead to a document and its PDF', async ({ page, app, l
   await expect(getPdfPage(page)).toContainText('€450.00 is still due');
 });
 
+test('scrolling reaches the oldest document', async ({ page, app, server }) => {
+  await app.open(await server.createDemoLandlord({ size: 'small' }));
+  await app.navigate('Documents');
+  await page.getByText('March 2027', { exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('Q-2026-0001')).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [100] });
+});
+
+test('the tab opens filtered, with its filter in view', async ({ page, app, landlord }) => {
+  const { tenant } = await createRentDocument(landlord);
+  await createRentDocument(landlord, { tenant: { firstName: 'Hugo' } });
+  await app.open(landlord);
+
+  await app.navigate('Documents', { tenantId: tenant.id });
+
+  await expect(page.getByRole('button', { name: /Q-2027-/ })).toHaveText([/Léa Fontaine/]);
+  const pill = page.getByRole('button', { name: 'Remove filter: Léa Fontaine' });
+  await expect(pill).toBeInViewport({ ratio: 1 });
+});
+
 test('a resend is confirmed, and gives a second email', async ({ page, app, landlord }) => {
   const { document } = await createRentDocument(landlord);
   await sendDocument(landlord, document);

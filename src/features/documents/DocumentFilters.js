@@ -1,12 +1,13 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { FilterPill, OptionSheet } from '../../components';
 import { sortByText } from '../../domain/search';
 import { getTenantName } from '../../domain/tenants';
 import { selectRecords } from '../../sync';
+import { spacing } from '../../theme/tokens';
 import { listDocumentYears, selectSortedDocuments } from './history';
 import { DOCUMENT_KINDS, getKindIcon } from './kinds';
 
@@ -39,12 +40,12 @@ function useFilterOptions() {
   );
 }
 
-function Filter({ name, options, value, onChange }) {
+function Filter({ name, options, value, onChange, onLayout }) {
   const { t } = useTranslation('documents');
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   return (
-    <>
+    <View onLayout={onLayout}>
       <FilterPill
         label={selectedOption?.label ?? t(`filters.${name}`)}
         selected={value !== null}
@@ -59,14 +60,24 @@ function Filter({ name, options, value, onChange }) {
         onSelect={onChange}
         onClose={() => setIsOpen(false)}
       />
-    </>
+    </View>
   );
 }
 
 export function DocumentFilters({ filters, onChange }) {
   const optionsByName = useFilterOptions();
+  const scrollRef = useRef(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  // A filter that another screen has set must not hide beyond the edge.
+  function revealIfSelected(name, { x, width }) {
+    const overflow = x + width + spacing.gutter - windowWidth;
+    if (filters[name] !== null && overflow > 0) scrollRef.current.scrollTo({ x: overflow });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -80,6 +91,7 @@ export function DocumentFilters({ filters, onChange }) {
           options={options}
           value={filters[name]}
           onChange={(value) => onChange({ [name]: value })}
+          onLayout={({ nativeEvent }) => revealIfSelected(name, nativeEvent.layout)}
         />
       ))}
     </ScrollView>

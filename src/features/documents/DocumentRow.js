@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { IconDisc, Row, Text } from '../../components';
@@ -10,6 +10,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getKindIcon, getKindKey, summarizeDocumentTenants } from './kinds';
 import { selectDocument } from './selectors';
 import { SendStateChip } from './SendStateChip';
+
+// Below this width at normal text size, the name and the number need the icon's room.
+const MIN_WIDTH_WITH_ICON = 340;
 
 function useRowTexts(document, title) {
   const { t } = useTranslation('documents');
@@ -31,11 +34,17 @@ function useRowTexts(document, title) {
 
 function DocumentRowContent({ document, title, ...rowProps }) {
   const { heading, parts, note } = useRowTexts(document, title);
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_WITH_ICON;
   const isVoid = Boolean(document.voidedAt);
   const partClasses = isVoid ? 'line-through' : '';
   return (
     <Row
-      leading={<IconDisc icon={getKindIcon(document.kind)} tone={isVoid ? 'neutral' : 'accent'} />}
+      leading={
+        hasIcon && (
+          <IconDisc icon={getKindIcon(document.kind)} tone={isVoid ? 'neutral' : 'accent'} />
+        )
+      }
       title={heading}
       subtitle={
         <>

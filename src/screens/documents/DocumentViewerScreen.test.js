@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildReceiptedRental } from '../../../test/documentFactories';
 import { buildSendLog } from '../../../test/factories';
@@ -19,6 +19,9 @@ async function renderViewer({ sendLog, records, ...overrides } = {}) {
   return { adapters, listQueuedBodies };
 }
 
+// pressButton awaits the button's handler, which here settles only once the sheet has closed.
+const openRecipientSheet = (name) => userEvent.press(screen.getByRole('button', { name }));
+
 test('a send made offline waits, and says why Send is disabled', async () => {
   await renderViewer();
 
@@ -38,7 +41,7 @@ test('a failed send is retried as a resend', async () => {
 test('a missing address is asked for and saved before the send', async () => {
   const { listQueuedBodies } = await renderViewer({ tenant: { email: null } });
 
-  await pressButton('Send');
+  await openRecipientSheet('Send');
   fireEvent.changeText(await screen.findByLabelText('Email of Léa Fontaine'), ' lea@example.com ');
   await pressButton('Save and send');
 
@@ -50,7 +53,7 @@ test('a missing address is asked for and saved before the send', async () => {
 test('a malformed address queues nothing', async () => {
   const { listQueuedBodies } = await renderViewer({ tenant: { email: null } });
 
-  await pressButton('Send');
+  await openRecipientSheet('Send');
   fireEvent.changeText(await screen.findByLabelText('Email of Léa Fontaine'), 'lea@');
   await pressButton('Save and send');
 
@@ -61,7 +64,7 @@ test('a malformed address queues nothing', async () => {
 test('Share is the alternative to a missing address', async () => {
   const { adapters } = await renderViewer({ tenant: { email: null } });
 
-  await pressButton('Send');
+  await openRecipientSheet('Send');
   await pressButton('Share the PDF instead');
 
   await waitFor(() => expect(adapters.sharing.shareFile).toHaveBeenCalledTimes(1));
@@ -73,7 +76,7 @@ test('keeping a bounced address confirms it and resends', async () => {
     sendLog: { state: 'bounced', bouncedEmails: ['lea.fontaine@example.com'] },
   });
 
-  await pressButton('Fix address');
+  await openRecipientSheet('Fix address');
   await pressButton('Save and send');
 
   await waitFor(() =>
