@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.js', 'test/**'];
+const TEST_FILES = ['**/*.test.js', 'test/**', 'simulation/**'];
 
 // Imports run one way: a layer may import only the layers after it.
 const LAYERS = [['screens'], ['features'], ['sync'], ['api', 'domain']];
@@ -35,7 +35,7 @@ const importZones = [
   },
   {
     target: ['./src', './index.js'],
-    from: ['./dev', './test', './e2e'],
+    from: ['./dev', './test', './e2e', './simulation'],
     message: 'The release does not import development or test code.',
   },
 ];
