@@ -158,6 +158,8 @@ test('inspections: conflict', async ({ app, landlord, capture }) => {
   await app.open(landlord);
   await flow.start(lease);
   await flow.editOnBothPhones(landlord);
+  await app.goOnline();
+  await expect(flow.getText('This is a second draft')).toBeVisible();
   await capture('inspections/conflict', ['fr-narrow']);
   await app.navigate('Inspections');
   await capture('inspections/tab-conflict');

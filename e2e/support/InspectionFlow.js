@@ -2,6 +2,7 @@ const { randomUUID } = require('node:crypto');
 
 const { expect } = require('@playwright/test');
 
+const { test: appTest } = require('./fixtures');
 const { drawSignature } = require('./gestures');
 
 /** The steps of an inspection, as a landlord performs them. */
@@ -38,8 +39,17 @@ class InspectionFlow {
 
   /** Chooses an action in the open menu, and waits until the menu has closed. */
   async chooseAction(label) {
-    await this.getRow(label).last().click();
-    await expect(this.page.getByRole('dialog').getByText(label, { exact: true })).toBeHidden();
+    // A handle, because the dialog that follows can have a button with the same label.
+    const action = await this.page.getByRole('dialog').locator(this.getRow(label)).elementHandle();
+    await action.click();
+    await action.waitForElementState('hidden');
+  }
+
+  /** Creates a rental, opens the app on that account, and resolves to the lease. */
+  async openRental(landlord, overrides) {
+    const { lease } = await landlord.createRental(overrides);
+    await this.app.open(landlord);
+    return lease;
   }
 
   async start(lease) {
@@ -94,7 +104,7 @@ class InspectionFlow {
     await expect(this.getButton('Open the PDF')).toBeVisible();
   }
 
-  /** From the editor, changes the remarks offline while another phone changes them too. */
+  /** From the editor, goes offline and changes the remarks while another phone changes them too. */
   async editOnBothPhones(landlord) {
     await this.app.synchronize();
     await this.app.goOffline();
@@ -107,8 +117,6 @@ class InspectionFlow {
       version: randomUUID(),
       remarks: 'From the other phone',
     });
-    await this.app.goOnline();
-    await expect(this.getText('This is a second draft')).toBeVisible();
   }
 
   /** Resolves to the text of the report's PDF, as the phone renders it. */
@@ -120,4 +128,6 @@ class InspectionFlow {
   }
 }
 
-module.exports = { InspectionFlow };
+const test = appTest.extend({ flow: ({ app }, use) => use(new InspectionFlow(app)) });
+
+module.exports = { InspectionFlow, test };

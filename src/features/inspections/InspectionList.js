@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { shallowEqual, useSelector } from 'react-redux';
+import { shallowEqual } from 'react-redux';
 
 import { Row, RowGroup, SectionHeader } from '../../components';
 import { InspectionRow } from './InspectionRow';
 import { selectLeaseInspections, sortInspections } from './selectors';
+import { useFocusedSelector } from './useFocusedSelector';
 import { useOpenNewInspection } from './useOpenNewInspection';
 
 /** The inspections section of a property or a lease. It renders nothing without a lease. */
 export function InspectionList({ leaseIds, propertyId }) {
   const { t } = useTranslation('inspections');
   const openNewInspection = useOpenNewInspection();
-  const inspections = useSelector(
+  const inspections = useFocusedSelector(
     (state) => sortInspections(leaseIds.flatMap((id) => selectLeaseInspections(state, id))),
     shallowEqual,
   );

@@ -6,10 +6,11 @@ import { MissingRecordScreen } from '../../components';
 import { selectConflictCopyId } from '../../sync';
 import { isSigned, selectInspection } from './selectors';
 import { SignedReport } from './SignedReport';
+import { useFocusedSelector } from './useFocusedSelector';
 
 function DraftGuard({ inspectionId, DraftScreen, screenProps }) {
   const { t } = useTranslation('inspections');
-  const inspection = useSelector((state) => selectInspection(state, inspectionId));
+  const inspection = useFocusedSelector((state) => selectInspection(state, inspectionId));
   const copyId = useSelector((state) => selectConflictCopyId(state, inspectionId));
   const [copyIdAtOpening] = useState(copyId);
 

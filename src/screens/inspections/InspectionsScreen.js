@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { InspectionRow } from '../../features/inspections/InspectionRow';
 import { isSigned, selectInspectionGroups } from '../../features/inspections/selectors';
+import { useFocusedSelector } from '../../features/inspections/useFocusedSelector';
 import { useOpenNewInspection } from '../../features/inspections/useOpenNewInspection';
 import { PendingBanner } from '../../features/sync/PendingBanner';
 import { selectLoadState, synchronize } from '../../sync';
@@ -51,7 +52,7 @@ export function InspectionsScreen() {
   const { t } = useTranslation('inspections');
   const dispatch = useDispatch();
   const openNewInspection = useOpenNewInspection();
-  const groups = useSelector(selectInspectionGroups);
+  const groups = useFocusedSelector(selectInspectionGroups);
   const loadState = useSelector(selectLoadState);
   const refresh = () => dispatch(synchronize());
 
