@@ -69,3 +69,12 @@ def test_tenant_who_left_an_ongoing_lease_is_archived(api: RentApi) -> None:
     api.patch_lease(lease, tenantIds=[api.create_tenant()["id"]], effectiveDate="2027-04-02")
 
     assert api.client.delete(f"/tenants/{lease['tenantIds'][0]}").json["archived"] is True
+
+
+def test_tenant_named_only_on_a_document_is_archived(api: RentApi) -> None:
+    lease = api.create_lease()
+    notice = api.create_document(api.list_periods(lease)[0], "notice")
+    correction = {"tenantIds": [api.create_tenant()["id"]], "effectiveDate": "2027-04-01"}
+    api.patch_lease(lease, voidDocumentIds=[notice["id"]], **correction)
+
+    assert api.client.delete(f"/tenants/{lease['tenantIds'][0]}").json["archived"] is True

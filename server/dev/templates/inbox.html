@@ -63,7 +63,7 @@
             <dt>From</dt><dd>{{ selected["from"] }}</dd>
             <dt>To</dt><dd>{{ selected.to | join(", ") }}</dd>
             {% if selected.cc %}<dt>Cc</dt><dd>{{ selected.cc | join(", ") }}</dd>{% endif %}
-            <dt>Accepted for</dt><dd>{{ selected.recipients | join(", ") }}</dd>
+            <dt>Reached</dt><dd>{{ selected.recipients | join(", ") }}</dd>
           </dl>
           {% for attachment in selected.attachments %}
           <a class="attachment" href="{{ attachment.url }}" target="_blank">{{ attachment.filename }}</a>

@@ -13,7 +13,6 @@ from quitus.auth.sessions import authenticate_token
 from quitus.database import db
 from quitus.landlords.models import Landlord
 from quitus.sync.idempotency import find_stored_response, get_idempotency_key, store_response
-from quitus.sync.versions import lock_landlord
 
 ViewT = TypeVar("ViewT", bound=Callable[..., Any])
 
@@ -58,20 +57,20 @@ def begin_request() -> Response | None:
     view = current_app.view_functions[request.endpoint]
     if view in PUBLIC_VIEWS:
         return None
+    if request.method in WRITE_METHODS and view not in SELF_LOCKING_VIEWS:
+        return begin_write()
     g.landlord = authenticate_token(get_bearer_token())
-    if request.method not in WRITE_METHODS or view in SELF_LOCKING_VIEWS:
-        return None
-    return begin_write(g.landlord)
+    return None
 
 
-def begin_write(landlord: Landlord) -> Response | None:
-    key = get_idempotency_key()
+def begin_write() -> Response | None:
     # Read the body first so that a slow client does not hold the lock.
     request.get_data()
-    lock_landlord(landlord.id)
+    g.landlord = authenticate_token(get_bearer_token(), with_lock=True)
+    key = get_idempotency_key()
     if key is None:
         return None
-    stored_response = find_stored_response(landlord, key)
+    stored_response = find_stored_response(g.landlord, key)
     if stored_response is None:
         g.new_idempotency_key = key
     return stored_response

@@ -39,10 +39,12 @@ def revoke_session(token: str) -> None:
     db.session.execute(delete(AuthSession).where(AuthSession.id == decode_session_id(token)))
 
 
-def authenticate_token(token: str) -> Landlord:
-    landlord = db.session.scalar(
-        select(Landlord).join(AuthSession).where(AuthSession.id == decode_session_id(token))
-    )
+def authenticate_token(token: str, *, with_lock: bool = False) -> Landlord:
+    """`with_lock` takes the lock of `lock_landlord` in the same statement."""
+    statement = select(Landlord).join(AuthSession).where(AuthSession.id == decode_session_id(token))
+    if with_lock:
+        statement = statement.with_for_update(key_share=True, of=Landlord)
+    landlord = db.session.scalar(statement)
     if landlord is None:
         raise UnauthorizedError
     return landlord

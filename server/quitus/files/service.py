@@ -1,5 +1,4 @@
 import hashlib
-from base64 import b64encode
 from typing import IO
 from uuid import UUID, uuid4
 
@@ -67,7 +66,3 @@ def open_file(stored_file: StoredFile) -> IO[bytes]:
 def read_file(stored_file: StoredFile) -> bytes:
     with open_file(stored_file) as source:
         return source.read()
-
-
-def read_data_uri(stored_file: StoredFile) -> str:
-    return f"data:{stored_file.mime_type};base64,{b64encode(read_file(stored_file)).decode()}"

@@ -32,12 +32,18 @@ def update_tenant(landlord: Landlord, tenant: Tenant, patch: TenantPatch) -> Ten
 def delete_or_archive_tenant(landlord: Landlord, tenant: Tenant) -> Tenant | None:
     """Return the tenant if a past lease or a document requires archiving it."""
     reject_active_lease(landlord, tenant)
-    if has_records(landlord, Lease, contains_id(Lease.terms, tenant.id)) or has_records(
-        landlord, Document, contains_id(Document.tenant_ids, tenant.id)
-    ):
+    if is_tenant_referenced(landlord, tenant):
         return update_record(tenant, {"archived": True})
     delete_record(tenant)
     return None
+
+
+def is_tenant_referenced(landlord: Landlord, tenant: Tenant) -> bool:
+    if has_records(landlord, Lease, contains_id(Lease.terms, tenant.id)):
+        return True
+    # A document outlives a corrected term. The date bound lets an index skip the older ones.
+    is_later = Document.created_at >= tenant.created_at
+    return has_records(landlord, Document, is_later, contains_id(Document.tenant_ids, tenant.id))
 
 
 def reject_active_lease(landlord: Landlord, tenant: Tenant) -> None:
