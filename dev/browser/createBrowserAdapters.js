@@ -1,4 +1,4 @@
-import './fontWeights.css';
+import './preview.css';
 
 import { crypto } from '../../src/adapters/crypto';
 import { images } from '../../src/adapters/images';

@@ -36,3 +36,15 @@ test('onboarding', async ({ page, app, server, capture }) => {
   await app.navigate('ProfileForm');
   await capture('onboarding/profile-form', ['fr']);
 });
+
+test('the first pull is slow, then fails', async ({ page, app, server, capture }) => {
+  await app.open();
+  const pullPromise = new Promise((resolve) => page.route(/\/sync\?/, resolve));
+  await signInByEmail(page, server, createEmailAddress());
+  const pull = await pullPromise;
+  await capture('onboarding/loading');
+
+  await pull.abort();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await capture('onboarding/load-failed', ['dark']);
+});
