@@ -53,7 +53,7 @@ function Snackbar({ title, message, tone = 'success', actions = [] }) {
     <View className="w-full px-3">
       <View
         role="status"
-        className="min-h-14 flex-row flex-wrap items-center justify-end gap-1 rounded-card bg-inverse py-2.5 pl-3.5 pr-2.5"
+        className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-1 rounded-card bg-inverse py-2.5 pl-3.5 pr-2.5"
         style={shadows.floating}
       >
         <View className="min-w-36 flex-1 flex-row items-center gap-2.5">
