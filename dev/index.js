@@ -4,9 +4,14 @@ import { Platform } from 'react-native';
 
 import { createApp } from '../src/app/createApp';
 import { DevSignIn } from './DevSignIn';
+import { createFakeBilling } from './fakeBilling';
 
 function createDevApp(adapters) {
-  return createApp({ ...adapters, WelcomeAccessory: DevSignIn });
+  return createApp({
+    ...adapters,
+    billing: createFakeBilling(adapters),
+    WelcomeAccessory: DevSignIn,
+  });
 }
 
 if (Platform.OS === 'web') {

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 
+import { createTestBilling } from './createTestBilling';
 import { createTestFiles } from './createTestFiles';
 
 export const TEST_NOW = '2027-04-03T10:00:00Z';
@@ -72,6 +73,7 @@ export function createTestAdapters({
     },
     locale: { getLanguage: () => language, getTimeZone: () => 'Europe/Paris' },
     haptics: { playThreshold: jest.fn(), playSuccess: jest.fn(), playSelection: jest.fn() },
+    billing: createTestBilling(),
     files,
     printer: { printToFile: jest.fn((html, path) => files.writeText(path, html)) },
     sharing: { shareFile: jest.fn(async () => {}) },

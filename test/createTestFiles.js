@@ -29,6 +29,7 @@ export function createTestFiles() {
     importUri: jest.fn((uri, path) => writeContent(path, uri)),
     download: jest.fn((url, headers, path) => writeContent(path, url)),
     getUploadPart: async (path, mimeType) => new Blob([readContent(path)], { type: mimeType }),
+    clearCache: jest.fn(async () => {}),
     async remove(path) {
       contentsByPath.delete(path);
     },

@@ -21,7 +21,10 @@ const logHaptic = (effectName) => console.debug(`haptic: ${effectName}`);
 /** Builds the browser preview's adapters: the device's own where they work, else stand-ins. */
 export function createBrowserAdapters() {
   return {
-    config: { apiUrl: getPreviewSettings().apiUrl ?? getDevApiUrl(location.host) },
+    config: {
+      apiUrl: getPreviewSettings().apiUrl ?? getDevApiUrl(location.host),
+      storeAccountId: getPreviewSettings().storeAccountId,
+    },
     clock: { now: () => new Date(Date.now() + (getPreviewSettings().clockOffsetMs ?? 0)) },
     storage: createKeyValueStorage('quitus-storage'),
     secureStore: createKeyValueStorage('quitus-secure-store'),

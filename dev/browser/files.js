@@ -41,6 +41,8 @@ export const files = {
     new File([await readBlob(path)], path.split('/').at(-1), { type: mimeType }),
 
   remove: (path) => blobStorage.removeItem(path),
+  // The browser's stand-ins keep no copies outside blobStorage.
+  clearCache: async () => {},
   async removeDirectory(directoryPath) {
     const prefix = directoryPath.replace(/\/?$/, '/');
     const paths = await blobStorage.getAllKeys();

@@ -1,7 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { hashBytes } from './crypto';
+
+// The share sheet's copies, and the output of the image picker, the image manipulator and the
+// printer. Temporary files at the root are named by a UUID. The rest of the cache is the system's.
+const CACHED_CONTENT_NAME = /^(share$|ImagePicker$|ImageManipulator$|Print$|[0-9a-f]{8}-)/i;
 
 /** Resolves a relative `path` on each use: iOS moves the document directory on every update. */
 export function getDocumentFile(path) {
@@ -55,4 +60,13 @@ export const files = {
 
   remove: async (path) => deleteIfExists(getDocumentFile(path)),
   removeDirectory: async (path) => deleteIfExists(new Directory(Paths.document, path)),
+
+  /** Deletes the copies of documents and photos that are outside the document directory. */
+  async clearCache() {
+    Paths.cache
+      .list()
+      .filter((entry) => CACHED_CONTENT_NAME.test(entry.name))
+      .forEach((entry) => entry.delete());
+    await Image.clearDiskCache();
+  },
 };

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { billing } from './billing';
 import { camera } from './camera';
 import { crypto } from './crypto';
 import { DatePicker } from './DatePicker';
@@ -19,6 +20,7 @@ export function createDeviceAdapters({ apiUrl }) {
     config: { apiUrl },
     clock: { now: () => new Date() },
     storage: AsyncStorage,
+    billing,
     camera,
     crypto,
     files,

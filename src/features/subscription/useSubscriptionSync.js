@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useAdapters } from '../../hooks/useAdapters';
+import { retryRejectedOperations, selectIsOnline, selectSubscription } from '../../sync';
+import { refreshPurchase } from './subscriptionThunks';
+
+/** A failed attempt is repeated at the next start at the latest. */
+function ignoreFailure() {}
+
+/** Reports the store's changes to the server, and resumes refused work once a plan is active. */
+export function useSubscriptionSync() {
+  const dispatch = useDispatch();
+  const { billing } = useAdapters();
+  const subscription = useSelector(selectSubscription);
+  const isOnline = useSelector(selectIsOnline);
+  const canRefresh = isOnline && Boolean(subscription);
+  const isActiveOnServer = subscription?.active;
+  const expiresAt = subscription?.expiresAt;
+
+  useEffect(() => {
+    if (!canRefresh) return undefined;
+    const refresh = () => dispatch(refreshPurchase()).catch(ignoreFailure);
+    refresh();
+    const unsubscribeFromStore = billing.subscribe(refresh);
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') refresh();
+    });
+    return () => {
+      unsubscribeFromStore();
+      appStateSubscription.remove();
+    };
+  }, [dispatch, billing, canRefresh]);
+
+  // A rejection does not trigger this effect, so a second 402 cannot start a retry loop.
+  useEffect(() => {
+    if (isActiveOnServer && expiresAt) {
+      dispatch(retryRejectedOperations('subscription_required')).catch(ignoreFailure);
+    }
+  }, [dispatch, isActiveOnServer, expiresAt]);
+}
