@@ -28,7 +28,7 @@ async function addPayment(app, amountText, { paidOn } = {}) {
   await pressButton(page, 'Add payment');
   await fillFields(page, { Amount: amountText });
   if (paidOn) await app.pickDate(page.getByRole('button', { name: /^Received on/ }), paidOn);
-  await pressButton(page, 'Save payment');
+  await page.getByRole('button', { name: /^Save (payment|over \d+ months)$/ }).click();
   await expect(page.getByRole('heading', { name: 'Add a payment' })).toBeHidden();
 }
 

@@ -28,7 +28,7 @@ const listAmounts = (store) => listRecords(store, 'payments').map(({ amountCents
 async function savePayment(amountText) {
   await pressButton('Add payment');
   typeAmount(amountText);
-  await pressButton('Save payment');
+  await pressButton(/^Save/);
 }
 
 describe('adding a payment', () => {

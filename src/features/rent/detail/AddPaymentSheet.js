@@ -41,6 +41,8 @@ export function AddPaymentSheet({ rentPeriodId, onClosed }) {
   const splitParts = splitPayment(typedCents, period, splitCandidates);
   const canSplit = splitParts.some((part) => part.period !== period);
 
+  const willSplit = canSplit && isSplit;
+
   async function savePayment({ amountCents, ...details }) {
     const parts = splitPayment(amountCents, period, isSplit ? splitCandidates : []);
     const receiptIds = await dispatch(addPayment({ period, parts, ...details }));
@@ -56,7 +58,8 @@ export function AddPaymentSheet({ rentPeriodId, onClosed }) {
     <FormSheet
       form={form}
       title={t('payment.addTitle')}
-      submitLabel={t('payment.save')}
+      // The keyboard can cover the offer, so the button names the split too.
+      submitLabel={willSplit ? t('split.save', { count: splitParts.length }) : t('payment.save')}
       errorNamespace="rent"
       onSubmit={savePayment}
       onClosed={finish}
@@ -73,7 +76,7 @@ export function AddPaymentSheet({ rentPeriodId, onClosed }) {
           onChange={setIsSplit}
         />
       )}
-      {typedCents > 0 && !(canSplit && isSplit) && (
+      {typedCents > 0 && !willSplit && (
         <BalanceNotice
           month={period.month}
           remainingCents={period.totalCents - period.paidCents - typedCents}

@@ -62,6 +62,7 @@ export function AdjustmentSheet({ rentPeriodId, onClosed }) {
       onClosed={finish}
     >
       <Text color="muted">{t('adjustment.introduction')}</Text>
+      {documents.length > 0 && <Notice tone="partial" message={describeVoiding(documents)} />}
       <SegmentedField
         name="direction"
         label={t('adjustment.direction')}
@@ -80,7 +81,6 @@ export function AdjustmentSheet({ rentPeriodId, onClosed }) {
         label={t('payment.amount')}
         hint={totalCents >= 0 && t('adjustment.total', { amount: formatCents(totalCents) })}
       />
-      {documents.length > 0 && <Notice tone="partial" message={describeVoiding(documents)} />}
     </FormSheet>
   );
 }

@@ -58,15 +58,15 @@ export function CorrectPaymentSheet({ payment, onClosed }) {
       onSubmit={saveCorrection}
       onClosed={finish}
     >
-      <PaymentFields period={period} />
-      {typedCents > 0 && typedCents !== payment.amountCents && (
-        <BalanceNotice month={period.month} remainingCents={owedCents - typedCents} />
-      )}
       {documents.length > 0 && (
         <Notice
           icon="file-replace-outline"
           message={`${describeVoiding(documents)} ${t(canReissue ? 'payment.reissued' : 'payment.notReissued')}`}
         />
+      )}
+      <PaymentFields period={period} />
+      {typedCents > 0 && typedCents !== payment.amountCents && (
+        <BalanceNotice month={period.month} remainingCents={owedCents - typedCents} />
       )}
     </FormSheet>
   );
