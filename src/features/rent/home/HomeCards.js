@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { selectRecords } from '../../../sync';
 import { ChecklistCard } from '../../onboarding/ChecklistCard';
 import { selectIsChecklistOpen } from '../../onboarding/selectors';
+import { SubscriptionNotice } from '../../subscription/SubscriptionNotice';
 import { PendingBanner } from '../../sync/PendingBanner';
 import { FlaggedTenantsNotice } from './FlaggedTenantsNotice';
 import { MonthSummaryCard } from './MonthSummaryCard';
@@ -18,6 +19,7 @@ export function HomeCards({ month, onMonthChange }) {
       {showsSummary && <MonthSummaryCard month={month} onMonthChange={onMonthChange} />}
       <ChecklistCard raised={!showsSummary} />
       <PendingBanner />
+      <SubscriptionNotice />
       <FlaggedTenantsNotice />
     </>
   );
