@@ -36,6 +36,8 @@ export function buildSubscription(overrides) {
     trialEndsAt: '2027-04-15T08:00:00Z',
     expiresAt: null,
     active: true,
+    willRenew: false,
+    store: null,
     ...overrides,
   };
 }

@@ -10,8 +10,10 @@ from dev.control_routes import create_control_blueprint
 from dev.demo.routes import create_demo_blueprint
 from dev.email_routes import create_email_blueprint
 from dev.fake_push import FakePush
+from dev.fake_store import FakeStore
 from dev.job_loop import JobLoop
 from dev.sign_in_routes import blueprint as sign_in_blueprint
+from dev.store_routes import create_store_blueprint
 from quitus.adapters import Adapters
 from quitus.app import create_app
 from quitus.files.storage import DirectoryFileStorage
@@ -36,6 +38,7 @@ def create_dev_server(database_url: str, files_directory: Path, sink: SmtpSink) 
     )
     clock = OffsetClock()
     push = FakePush()
+    store = FakeStore(clock, files_directory / "fake-store.json")
     socketio = create_socketio()
     adapters = Adapters(
         clock=clock,
@@ -44,6 +47,7 @@ def create_dev_server(database_url: str, files_directory: Path, sink: SmtpSink) 
         change_publisher=SocketIoPublisher(socketio),
         bounce_mailbox=sink.bounce_mailbox,
         push=push,
+        purchase_verifier=store,
     )
     app = create_app(settings, adapters)
     job_loop = JobLoop(app)
@@ -53,4 +57,5 @@ def create_dev_server(database_url: str, files_directory: Path, sink: SmtpSink) 
     app.register_blueprint(create_demo_blueprint(clock))
     app.register_blueprint(create_email_blueprint(sink))
     app.register_blueprint(create_control_blueprint(clock, job_loop, push))
+    app.register_blueprint(create_store_blueprint(store))
     return DevServer(app, job_loop)

@@ -6,6 +6,7 @@ from quitus.live.publisher import ChangePublisher
 from quitus.mail.mailbox import Mailbox
 from quitus.mail.mailer import Mailer
 from quitus.push.interface import Push
+from quitus.subscriptions.verifier import PurchaseVerifier
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -18,3 +19,4 @@ class Adapters:
     change_publisher: ChangePublisher
     bounce_mailbox: Mailbox | None = None
     push: Push | None = None
+    purchase_verifier: PurchaseVerifier | None = None

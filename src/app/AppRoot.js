@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { ErrorState } from '../components';
 import { restoreSession, selectSessionStatus } from '../features/session';
+import { useSubscriptionSync } from '../features/subscription/useSubscriptionSync';
 import { useBackgroundSync } from '../features/sync/useBackgroundSync';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AppProviders } from './AppProviders';
@@ -27,6 +28,7 @@ function RestoreFailure() {
 function SessionGate() {
   const status = useSelector(selectSessionStatus);
   useBackgroundSync();
+  useSubscriptionSync();
   if (status === 'restoring') return null;
   return status === 'failed' ? <RestoreFailure /> : <RootNavigator />;
 }

@@ -16,5 +16,6 @@ def fill_profile(landlord: Landlord) -> None:
 
     subscription = get_subscription(landlord)
     subscription.plan = "yearly"
+    subscription.will_renew = True
     subscription.trial_ends_at = get_now() - timedelta(days=400)
     subscription.expires_at = get_now() + timedelta(days=330)

@@ -1,10 +1,12 @@
 from datetime import datetime
 from typing import Literal
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
 
 from quitus.context import get_now
-from quitus.database import SyncedRecord
+from quitus.database import OwnedRecord, SyncedRecord
+from quitus.subscriptions.verifier import PaidPlan, Store
 
 Plan = Literal["trial", "monthly", "yearly", "none"]
 
@@ -17,6 +19,8 @@ class Subscription(SyncedRecord):
     plan: Mapped[Plan]
     trial_ends_at: Mapped[datetime]
     expires_at: Mapped[datetime | None]
+    will_renew: Mapped[bool] = mapped_column(default=False)
+    store: Mapped[Store | None]
 
     @property
     def access_ends_at(self) -> datetime:
@@ -25,3 +29,18 @@ class Subscription(SyncedRecord):
     @property
     def active(self) -> bool:
         return get_now() < self.access_ends_at
+
+
+class StorePurchase(OwnedRecord):
+    """What the store last said of one purchase. It is not synced: `token` stays on the server."""
+
+    __tablename__ = "store_purchases"
+    __table_args__ = (UniqueConstraint("store", "purchase_id"), Index(None, "landlord_id"))
+
+    store: Mapped[Store]
+    purchase_id: Mapped[str]
+    token: Mapped[str]
+    plan: Mapped[PaidPlan]
+    expires_at: Mapped[datetime]
+    will_renew: Mapped[bool]
+    next_check_at: Mapped[datetime | None] = mapped_column(index=True)

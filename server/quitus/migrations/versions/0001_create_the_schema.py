@@ -183,12 +183,43 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_schedules_next_run_at"), "schedules", ["next_run_at"], unique=False)
     op.create_table(
+        "store_purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("landlord_id", sa.Uuid(), nullable=False),
+        sa.Column("store", sa.String(32), nullable=False),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("plan", sa.String(32), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["landlord_id"],
+            ["landlords.id"],
+            name=op.f("fk_store_purchases_landlord_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_store_purchases")),
+        sa.UniqueConstraint(
+            "store", "purchase_id", name=op.f("uq_store_purchases_store_purchase_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_store_purchases_landlord_id"), "store_purchases", ["landlord_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_store_purchases_next_check_at"), "store_purchases", ["next_check_at"], unique=False
+    )
+    op.create_table(
         "subscriptions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("landlord_id", sa.Uuid(), nullable=False),
         sa.Column("plan", sa.String(32), nullable=False),
         sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("store", sa.String(32), nullable=True),
         sa.Column("changed_version", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
