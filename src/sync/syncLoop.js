@@ -1,6 +1,5 @@
-import { format } from 'date-fns';
-
 import { getErrorCode } from '../api/ApiError';
+import { toDateString } from '../domain/dates';
 import { pullChanges } from './pull';
 import { pushOperations } from './push';
 import { getAccountRuntime } from './runtime';
@@ -23,7 +22,7 @@ function getRetryDelayMs(failureCount) {
 export const refreshToday =
   () =>
   (dispatch, getState, { adapters }) => {
-    const today = format(adapters.clock.now(), 'yyyy-MM-dd');
+    const today = toDateString(adapters.clock.now());
     if (today !== selectToday(getState())) dispatch(todayChanged(today));
   };
 

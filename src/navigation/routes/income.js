@@ -1,1 +1,3 @@
-export const incomeRoutes = { screens: {} };
+import { IncomeScreen } from '../../screens/income/IncomeScreen';
+
+export const incomeRoutes = { screens: { Income: IncomeScreen } };
