@@ -34,7 +34,7 @@ test.describe('with December’s rent and part of January’s received in Januar
     await app.open(landlord);
     await app.goOffline();
     await expect(page.getByText('€512.30', { exact: true })).toBeVisible();
-    await pressButton(page, 'See the year’s income');
+    await page.getByTestId('open-income').click();
   });
 
   test('Income collects what Home shows', async ({ page }) => {

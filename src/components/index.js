@@ -3,6 +3,7 @@ export { Card, DividedList, Divider, GroupedItem, RowGroup } from './Card';
 export { Chip, RentStatusChip } from './Chip';
 export { Checkbox } from './controls/Checkbox';
 export { FilterPill } from './controls/FilterPill';
+export { PeriodSwitch } from './controls/PeriodSwitch';
 export { BareInput, FieldFrame, Input, PickerInput } from './controls/Input';
 export { SearchBox } from './controls/SearchBox';
 export { SegmentedControl } from './controls/SegmentedControl';

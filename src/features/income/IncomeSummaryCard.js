@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Card, Text } from '../../components';
-import { PeriodSwitch } from '../../components/controls/PeriodSwitch';
+import { Card, PeriodSwitch, Text } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { IncomeChart } from './IncomeChart';
 import { selectIncomeYearRange } from './selectors';
