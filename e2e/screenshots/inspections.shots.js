@@ -34,10 +34,10 @@ test('inspections: entry and exit', async ({ page, app, landlord, capture }) => 
   await capture('inspections/summary-blocked', ['fr-narrow', 'dark']);
   await flow.press('Mark the rest good');
   await flow.press('Go to signatures');
-  await capture('inspections/signature-blank');
+  await capture('inspections/signature-blank', ['fr-narrow']);
   await flow.signAs('Claire Moreau');
   await flow.drawAndApprove();
-  await capture('inspections/signature', MAIN_VARIANTS);
+  await capture('inspections/signature', ['fr', 'dark']);
   await flow.press('Sign and finish');
   await capture('inspections/signed', MAIN_VARIANTS);
 
@@ -62,7 +62,9 @@ test('inspections: entry and exit', async ({ page, app, landlord, capture }) => 
   await flow.press('Next: Living room');
   await flow.getCondition('Walls', 'Good').click();
   await flow.getCondition('Floor', 'Poor').click();
-  await flow.addComment('Floor', 'Deep scratch in the parquet by the window, about 40 cm.');
+  await page
+    .getByRole('textbox', { name: 'Comment: Floor' })
+    .fill('Deep scratch in the parquet by the window, about 40 cm.');
   await flow.addPhotos('Floor', 2);
   await capture('inspections/room-exit', MAIN_VARIANTS);
   await flow.press('Floor, photo 1');

@@ -59,11 +59,8 @@ class InspectionFlow {
   }
 
   async addComment(itemName, comment) {
-    const input = this.page.getByRole('textbox', { name: `Comment: ${itemName}` });
-    const openButton = this.getButton(`Add a comment: ${itemName}`);
-    await expect(input.or(openButton)).toBeVisible();
-    if (await openButton.isVisible()) await openButton.click();
-    await input.fill(comment);
+    await this.press(`Add a comment: ${itemName}`);
+    await this.page.getByRole('textbox', { name: `Comment: ${itemName}` }).fill(comment);
   }
 
   /** Adds `photoCount` photos to an item, a meter or a report that has none yet. */

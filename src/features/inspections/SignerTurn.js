@@ -114,7 +114,7 @@ export function SignerTurn({ inspection, signer, greetingName, isLast, steps, on
       <SignaturePad
         ref={padRef}
         caption={caption}
-        height={windowHeight < MIN_HEIGHT_FOR_TALL_PAD ? 150 : 240}
+        height={windowHeight < MIN_HEIGHT_FOR_TALL_PAD ? 185 : 240}
         onChange={setHasSignature}
         onDrawingChange={setIsDrawing}
       />
