@@ -52,6 +52,15 @@ class App {
     await this.waitUntilStarted();
   }
 
+  /** Ends the app and erases all that it has stored, as uninstalling does. */
+  async uninstall() {
+    await this.page.goto(`${this.previewUrl}/metadata.json`);
+    await this.devtools.send('Storage.clearDataForOrigin', {
+      origin: this.previewUrl,
+      storageTypes: 'indexeddb',
+    });
+  }
+
   async waitUntilStarted() {
     await this.page.waitForFunction(() => window.preview?.isReady());
   }

@@ -1,6 +1,9 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { files } from './files';
+
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 
 afterEach(() => files.removeDirectory('account'));
 
@@ -82,4 +85,35 @@ test('removeDirectory deletes the files inside it', async () => {
 
 test('remove accepts a missing file', async () => {
   await expect(files.remove('account/missing.jpg')).resolves.toBeUndefined();
+});
+
+test.each(['share', 'ImagePicker', 'ImageManipulator', 'Print'])(
+  'clearCache deletes the %s directory',
+  async (directoryName) => {
+    const directory = new Directory(Paths.cache, directoryName);
+    directory.create();
+    new File(directory, 'copy').write('content');
+
+    await files.clearCache();
+
+    expect(directory.exists).toBe(false);
+  },
+);
+
+test('clearCache deletes a temporary file and keeps a cached font', async () => {
+  const temporaryFile = new File(Paths.cache, '5F0C1A2B-0000-4000-8000-000000000001.jpg');
+  const fontFile = new File(Paths.cache, 'ExponentAsset-5f0c.ttf');
+  [temporaryFile, fontFile].forEach((file) => file.write('content'));
+
+  await files.clearCache();
+
+  expect([temporaryFile.exists, fontFile.exists]).toEqual([false, true]);
+});
+
+test('clearCache empties the disk cache of displayed images', async () => {
+  Image.clearDiskCache.mockClear();
+
+  await files.clearCache();
+
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
 });
