@@ -38,4 +38,5 @@ export const eraseAccountData =
     const keys = await listKeys(storage, getAccountKeyPrefix(landlordId));
     if (keys.length > 0) await storage.multiRemove(keys);
     await files.removeDirectory(getAccountDirectory(landlordId));
+    await files.clearCache();
   };
