@@ -77,6 +77,7 @@ export function createTestAdapters({
     files,
     printer: { printToFile: jest.fn((html, path) => files.writeText(path, html)) },
     sharing: { shareFile: jest.fn(async () => {}) },
+    signInBrowser: { openSession: jest.fn(async () => null) },
     camera: {
       takePhoto: jest.fn(async () => pickedPhoto),
       pickPhotos: jest.fn(async () => pickedPhoto),

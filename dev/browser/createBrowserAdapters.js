@@ -14,6 +14,7 @@ import { PreviewBridge } from './PreviewBridge';
 import { getPreviewSettings } from './previewSettings';
 import { printer } from './printer';
 import { sharing } from './sharing';
+import { signInBrowser } from './signInBrowser';
 
 // A browser has no haptic engine; each effect is logged so that a test can observe it.
 const logHaptic = (effectName) => console.debug(`haptic: ${effectName}`);
@@ -41,6 +42,7 @@ export function createBrowserAdapters() {
     network,
     printer,
     sharing,
+    signInBrowser,
     DatePicker,
     PdfView,
     RootAccessory: PreviewBridge,

@@ -35,7 +35,7 @@ export const files = {
   writeText: (path, text) => blobStorage.setItem(path, new Blob([text])),
   writeBase64: async (path, data) => blobStorage.setItem(path, new Blob([decodeBase64(data)])),
   importUri: (uri, path) => fetchToFile(uri, {}, path),
-  download: (url, headers, path) => fetchToFile(url, { headers }, path),
+  download: (url, headers, path, { signal } = {}) => fetchToFile(url, { headers, signal }, path),
 
   getUploadPart: async (path, mimeType) =>
     new File([await readBlob(path)], path.split('/').at(-1), { type: mimeType }),

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from quitus.clock import Clock
 from quitus.files.storage import FileStorage
+from quitus.google_sign_in.client import GoogleClient
 from quitus.live.publisher import ChangePublisher
 from quitus.mail.mailbox import Mailbox
 from quitus.mail.mailer import Mailer
@@ -17,6 +18,7 @@ class Adapters:
     file_storage: FileStorage
     mailer: Mailer
     change_publisher: ChangePublisher
+    google_client: GoogleClient | None = None
     bounce_mailbox: Mailbox | None = None
     push: Push | None = None
     purchase_verifier: PurchaseVerifier | None = None

@@ -10,6 +10,7 @@ from hypothesis import settings as hypothesis_settings
 from pydantic import SecretStr
 
 from dev.database import create_temporary_database
+from dev.fake_google import FakeGoogle
 from dev.fake_push import FakePush
 from quitus.adapters import Adapters
 from quitus.app import create_app
@@ -73,6 +74,11 @@ def files_directory(tmp_path: Path) -> Iterator[Path]:
     shutil.rmtree(directory)
 
 
+@pytest.fixture(scope="session")
+def google() -> FakeGoogle:
+    return FakeGoogle()
+
+
 @pytest.fixture
 def push() -> FakePush:
     return FakePush()
@@ -88,12 +94,14 @@ def adapters(
     clock: FrozenClock,
     smtp_sink: SmtpSink,
     files_directory: Path,
+    google: FakeGoogle,
     push: FakePush,
     socketio: SocketIO,
 ) -> Adapters:
     return Adapters(
         clock=clock,
         file_storage=DirectoryFileStorage(files_directory),
+        google_client=google.create_client(),
         mailer=smtp_sink.create_mailer(),
         change_publisher=SocketIoPublisher(socketio),
         bounce_mailbox=smtp_sink.bounce_mailbox,

@@ -45,8 +45,9 @@ export const files = {
   writeBase64: (path, data) =>
     writeAtomically(path, (file) => file.write(data, { encoding: 'base64' })),
   importUri: (uri, path) => writeAtomically(path, (file) => new File(uri).copy(file)),
-  download: (url, headers, path) =>
-    writeAtomically(path, (file) => File.downloadFileAsync(url, file, { headers })),
+  /** `options` takes an abort `signal` and `onProgress({ bytesWritten })`. */
+  download: (url, headers, path, options) =>
+    writeAtomically(path, (file) => File.downloadFileAsync(url, file, { headers, ...options })),
 
   /** Resolves to the value to append to a FormData; React Native streams it from disk. */
   async getUploadPart(path, mimeType) {

@@ -13,6 +13,7 @@ import { PdfView } from './PdfView';
 import { printer } from './printer';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
+import { signInBrowser } from './signInBrowser';
 
 /** Builds the adapters of an iOS or Android device. */
 export function createDeviceAdapters({ apiUrl }) {
@@ -31,6 +32,7 @@ export function createDeviceAdapters({ apiUrl }) {
     printer,
     secureStore,
     sharing,
+    signInBrowser,
     DatePicker,
     PdfView,
   };

@@ -7,6 +7,7 @@ from quitus.adapters import Adapters
 from quitus.app import create_app
 from quitus.clock import SystemClock
 from quitus.files.storage import DirectoryFileStorage
+from quitus.google_sign_in.client import GoogleClient
 from quitus.live.publisher import SocketIoPublisher
 from quitus.live.server import create_socketio, serve_live_updates
 from quitus.mail.mailbox import ImapMailbox
@@ -53,7 +54,18 @@ def build_adapters(settings: ProductionSettings) -> Adapters:
             settings.smtp_password.get_secret_value(),
         ),
         change_publisher=SocketIoPublisher(emitter),
+        google_client=build_google_client(settings),
         bounce_mailbox=build_bounce_mailbox(settings),
+    )
+
+
+def build_google_client(settings: ProductionSettings) -> GoogleClient | None:
+    if settings.google_client_id is None:
+        return None
+    return GoogleClient(
+        settings.google_client_id,
+        settings.google_client_secret.get_secret_value(),
+        settings.google_redirect_uri,
     )
 
 

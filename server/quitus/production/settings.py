@@ -1,3 +1,4 @@
+import re
 from pathlib import Path
 from typing import Self
 
@@ -7,12 +8,16 @@ from quitus.api.fields import Email
 from quitus.mail.mailer import SmtpSecurity
 from quitus.settings import Settings
 
+GOOGLE_REDIRECT_URI_PATTERN = re.compile(r"https://.+/auth/google/callback")
+
 
 class ProductionSettings(Settings):
     mail_from_address: Email
     bounce_address: Email | None = None
     redis_url: str
     files_directory: Path
+    google_client_secret: SecretStr = SecretStr("")
+    google_redirect_uri: str = ""
     smtp_host: str
     smtp_port: int = 587
     smtp_security: SmtpSecurity = "starttls"
@@ -22,6 +27,18 @@ class ProductionSettings(Settings):
     imap_port: int = 993
     imap_username: str = ""
     imap_password: SecretStr = SecretStr("")
+
+    @model_validator(mode="after")
+    def check_google_client(self) -> Self:
+        values = [self.google_client_id, self.google_client_secret, self.google_redirect_uri]
+        if any(values) and not all(values):
+            raise ValueError(
+                "GOOGLE_CLIENT_ID, GOOGLE_CLIENT_SECRET and GOOGLE_REDIRECT_URI"
+                " must be set together"
+            )
+        if any(values) and not GOOGLE_REDIRECT_URI_PATTERN.fullmatch(self.google_redirect_uri):
+            raise ValueError("GOOGLE_REDIRECT_URI must be https://<API host>/auth/google/callback")
+        return self
 
     @model_validator(mode="after")
     def check_smtp_credentials(self) -> Self:

@@ -1,4 +1,5 @@
 import { accountRoutes } from './account';
+import { accountDataRoutes } from './accountData';
 import { depositRoutes } from './deposit';
 import { documentsRoutes } from './documents';
 import { incomeRoutes } from './income';
@@ -22,6 +23,7 @@ export const tabs = {
 
 export const signedInScreens = {
   ...accountRoutes.screens,
+  ...accountDataRoutes.screens,
   ...depositRoutes.screens,
   ...documentsRoutes.screens,
   ...incomeRoutes.screens,

@@ -5,6 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Illustration, Logo, Text } from '../../components';
+import { GoogleSignInButton } from '../../features/auth/GoogleSignInButton';
 import { useAdapters } from '../../hooks/useAdapters';
 
 function WelcomeHero() {
@@ -48,6 +49,7 @@ export function WelcomeScreen({ navigation }) {
           icon="email-outline"
           onPress={() => navigation.navigate('EmailSignIn')}
         />
+        <GoogleSignInButton />
         {WelcomeAccessory && <WelcomeAccessory />}
         <Text variant="secondary" className="mt-2 text-center">
           {t('welcome.trial')}

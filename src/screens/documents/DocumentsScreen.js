@@ -6,6 +6,7 @@ import {
   EmptyState,
   ErrorState,
   GroupedItem,
+  HeaderButton,
   ListScreen,
   SearchBox,
   SectionHeader,
@@ -91,6 +92,13 @@ export function DocumentsScreen({ navigation, route }) {
     <ListScreen
       large
       title={t('title')}
+      actions={
+        <HeaderButton
+          icon="tray-arrow-up"
+          label={t('accountData:export.title')}
+          onPress={() => navigation.navigate('Export')}
+        />
+      }
       overlap={hasDocuments}
       header={header}
       empty={empty}

@@ -10,6 +10,14 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "google_sign_in_codes",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_google_sign_in_codes")),
+    )
+    op.create_table(
         "landlords",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_subject", sa.Text(), nullable=False),
@@ -32,6 +40,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_landlords")),
         sa.UniqueConstraint("auth_subject", name=op.f("uq_landlords_auth_subject")),
         sa.UniqueConstraint("sign_in_email", name=op.f("uq_landlords_sign_in_email")),
+    )
+    op.create_table(
+        "pending_erasures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_erasures")),
+    )
+    op.create_index(
+        op.f("ix_pending_erasures_due_at"), "pending_erasures", ["due_at"], unique=False
     )
     op.create_table(
         "sign_in_codes",
@@ -61,6 +78,30 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_auth_sessions_landlord_id"), "auth_sessions", ["landlord_id"], unique=False
     )
+    op.create_table(
+        "exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("landlord_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempts", sa.Integer(), nullable=False),
+        sa.Column("completed_work_count", sa.Integer(), nullable=False),
+        sa.Column("total_work_count", sa.Integer(), nullable=False),
+        sa.Column("document_count", sa.Integer(), nullable=False),
+        sa.Column("photo_count", sa.Integer(), nullable=False),
+        sa.Column("missing_photo_count", sa.Integer(), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["landlord_id"],
+            ["landlords.id"],
+            name=op.f("fk_exports_landlord_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exports")),
+    )
+    op.create_index(op.f("ix_exports_due_at"), "exports", ["due_at"], unique=False)
     op.create_table(
         "files",
         sa.Column("id", sa.Uuid(), nullable=False),

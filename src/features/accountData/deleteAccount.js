@@ -1,0 +1,14 @@
+import { signOut } from '../session';
+
+/** Deletes the account on the server, then everything of it on the phone. */
+export const deleteAccount =
+  () =>
+  async (dispatch, getState, { api }) => {
+    try {
+      await api.delete('/landlord');
+    } catch (error) {
+      // The reply to an earlier attempt was lost, or another phone deleted the account.
+      if (error.code !== 'account_deleted') throw error;
+    }
+    await dispatch(signOut());
+  };
