@@ -4,9 +4,11 @@ from dataclasses import dataclass
 
 from flask import Flask
 
+from quitus.context import get_now
 from quitus.google_sign_in.models import GoogleSignInCode
 from quitus.jobs.runner import run_due_jobs
 from quitus.records import add_record
+from quitus.subscriptions.models import StorePurchase
 from tests.factories import create_landlord
 from tests.inspections.reports import Report, load_report
 from tests.rent_api import Record, RentApi, generate_id, get_json
@@ -29,10 +31,11 @@ class FullAccount:
 
 def create_full_account(app: Flask, marker: str) -> FullAccount:
     email = f"{marker}@example.com"
-    api = RentApi(create_client(app, create_landlord(email, full_name=marker)))
+    landlord = create_landlord(email, full_name=marker)
+    api = RentApi(create_client(app, landlord))
     lease = api.create_lease(
         propertyId=api.create_property(label=marker)["id"],
-        tenantIds=[api.create_tenant(lastName=marker, email=f"tenant.{email}")["id"]],
+        tenantIds=[api.create_tenant(lastName=marker, email=f"{n}.{email}")["id"] for n in "ab"],
         autoSendReceipt=True,
     )
     api.create_payment(api.list_periods(lease)[0])
@@ -46,6 +49,17 @@ def create_full_account(app: Flask, marker: str) -> FullAccount:
     get_json(api.client.post("/export"))
     get_json(api.client.post("/auth/code/request", json={"email": email}))
     add_record(GoogleSignInCode(code_hash=marker, code_challenge=marker, email=email))
+    add_record(
+        StorePurchase(
+            landlord_id=landlord.id,
+            store="appStore",
+            purchase_id=marker,
+            token=marker,
+            plan="yearly",
+            expires_at=get_now(),
+            will_renew=False,
+        )
+    )
     run_due_jobs()
     records = get_json(api.client.get("/sync?since=0"))["records"]
     return FullAccount(api, marker, signed_report, draft_report, device, records)

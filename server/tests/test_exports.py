@@ -23,7 +23,7 @@ from quitus.files.service import store_document_pdf
 from quitus.jobs.runner import run_due_jobs
 from quitus.landlords.models import Landlord
 from tests.factories import commit_record
-from tests.inspections.reports import load_report
+from tests.inspections.reports import Report, load_report
 from tests.rent_api import RentApi, extract_pdf_text, get_error, get_json
 from tests.support import ApiClient, FrozenClock
 
@@ -46,6 +46,11 @@ def list_paths(archive: ZipFile, extension: str) -> list[str]:
 def read_index(archive: ZipFile, delimiter: str = ",") -> list[dict[str, str]]:
     text = archive.read("index.csv").decode("utf-8-sig")
     return list(csv.DictReader(io.StringIO(text), delimiter=delimiter))
+
+
+def load_entry_report(api: RentApi) -> Report:
+    tenant_ids = [api.create_tenant()["id"], api.create_tenant(firstName="Zoé")["id"]]
+    return load_report(api, "entry", api.create_lease(tenantIds=tenant_ids))
 
 
 def test_receipt_is_filed_by_property_and_year(api: RentApi) -> None:
@@ -103,7 +108,7 @@ def test_index_keeps_a_label_from_being_a_formula(api: RentApi) -> None:
 
 
 def test_records_equal_those_of_a_pull(api: RentApi) -> None:
-    load_report(api, "entry", api.create_lease()).create_and_sign()
+    load_entry_report(api).create_and_sign()
 
     archive = build_export(api.client)
 
@@ -112,7 +117,7 @@ def test_records_equal_those_of_a_pull(api: RentApi) -> None:
 
 
 def test_every_inspection_photo_is_included(api: RentApi) -> None:
-    report = load_report(api, "entry", api.create_lease())
+    report = load_entry_report(api)
     report.create_and_sign()
 
     paths = list_paths(build_export(api.client), ".jpg")
@@ -122,7 +127,7 @@ def test_every_inspection_photo_is_included(api: RentApi) -> None:
 
 
 def test_signed_content_matches_its_fingerprint(api: RentApi) -> None:
-    report = load_report(api, "entry", api.create_lease())
+    report = load_entry_report(api)
     report.create_and_sign()
 
     content = build_export(api.client).read(f"data/signed-inspections/{report.draft['id']}.json")
@@ -131,7 +136,7 @@ def test_signed_content_matches_its_fingerprint(api: RentApi) -> None:
 
 
 def test_photo_that_was_not_uploaded_is_counted(api: RentApi) -> None:
-    report = load_report(api, "entry", api.create_lease())
+    report = load_entry_report(api)
     report.draft["photoUrls"] = [f"/files/{uuid4()}.jpg"]
     get_json(report.post_draft())
 

@@ -32,6 +32,22 @@ def test_empty_variable_prevents_the_start(monkeypatch: pytest.MonkeyPatch, name
         load_settings()
 
 
+def test_google_client_needs_all_of_its_settings(monkeypatch: pytest.MonkeyPatch) -> None:
+    monkeypatch.setenv("GOOGLE_CLIENT_ID", "client-id")
+
+    with pytest.raises(SystemExit, match="GOOGLE_CLIENT_SECRET"):
+        load_settings()
+
+
+def test_google_redirect_must_use_https(monkeypatch: pytest.MonkeyPatch) -> None:
+    monkeypatch.setenv("GOOGLE_CLIENT_ID", "client-id")
+    monkeypatch.setenv("GOOGLE_CLIENT_SECRET", "client-secret")
+    monkeypatch.setenv("GOOGLE_REDIRECT_URI", "http://api.example.com/auth/google/callback")
+
+    with pytest.raises(SystemExit, match="https://"):
+        load_settings()
+
+
 def test_short_secret_key_is_refused_without_being_printed(monkeypatch: pytest.MonkeyPatch) -> None:
     monkeypatch.setenv("SECRET_KEY", "hunter2")
 

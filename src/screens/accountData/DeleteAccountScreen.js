@@ -18,15 +18,15 @@ import {
 } from '../../components';
 import { deleteAccount } from '../../features/accountData/deleteAccount';
 import { RequestErrorNotice } from '../../features/accountData/RequestErrorNotice';
+import { useSubscriptionSummary } from '../../features/subscription/useSubscriptionSummary';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { selectIsOnline, selectLandlord, selectSubscription } from '../../sync';
+import { selectIsOnline, selectLandlord } from '../../sync';
 
 const CONSEQUENCE_ICONS = {
   data: 'trash-can-outline',
   sending: 'email-off-outline',
   access: 'account-off-outline',
 };
-const STORE_PLANS = ['monthly', 'yearly'];
 
 function ConsequenceList() {
   const { t } = useTranslation('accountData');
@@ -44,15 +44,20 @@ function ConsequenceList() {
   );
 }
 
-function StoreReminder() {
+function StoreReminder({ onManage }) {
   const { t } = useTranslation('accountData');
-  const hasPlan = STORE_PLANS.includes(useSelector(selectSubscription)?.plan);
+  if (useSubscriptionSummary()?.state !== 'renewing') {
+    return (
+      <Notice tone="neutral" icon="credit-card-outline" message={t('deletion.store.withoutPlan')} />
+    );
+  }
   return (
     <Notice
-      tone={hasPlan ? 'partial' : 'neutral'}
+      tone="partial"
       icon="credit-card-outline"
-      title={hasPlan ? t('deletion.store.title') : undefined}
-      message={t(hasPlan ? 'deletion.store.withPlan' : 'deletion.store.withoutPlan')}
+      title={t('deletion.store.title')}
+      message={t('deletion.store.withPlan')}
+      onPress={onManage}
     />
   );
 }
@@ -111,7 +116,7 @@ export function DeleteAccountScreen({ navigation }) {
       </RowGroup>
       <SectionHeader title={t('deletion.consequences.title')} />
       <ConsequenceList />
-      <StoreReminder />
+      <StoreReminder onManage={() => navigation.navigate('Subscription')} />
       <Card padded={false} className="px-4">
         <Checkbox
           label={t('deletion.understood')}

@@ -1,0 +1,182 @@
+"""For each route, the requests with which one landlord could reach another's data."""
+
+from dataclasses import dataclass, field
+from io import BytesIO
+from typing import Any
+
+from tests.full_account import FullAccount
+from tests.rent_api import Record, generate_id
+
+PUBLIC_ROUTES = {
+    "GET /config",
+    "GET /health",
+    "GET /health/jobs",
+    "POST /auth/code/request",
+    "POST /auth/code/verify",
+    "POST /auth/google",
+    "POST /auth/google/start",
+    "GET /auth/google/callback",
+}
+
+
+@dataclass(frozen=True)
+class Case:
+    """A request whose path parameters are filled with the other landlord's ids."""
+
+    expected_status: int = 404
+    options: dict[str, Any] = field(default_factory=dict)
+
+
+def with_body(body: Record, expected_status: int = 404) -> Case:
+    return Case(expected_status, {"json": body})
+
+
+def with_foreign_fields(valid_body: Record, **foreign_fields: object) -> list[Case]:
+    """Return one case for each foreign field, in an otherwise valid create."""
+    body = {"id": generate_id()} | valid_body
+    return [with_body(body | {name: value}) for name, value in foreign_fields.items()]
+
+
+def with_filters(**foreign_filters: str) -> list[Case]:
+    queries = [{}, *({name: value} for name, value in foreign_filters.items())]
+    return [Case(200, {"query_string": query}) for query in queries]
+
+
+def build_path_parameters(other: FullAccount) -> dict[str, str]:
+    file_id, extension = other.signed_report.content["files"][0]["url"].split("/")[-1].split(".")
+    return {
+        "device_id": other.device["id"],
+        "document_id": other.get_id("documents"),
+        "extension": extension,
+        "file_id": file_id,
+        "inspection_id": other.draft_report.draft["id"],
+        "lease_id": other.get_id("leases"),
+        "payment_id": other.get_id("payments"),
+        "period_id": other.get_id("rentPeriods"),
+        "property_id": other.get_id("properties"),
+        "tenant_id": other.get_id("tenants"),
+    }
+
+
+def build_cases(own: FullAccount, other: FullAccount) -> dict[str, list[Case]]:
+    """Return the cases by route, in the order in which they run."""
+    return {
+        **build_party_cases(other),
+        **build_rent_cases(own, other),
+        **build_document_cases(own, other),
+        **build_inspection_cases(own, other),
+        **build_account_cases(other),
+    }
+
+
+def build_record_cases(path: str, patch_body: Record) -> dict[str, list[Case]]:
+    return {
+        f"GET {path}": [Case()],
+        f"PATCH {path}": [with_body(patch_body)],
+        f"DELETE {path}": [Case()],
+    }
+
+
+def build_party_cases(other: FullAccount) -> dict[str, list[Case]]:
+    rental = {"label": "Studio", "address": "1 rue Haute", "type": "flat"}
+    tenant = {"firstName": "Léa", "lastName": "Fontaine"}
+    return {
+        "GET /properties": with_filters(),
+        "POST /properties": with_foreign_fields(rental, id=other.get_id("properties")),
+        **build_record_cases("/properties/{property_id}", rental),
+        "GET /tenants": with_filters(),
+        "POST /tenants": with_foreign_fields(tenant, id=other.get_id("tenants")),
+        **build_record_cases("/tenants/{tenant_id}", tenant),
+    }
+
+
+def build_rent_cases(own: FullAccount, other: FullAccount) -> dict[str, list[Case]]:
+    lease_id, period_id = other.get_id("leases"), other.get_id("rentPeriods")
+    property_id, tenant_id = other.get_id("properties"), other.get_id("tenants")
+    payment = own.records["payments"][0] | {"id": generate_id()}
+    lease = own.records["leases"][0] | {"id": generate_id()}
+    return {
+        "GET /leases": with_filters(propertyId=property_id, tenantId=tenant_id),
+        "POST /leases": with_foreign_fields(
+            lease, id=lease_id, propertyId=property_id, tenantIds=[tenant_id]
+        ),
+        **build_record_cases("/leases/{lease_id}", {"dueDay": 9}),
+        "POST /leases/{lease_id}/earlier-periods": [
+            with_body({"fromMonth": "2027-03", "paid": True})
+        ],
+        "GET /rent-periods": with_filters(leaseId=lease_id),
+        "POST /rent-periods": [with_body({"leaseId": lease_id, "month": "2027-04"})],
+        **build_record_cases("/rent-periods/{period_id}", {"adjustments": []}),
+        "GET /payments": with_filters(rentPeriodId=period_id),
+        "POST /payments": with_foreign_fields(
+            payment, id=other.get_id("payments"), rentPeriodId=period_id
+        ),
+        **build_record_cases("/payments/{payment_id}", {"method": "cash"}),
+    }
+
+
+def build_document_cases(own: FullAccount, other: FullAccount) -> dict[str, list[Case]]:
+    document_id, period_id = other.get_id("documents"), other.get_id("rentPeriods")
+    receipt = {"kind": "receipt", "rentPeriodId": own.get_id("rentPeriods")}
+    pdf = own.api.get_pdf(own.records["documents"][0])
+
+    def with_upload(**fields: str) -> Case:
+        return Case(404, {"data": {"id": generate_id(), "file": (BytesIO(pdf), "a.pdf"), **fields}})
+
+    return {
+        "GET /documents": with_filters(
+            leaseId=other.get_id("leases"),
+            propertyId=other.get_id("properties"),
+            rentPeriodId=period_id,
+            tenantId=other.get_id("tenants"),
+        ),
+        "POST /documents": with_foreign_fields(receipt, id=document_id, rentPeriodId=period_id),
+        "GET /documents/{document_id}": [Case()],
+        "GET /documents/{document_id}/pdf": [Case()],
+        "GET /documents/{document_id}/sends": [Case()],
+        "POST /documents/{document_id}/send": [with_body({"resend": True})],
+        "POST /documents/{document_id}/void": [Case()],
+        "POST /files": [
+            with_upload(id=build_path_parameters(other)["file_id"]),
+            with_upload(documentId=document_id),
+        ],
+        "GET /files/{file_id}.{extension}": [Case()],
+    }
+
+
+def build_inspection_cases(own: FullAccount, other: FullAccount) -> dict[str, list[Case]]:
+    report = other.draft_report
+    return {
+        "GET /inspections": with_filters(leaseId=other.get_id("leases")),
+        "POST /inspections": with_foreign_fields(
+            own.draft_report.draft | {"id": generate_id()},
+            id=report.draft["id"],
+            leaseId=other.get_id("leases"),
+            entryInspectionId=other.signed_report.draft["id"],
+        ),
+        **build_record_cases("/inspections/{inspection_id}", report.build_save_body()),
+        "POST /inspections/{inspection_id}/sign": [with_body(report.build_sign_body())],
+    }
+
+
+def build_account_cases(other: FullAccount) -> dict[str, list[Case]]:
+    device = {"pushToken": "token", "platform": "ios"}
+    signature_url = other.signed_report.signatures[0]["signatureUrl"]
+    return {
+        "GET /sync": [Case(200, {"query_string": {"since": 0}})],
+        "GET /landlord": [Case(200)],
+        "PATCH /landlord": [with_body({"signatureUrl": signature_url})],
+        "GET /notifications": with_filters(),
+        "POST /notifications/read": [with_body({"ids": [other.get_id("notifications")]}, 204)],
+        "POST /devices": with_foreign_fields(device, id=other.device["id"]),
+        "DELETE /devices/{device_id}": [Case()],
+        "POST /subscription/purchases": [
+            with_body({"store": "appStore", "token": other.marker}, 422)
+        ],
+        "GET /export": [Case(200)],
+        "GET /export/archive": [Case(200)],
+        "POST /export": [Case(202)],
+        "POST /auth/renew": [Case(200)],
+        "POST /auth/sign-out": [Case(204)],
+        "DELETE /landlord": [Case(204)],
+    }
