@@ -11,7 +11,7 @@ from quitus.jobs.runner import run_due_jobs
 from quitus.landlords.models import Landlord
 from tests.factories import create_landlord
 from tests.full_account import create_full_account
-from tests.rent_api import RentApi, get_json
+from tests.rent_api import RentApi, get_error, get_json
 from tests.smtp_sink import SmtpSink
 from tests.support import ApiClient, FrozenClock, create_client
 
@@ -50,7 +50,7 @@ def test_every_session_ends_at_once(app: APIFlask, landlord: Landlord, client: A
 
     client.delete("/landlord")
 
-    assert second_phone.get("/landlord").status_code == 401
+    assert get_error(second_phone.get("/landlord")) == (401, "account_deleted")
 
 
 def test_queued_and_automatic_emails_are_never_sent(

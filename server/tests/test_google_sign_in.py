@@ -75,11 +75,28 @@ def test_first_sign_in_creates_an_account(app: APIFlask, flow: GoogleFlow) -> No
     )
 
 
-@pytest.mark.parametrize("reported_email", [GMAIL_ADDRESS, "Claire.Aubert@Gmail.com"])
+@pytest.mark.parametrize(
+    "reported_email", [GMAIL_ADDRESS, "Claire.Aubert@Gmail.com", "claireaubert@googlemail.com"]
+)
 def test_gmail_address_reaches_its_existing_account(flow: GoogleFlow, reported_email: str) -> None:
     landlord = create_landlord(GMAIL_ADDRESS)
 
     assert flow.sign_in(email=reported_email)["landlordId"] == str(landlord.id)
+
+
+def test_dots_distinguish_addresses_outside_gmail(flow: GoogleFlow) -> None:
+    create_landlord("claire.aubert@example.com")
+
+    assert flow.sign_in(email="claireaubert@example.com", hd="example.com")["isNewAccount"] is True
+
+
+def test_spellings_of_a_gmail_address_share_the_code_limit(anonymous_client: ApiClient) -> None:
+    for _ in range(5):
+        anonymous_client.post("/auth/code/request", json={"email": GMAIL_ADDRESS})
+
+    response = anonymous_client.post("/auth/code/request", json={"email": "claireaubert@gmail.com"})
+
+    assert get_error(response) == (429, "too_many_codes")
 
 
 def test_workspace_address_reaches_its_existing_account(flow: GoogleFlow) -> None:

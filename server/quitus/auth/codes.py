@@ -8,6 +8,7 @@ from datetime import timedelta
 from sqlalchemy import func, select, update
 
 from quitus.api.fields import Language
+from quitus.auth.addresses import get_mailbox_key
 from quitus.auth.code_email import build_code_email
 from quitus.auth.models import SignInCode
 from quitus.context import get_adapters, get_now, get_settings
@@ -26,11 +27,14 @@ MAX_GUESSES = 5
 
 def request_code(email: str, language: Language) -> None:
     code = f"{secrets.randbelow(1_000_000):06d}"
+    # Limits count by mailbox, or each spelling of an address would get its own guesses.
+    mailbox_key = get_mailbox_key(email)
+    code_hash = hash_code(mailbox_key, code)
     # Commit before counting, so that concurrent requests count each other.
-    record = add_record(SignInCode(email=email, code_hash=hash_code(email, code), is_usable=False))
+    record = add_record(SignInCode(email=mailbox_key, code_hash=code_hash, is_usable=False))
     db.session.commit()
     try:
-        check_rate_limit(email)
+        check_rate_limit(mailbox_key)
         send_code(email, code, language)
     except ApiError:
         delete_record(record)
@@ -43,7 +47,7 @@ def consume_code(email: str, code: str) -> None:
     record = db.session.scalar(
         select(SignInCode)
         .where(
-            SignInCode.email == email,
+            SignInCode.email == get_mailbox_key(email),
             SignInCode.is_usable,
             SignInCode.guess_count < MAX_GUESSES,
             SignInCode.created_at > get_now() - CODE_LIFETIME,
@@ -51,7 +55,7 @@ def consume_code(email: str, code: str) -> None:
         .with_for_update()
     )
     if record is not None:
-        if hmac.compare_digest(record.code_hash, hash_code(email, code)):
+        if hmac.compare_digest(record.code_hash, hash_code(record.email, code)):
             record.is_usable = False
             return
         record.guess_count += 1

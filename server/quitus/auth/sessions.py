@@ -1,10 +1,11 @@
 """Session tokens. Their expiry follows real time, not the injected clock."""
 
 from datetime import UTC, datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 
 from quitus.auth.models import AuthSession
 from quitus.context import get_settings
@@ -18,8 +19,8 @@ TOKEN_ALGORITHM = "HS256"
 
 
 class UnauthorizedError(ApiError):
-    def __init__(self) -> None:
-        super().__init__(401, "unauthorized", "Bearer token is missing, expired or revoked")
+    def __init__(self, code: str = "unauthorized") -> None:
+        super().__init__(401, code, "Bearer token is missing, expired or revoked")
 
 
 def start_session(landlord: Landlord) -> str:
@@ -46,8 +47,13 @@ def authenticate_token(token: str, *, with_lock: bool = False) -> Landlord:
         statement = statement.with_for_update(key_share=True, of=Landlord)
     landlord = db.session.scalar(statement)
     if landlord is None:
-        raise UnauthorizedError
+        raise UnauthorizedError("unauthorized" if has_account(token) else "account_deleted")
     return landlord
+
+
+def has_account(token: str) -> bool:
+    is_subject = Landlord.auth_subject == decode_claims(token)["sub"]
+    return bool(db.session.scalar(select(exists().where(is_subject))))
 
 
 def get_token_expiry() -> datetime:
@@ -63,11 +69,14 @@ def encode_token(landlord: Landlord, session: AuthSession) -> str:
     return jwt.encode(claims, get_signing_key(), TOKEN_ALGORITHM)
 
 
-def decode_session_id(token: str) -> UUID:
+def decode_claims(token: str) -> dict[str, Any]:
     try:
-        claims = jwt.decode(
-            token, get_signing_key(), [TOKEN_ALGORITHM], {"require": ["exp", "sid"]}
+        return jwt.decode(
+            token, get_signing_key(), [TOKEN_ALGORITHM], {"require": ["exp", "sid", "sub"]}
         )
     except (jwt.InvalidTokenError, UnicodeEncodeError) as error:
         raise UnauthorizedError from error
-    return UUID(claims["sid"])
+
+
+def decode_session_id(token: str) -> UUID:
+    return UUID(decode_claims(token)["sid"])

@@ -17,8 +17,9 @@ def delete_account(landlord: Landlord) -> None:
     Sessions, queued sends and schedules cascade from the landlord's row, so sign-in and sending
     stop with this transaction, and no other code needs a "deleted" condition.
     """
+    addresses = [landlord.sign_in_email, landlord.mailbox_key]
     for model in (SignInCode, GoogleSignInCode):
-        db.session.execute(delete(model).where(model.email == landlord.sign_in_email))
+        db.session.execute(delete(model).where(model.email.in_(addresses)))
     db.session.execute(
         delete(Landlord).where(Landlord.id == landlord.id),
         execution_options={"synchronize_session": False},

@@ -12,6 +12,7 @@ from google.auth.transport.requests import Request
 from google.oauth2.id_token import verify_oauth2_token
 
 from quitus.api.fields import Language, normalize_email
+from quitus.auth.addresses import GMAIL_DOMAINS
 
 AUTHORIZATION_ENDPOINT = "https://accounts.google.com/o/oauth2/v2/auth"
 TOKEN_ENDPOINT = "https://oauth2.googleapis.com/token"
@@ -101,5 +102,5 @@ def is_email_authoritative(email: str, claims: Mapping[str, Any]) -> bool:
 
     Google verifies any other address only once, and the mailbox may have changed owner since.
     """
-    is_hosted = email.endswith(("@gmail.com", "@googlemail.com")) or bool(claims.get("hd"))
+    is_hosted = email.rpartition("@")[2] in GMAIL_DOMAINS or bool(claims.get("hd"))
     return claims.get("email_verified") is True and is_hosted

@@ -17,7 +17,9 @@ class Landlord(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     auth_subject: Mapped[str] = mapped_column(unique=True)
-    sign_in_email: Mapped[str] = mapped_column(unique=True)
+    sign_in_email: Mapped[str]
+    # The same for every spelling of sign_in_email; see get_mailbox_key.
+    mailbox_key: Mapped[str] = mapped_column(unique=True)
     full_name: Mapped[str] = mapped_column(default="")
     address: Mapped[str] = mapped_column(default="")
     email: Mapped[str]

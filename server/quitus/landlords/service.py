@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from quitus.api.fields import Language
+from quitus.auth.addresses import get_mailbox_key
 from quitus.context import get_now
 from quitus.errors import InvalidFieldError
 from quitus.files.service import find_file
@@ -20,6 +21,7 @@ def create_landlord(
             id=landlord_id,
             auth_subject=str(landlord_id),
             sign_in_email=email,
+            mailbox_key=get_mailbox_key(email),
             email=email,
             time_zone=time_zone,
             document_language=language,

@@ -146,14 +146,13 @@ def build_document_cases(own: FullAccount, other: FullAccount) -> dict[str, list
 
 def build_inspection_cases(own: FullAccount, other: FullAccount) -> dict[str, list[Case]]:
     report = other.draft_report
+    draft = own.draft_report.draft | {"id": generate_id()}
     return {
         "GET /inspections": with_filters(leaseId=other.get_id("leases")),
-        "POST /inspections": with_foreign_fields(
-            own.draft_report.draft | {"id": generate_id()},
-            id=report.draft["id"],
-            leaseId=other.get_id("leases"),
-            entryInspectionId=other.signed_report.draft["id"],
-        ),
+        "POST /inspections": [
+            *with_foreign_fields(draft, id=report.draft["id"], leaseId=other.get_id("leases")),
+            with_body(draft | {"entryInspectionId": other.signed_report.draft["id"]}, 409),
+        ],
         **build_record_cases("/inspections/{inspection_id}", report.build_save_body()),
         "POST /inspections/{inspection_id}/sign": [with_body(report.build_sign_body())],
     }
@@ -171,7 +170,7 @@ def build_account_cases(other: FullAccount) -> dict[str, list[Case]]:
         "POST /devices": with_foreign_fields(device, id=other.device["id"]),
         "DELETE /devices/{device_id}": [Case()],
         "POST /subscription/purchases": [
-            with_body({"store": "appStore", "token": other.marker}, 422)
+            with_body({"store": "appStore", "token": other.marker}, 409)
         ],
         "GET /export": [Case(200)],
         "GET /export/archive": [Case(200)],

@@ -2,14 +2,19 @@
 
 import json
 import re
+from dataclasses import replace
+from datetime import timedelta
 from pathlib import Path
 from typing import Any
 from uuid import UUID
 
 from apiflask import APIFlask
 
+from quitus.adapters import Adapters
+from quitus.context import get_now
 from quitus.database import Base, db
 from quitus.landlords.models import Landlord
+from quitus.subscriptions.verifier import Store, VerifiedPurchase
 from tests.full_account import create_full_account
 from tests.rent_api import generate_id
 from tests.routes.cases import PUBLIC_ROUTES, build_cases, build_path_parameters
@@ -18,6 +23,14 @@ from tests.support import ApiClient, create_client
 OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text(encoding="utf-8"))
 ROUTES = {f"{method.upper()} {path}" for path, item in OPENAPI["paths"].items() for method in item}
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
+
+
+class AcceptingVerifier:
+    def verify_purchase(self, store: Store, token: str) -> VerifiedPurchase:
+        expires_at = get_now() + timedelta(days=365)
+        return VerifiedPurchase(
+            purchase_id=token, plan="yearly", expires_at=expires_at, will_renew=True
+        )
 
 
 def send_request(client: ApiClient, route: str, **options: Any) -> Any:
@@ -69,7 +82,8 @@ def test_every_private_route_has_an_isolation_case(app: APIFlask) -> None:
     assert covered_routes == ROUTES - PUBLIC_ROUTES
 
 
-def test_no_route_reveals_or_changes_another_landlord(app: APIFlask) -> None:
+def test_no_route_reveals_or_changes_another_landlord(app: APIFlask, adapters: Adapters) -> None:
+    app.extensions["adapters"] = replace(adapters, purchase_verifier=AcceptingVerifier())
     own, other = create_full_account(app, "requester"), create_full_account(app, "bystander")
     own_id, other_id = UUID(own.get_id("landlords")), UUID(other.get_id("landlords"))
     expected_rows = read_rows(other_id)

@@ -22,6 +22,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_subject", sa.Text(), nullable=False),
         sa.Column("sign_in_email", sa.Text(), nullable=False),
+        sa.Column("mailbox_key", sa.Text(), nullable=False),
         sa.Column("full_name", sa.Text(), nullable=False),
         sa.Column("address", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -39,7 +40,7 @@ def upgrade() -> None:
         sa.Column("changed_version", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_landlords")),
         sa.UniqueConstraint("auth_subject", name=op.f("uq_landlords_auth_subject")),
-        sa.UniqueConstraint("sign_in_email", name=op.f("uq_landlords_sign_in_email")),
+        sa.UniqueConstraint("mailbox_key", name=op.f("uq_landlords_mailbox_key")),
     )
     op.create_table(
         "pending_erasures",
