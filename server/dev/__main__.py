@@ -22,7 +22,7 @@ FILES_DIRECTORY = Path(__file__).parents[1] / "var" / "files"
 
 
 @click.command()
-@click.option("--host", default="0.0.0.0", help="The default lets a phone on the network connect.")
+@click.option("--host", default="127.0.0.1", help="0.0.0.0 lets a phone on the network connect.")
 @click.option("--port", default=8000, help="0 takes a free port.")
 @click.option("--temporary", is_flag=True, help="Use a database and files that are erased on exit.")
 @click.option("--in-memory", is_flag=True, help="Like --temporary, on SQLite: needs no PostgreSQL.")
