@@ -9,11 +9,13 @@ export function getTenantInitials(tenant) {
     .toUpperCase();
 }
 
-/** Returns "Inès Benali +1" for two tenants, and an empty string for none. */
+/** Returns "Inès Benali +1" for two names, and an empty string for none. */
+export function summarizeNames([firstName = '', ...otherNames]) {
+  return otherNames.length > 0 ? `${firstName} +${otherNames.length}` : firstName;
+}
+
 export function summarizeTenantNames(tenants) {
-  if (tenants.length === 0) return '';
-  const firstName = getTenantName(tenants[0]);
-  return tenants.length === 1 ? firstName : `${firstName} +${tenants.length - 1}`;
+  return summarizeNames(tenants.map(getTenantName));
 }
 
 export function joinTenantNames(tenants) {

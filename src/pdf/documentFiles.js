@@ -1,15 +1,15 @@
 /** A document's PDF on the phone: downloaded or rendered once, then read from disk. */
-import { ensureLocalFile, getAccountFilePath } from '../sync';
-import { describeFile } from '../sync/files';
+import {
+  buildUploadOptions,
+  describeFile,
+  ensureFile,
+  ensureLocalFile,
+  getAccountFilePath,
+  MIME_TYPES,
+} from '../sync';
 import { buildFileName } from './fileNames';
 import { embedImages } from './images';
 import { renderHtml } from './templating';
-
-const PDF_MIME_TYPE = 'application/pdf';
-const UPLOAD_TIMEOUT_MS = 120_000;
-
-// The viewer, Share and the upload can ask for one PDF at the same time.
-const renderingsByPath = new Map();
 
 /** The number and the void mark are the only printed values that can change. */
 function getRenderingPath(state, { id, number, voidedAt }) {
@@ -19,22 +19,12 @@ function getRenderingPath(state, { id, number, voidedAt }) {
 
 const ensureRendering =
   (document) =>
-  async (dispatch, getState, { adapters: { files, printer } }) => {
+  async (dispatch, getState, { adapters: { printer } }) => {
     const path = getRenderingPath(getState(), document);
 
-    async function renderIfMissing() {
-      if (await files.exists(path)) return;
-      await printer.printToFile(await dispatch(embedImages(renderHtml(document))), path);
-    }
-
-    if (!renderingsByPath.has(path)) {
-      renderingsByPath.set(
-        path,
-        renderIfMissing().finally(() => renderingsByPath.delete(path)),
-      );
-    }
-    await renderingsByPath.get(path);
-    return path;
+    const render = async () =>
+      printer.printToFile(await dispatch(embedImages(renderHtml(document))), path);
+    return dispatch(ensureFile(path, render));
   };
 
 /** Resolves to the relative path of the PDF of a document record. */
@@ -63,7 +53,7 @@ export const shareDocumentPdf =
   (document) =>
   async (dispatch, getState, { adapters: { sharing } }) => {
     const path = await dispatch(ensureDocumentPdf(document));
-    await sharing.shareFile(path, { fileName: buildFileName(document), mimeType: PDF_MIME_TYPE });
+    await sharing.shareFile(path, { fileName: buildFileName(document), mimeType: MIME_TYPES.pdf });
   };
 
 /** Uploads this phone's rendering of a numbered document. The server keeps the first it gets. */
@@ -72,9 +62,7 @@ export const uploadDocumentPdf =
   async (dispatch, getState, { adapters: { crypto, files }, api }) => {
     const path = await dispatch(ensureRendering(document));
     await files.remove(getRenderingPath(getState(), { id: document.id, number: null }));
-    const data = new FormData();
-    data.append('id', crypto.createUuid());
-    data.append('documentId', document.id);
-    data.append('file', await files.getUploadPart(path, PDF_MIME_TYPE));
-    await api.post('/files', data, { timeout: UPLOAD_TIMEOUT_MS });
+    const fields = { id: crypto.createUuid(), documentId: document.id };
+    const options = await buildUploadOptions(files, { path, mimeType: MIME_TYPES.pdf, fields });
+    await api.request({ method: 'POST', url: '/files', ...options });
   };

@@ -1,8 +1,7 @@
-import { ensureLocalFile, getAccountFilePath } from '../sync';
+import { ensureLocalFile, getAccountFilePath, MIME_TYPES } from '../sync';
 
 // User text cannot match: its quotation marks are escaped.
 const IMAGE_SOURCE_PATTERN = /src="(\/files\/[\w-]+\.(jpg|png))(?:\?maxDimension=(\d+))?"/g;
-const MIME_TYPES = { jpg: 'image/jpeg', png: 'image/png' };
 const JPEG_QUALITY = 0.6;
 
 const readResizedBase64 =

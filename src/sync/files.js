@@ -3,7 +3,8 @@ import { getAuthorizationHeaders } from '../api/client';
 import { getAccountRuntime } from './runtime';
 import { writeOrThrow } from './StorageError';
 
-const MIME_TYPES = { jpg: 'image/jpeg', png: 'image/png', pdf: 'application/pdf' };
+export const MIME_TYPES = { jpg: 'image/jpeg', png: 'image/png', pdf: 'application/pdf' };
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 export function getAccountDirectory(landlordId) {
   return `accounts/${landlordId}`;
@@ -35,24 +36,38 @@ export const saveImageFile = (uri) => saveFile('jpg', (files, path) => files.imp
 export const saveSignatureFile = (base64Png) =>
   saveFile('png', (files, path) => files.writeBase64(path, base64Png));
 
+/** Runs `writeFile()` unless `path` exists, once for all concurrent callers. Resolves to `path`. */
+export const ensureFile =
+  (path, writeFile) =>
+  async (dispatch, getState, { adapters: { files } }) => {
+    const { fileWritesByPath } = dispatch(getAccountRuntime());
+    async function writeIfMissing() {
+      if (!(await files.exists(path))) await writeFile();
+    }
+    if (!fileWritesByPath.has(path)) {
+      fileWritesByPath.set(
+        path,
+        writeIfMissing().finally(() => fileWritesByPath.delete(path)),
+      );
+    }
+    await fileWritesByPath.get(path);
+    return path;
+  };
+
 /** Resolves to the relative path of `fileUrl`, downloading it if the phone lacks it. */
 export const ensureLocalFile =
   (fileUrl) =>
   async (dispatch, getState, { adapters: { files, config }, api }) => {
     const { path } = describeFile(getState(), fileUrl);
-    const { downloadsByPath } = dispatch(getAccountRuntime());
-
-    async function downloadIfMissing() {
-      if (await files.exists(path)) return;
-      await files.download(config.apiUrl + fileUrl, getAuthorizationHeaders(api), path);
-    }
-
-    if (!downloadsByPath.has(path)) {
-      downloadsByPath.set(
-        path,
-        downloadIfMissing().finally(() => downloadsByPath.delete(path)),
-      );
-    }
-    await downloadsByPath.get(path);
-    return path;
+    const download = () =>
+      files.download(config.apiUrl + fileUrl, getAuthorizationHeaders(api), path);
+    return dispatch(ensureFile(path, download));
   };
+
+/** Builds the axios options of `POST /files`. `fields` are the form's text parts. */
+export async function buildUploadOptions(files, { path, mimeType, fields }) {
+  const data = new FormData();
+  for (const [name, value] of Object.entries(fields)) data.append(name, value);
+  data.append('file', await files.getUploadPart(path, mimeType));
+  return { data, timeout: UPLOAD_TIMEOUT_MS };
+}

@@ -1,5 +1,14 @@
 export { closeAccount, eraseAccountData, openAccount } from './account';
-export { ensureLocalFile, getAccountFilePath, saveImageFile, saveSignatureFile } from './files';
+export {
+  buildUploadOptions,
+  describeFile,
+  ensureFile,
+  ensureLocalFile,
+  getAccountFilePath,
+  MIME_TYPES,
+  saveImageFile,
+  saveSignatureFile,
+} from './files';
 export { connectLiveUpdates } from './liveUpdates';
 export {
   buildCreateOperation,

@@ -2,12 +2,11 @@
 import { ApiError, NETWORK_UNREACHABLE } from '../api/ApiError';
 import { commitQueue } from './commitQueue';
 import { findNextOperation } from './dependencies';
-import { describeFile } from './files';
+import { buildUploadOptions, describeFile } from './files';
 import { confirmOperation, findIdReplacement, updateOperation } from './queue';
 import { getAccountRuntime } from './runtime';
 import { uploadProgressed } from './syncSlice';
 
-const UPLOAD_TIMEOUT_MS = 120_000;
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 function isRejection({ status }) {
@@ -19,12 +18,8 @@ const buildUploadRequest =
   async (dispatch, getState, { adapters: { files } }) => {
     const { id, path, mimeType } = describeFile(getState(), fileUrl);
     if (!(await files.exists(path))) throw new ApiError({ code: 'file_missing', status: 400 });
-    const data = new FormData();
-    data.append('id', id);
-    data.append('file', await files.getUploadPart(path, mimeType));
     return {
-      data,
-      timeout: UPLOAD_TIMEOUT_MS,
+      ...(await buildUploadOptions(files, { path, mimeType, fields: { id } })),
       onUploadProgress: ({ progress = 0 }) => dispatch(uploadProgressed({ fileUrl, progress })),
     };
   };

@@ -9,7 +9,7 @@ function createAccountRuntime(storage, landlordId) {
     recordStorage: createRecordStorage(storage, landlordId),
     abortController: new AbortController(),
     holdTimersByGroupId: new Map(),
-    downloadsByPath: new Map(),
+    fileWritesByPath: new Map(),
     activeSync: null,
     isSyncRequested: false,
     retryTimer: null,

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import { BottomSheet, Button, EmailField, Notice, Text } from '../../components';
+import { BottomSheet, Button, EmailField, Notice, Text, useFormSubmit } from '../../components';
 import { requiredEmail } from '../../domain/fields';
 import { getTenantName } from '../../domain/tenants';
 import { useZodForm } from '../../hooks/useZodForm';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import { correctTenantEmail } from './sending';
+import { saveTenant } from '../tenants/tenantThunks';
 
 const recipientsSchema = z.object({ emails: z.array(requiredEmail) });
 
@@ -19,7 +19,7 @@ export function RecipientSheet({ tenants, onFinished }) {
   const dispatch = useDispatch();
   const form = useZodForm(recipientsSchema, { emails: tenants.map(({ email }) => email ?? '') });
   const [isVisible, setIsVisible] = useState(true);
-  const [saveError, setSaveError] = useState(null);
+
   const choice = useRef('cancel');
   const reason = tenants.some((tenant) => !tenant.email) ? 'missing' : 'bounced';
 
@@ -28,25 +28,22 @@ export function RecipientSheet({ tenants, onFinished }) {
     setIsVisible(false);
   }
 
-  async function saveEmails({ emails }) {
-    try {
-      for (const [index, tenant] of tenants.entries()) {
-        await dispatch(correctTenantEmail(tenant, emails[index]));
-      }
-      closeWithChoice('send');
-    } catch (error) {
-      setSaveError(error);
+  // Saving an unchanged address confirms it.
+  const { submit, submitError } = useFormSubmit(form, async ({ emails }) => {
+    for (const [index, tenant] of tenants.entries()) {
+      const values = { email: emails[index], emailSuspect: false };
+      await dispatch(saveTenant({ tenantId: tenant.id, values }));
     }
-  }
+    closeWithChoice('send');
+  });
 
-  const submitForm = () => form.handleSubmit(saveEmails)();
   const footer = (
     <>
       <Button
         label={t('recipients.saveAndSend')}
         icon="send"
         loading={form.formState.isSubmitting}
-        onPress={submitForm}
+        onPress={submit}
       />
       <Button
         label={t('recipients.share')}
@@ -75,11 +72,11 @@ export function RecipientSheet({ tenants, onFinished }) {
             autoComplete="off"
             {...(index < tenants.length - 1
               ? { nextField: `emails.${index + 1}` }
-              : { onSubmitEditing: submitForm })}
+              : { onSubmitEditing: submit })}
           />
         ))}
       </FormProvider>
-      {saveError && <Notice tone="late" message={getErrorMessage(saveError, 'documents')} />}
+      {submitError && <Notice tone="late" message={getErrorMessage(submitError, 'documents')} />}
     </BottomSheet>
   );
 }

@@ -9,7 +9,7 @@ export {
 export { selectDocumentSendState, selectTenantsToFix } from './selectors';
 export { sendDocument } from './sending';
 export { SendStateChip } from './SendStateChip';
-export { useProfileGate } from './useProfileGate';
+export { useDocumentGate } from './useDocumentGate';
 export { useSendDocument } from './useSendDocument';
 export { useShareDocument } from './useShareDocument';
 export { buildVoidChanges, voidDocument } from './voiding';

@@ -4,16 +4,17 @@ import {
   enqueueOperations,
   selectLandlord,
   selectRecord,
-  selectRecordsBy,
   selectToday,
 } from '../../sync';
 import {
   buildEnsurePeriodOperations,
   selectLeasePeriods,
+  selectPeriodPayments,
   selectRentPeriod,
 } from '../leases/periodSelectors';
+import { selectTenants } from '../tenants/selectors';
 import { buildDocumentSubject } from './kinds';
-import { selectDocument, selectLiveReceipt, selectTenants } from './selectors';
+import { selectDocument, selectLiveReceipt } from './selectors';
 import { buildVoidOperation, cancelUnsentSends } from './voiding';
 
 /** Selects the records that `buildPartiesSnapshot` takes. */
@@ -51,7 +52,7 @@ export function buildIssueOperation(state, options) {
   const { id, kind, rentPeriodId, now, extraPayments = [], excludedPaymentIds = [] } = options;
   const rentPeriod = options.rentPeriod ?? selectRentPeriod(state, rentPeriodId);
   const { leaseId, tenantIds, month } = rentPeriod;
-  const payments = selectRecordsBy(state, 'payments', 'rentPeriodId', rentPeriodId)
+  const payments = selectPeriodPayments(state, rentPeriodId)
     .filter((payment) => !excludedPaymentIds.includes(payment.id))
     .concat(extraPayments);
   const isNotice = kind === 'notice';

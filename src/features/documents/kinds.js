@@ -1,3 +1,5 @@
+import { summarizeNames } from '../../domain/tenants';
+
 const ICONS_BY_KIND = {
   receipt: 'receipt-text-check-outline',
   acknowledgment: 'receipt-text-clock-outline',
@@ -22,8 +24,7 @@ export function getKindKey({ kind, snapshot }) {
 
 /** Returns "Inès Benali +1", from the names printed on the document. */
 export function summarizeDocumentTenants({ snapshot }) {
-  const [firstName, ...otherNames] = snapshot.tenantNames;
-  return otherNames.length > 0 ? `${firstName} +${otherNames.length}` : firstName;
+  return summarizeNames(snapshot.tenantNames);
 }
 
 /** Returns the queue subject of an operation on document. */

@@ -1,7 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectRecord, selectRecordsBy, selectRecordSyncState, selectResolvedId } from '../../sync';
-import { selectRentPeriod } from '../leases/periodSelectors';
+import { selectPeriodDocuments, selectRentPeriod } from '../leases/periodSelectors';
+import { selectTenants } from '../tenants/selectors';
 
 const PAYMENT_REQUEST_KINDS = ['notice', 'overdueReminder'];
 
@@ -50,17 +51,13 @@ export function selectIsSettledRequest(state, document) {
   );
 }
 
-export function selectTenants(state, tenantIds) {
-  return tenantIds.map((tenantId) => selectRecord(state, 'tenants', tenantId)).filter(Boolean);
-}
-
 /** Selects the tenants whose email is missing or has bounced. */
 export function selectTenantsToFix(state, tenantIds) {
   return selectTenants(state, tenantIds).filter((tenant) => !tenant.email || tenant.emailSuspect);
 }
 
 export function selectLiveReceipt(state, rentPeriodId) {
-  return selectRecordsBy(state, 'documents', 'rentPeriodId', rentPeriodId).find(
+  return selectPeriodDocuments(state, rentPeriodId).find(
     (document) => document.kind === 'receipt' && !document.voidedAt,
   );
 }

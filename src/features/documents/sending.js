@@ -1,13 +1,7 @@
-import { getTenantName } from '../../domain/tenants';
-import {
-  buildUpdateOperation,
-  enqueueOperations,
-  releaseGroup,
-  selectOperations,
-  upsertRecord,
-} from '../../sync';
+import { enqueueOperations, releaseGroup, selectOperations, upsertRecord } from '../../sync';
+import { selectTenants } from '../tenants/selectors';
 import { buildDocumentSubject } from './kinds';
-import { selectDocument, selectLatestSendLog, selectTenants } from './selectors';
+import { selectDocument, selectLatestSendLog } from './selectors';
 
 export function getSendUrl(documentId) {
   return `/documents/${documentId}/send`;
@@ -61,13 +55,3 @@ export const sendDocument =
     );
     if (groupId) dispatch(releaseGroup(groupId));
   };
-
-/** Saves a tenant's address, or confirms it when it is the one that bounced. */
-export const correctTenantEmail = (tenant, email) => {
-  const isUnchanged = email.toLowerCase() === tenant.email?.toLowerCase();
-  const fields = isUnchanged ? { emailSuspect: false } : { email, emailSuspect: false };
-  return enqueueOperations({
-    subject: { collection: 'tenants', id: tenant.id, title: getTenantName(tenant) },
-    operations: [buildUpdateOperation('tenants', tenant.id, fields)],
-  });
-};

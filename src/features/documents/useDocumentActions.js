@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { showErrorSnackbar, showSnackbar, useConfirm } from '../../components';
-import { useSubscriptionGate } from '../../hooks/useSubscriptionGate';
 import { reissueDocument, selectCanReissue } from './issuing';
 import { selectSendLogs } from './selectors';
-import { useProfileGate } from './useProfileGate';
+import { useDocumentGate } from './useDocumentGate';
 import { voidDocument } from './voiding';
 
 const DELIVERED_STATES = ['sent', 'bounced'];
@@ -17,8 +16,7 @@ export function useDocumentActions(document) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const ensureSubscription = useSubscriptionGate();
-  const ensureProfile = useProfileGate();
+  const ensureCanIssue = useDocumentGate();
   const canReissue = useSelector((state) => selectCanReissue(state, document));
   const wasEmailed = useSelector((state) =>
     selectSendLogs(state, document.id).some((sendLog) => DELIVERED_STATES.includes(sendLog.state)),
@@ -51,7 +49,7 @@ export function useDocumentActions(document) {
   }
 
   async function confirmAndReissue() {
-    if (!ensureSubscription() || !(await ensureProfile())) return;
+    if (!(await ensureCanIssue())) return;
     if (!document.voidedAt && !(await confirmAction('reissue'))) return;
     try {
       const documentId = await dispatch(reissueDocument(document.id));

@@ -4,7 +4,8 @@ import { formatAmountInput } from '../../domain/money';
 import { joinTenantNames } from '../../domain/tenants';
 import { i18n } from '../../i18n';
 import { getAccountFilePath, selectRecord } from '../../sync';
-import { selectLiveReceipt, selectTenants } from '../documents/selectors';
+import { selectLiveReceipt } from '../documents/selectors';
+import { selectTenants } from '../tenants/selectors';
 import { selectIncomeReport } from './selectors';
 
 const COLUMNS = [

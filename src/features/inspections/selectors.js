@@ -9,6 +9,7 @@ import {
   selectRecordsBy,
   selectRecordsById,
 } from '../../sync';
+import { selectTenants } from '../tenants/selectors';
 
 function compareNewestFirst(first, second) {
   return second.date.localeCompare(first.date) || second.startedAt.localeCompare(first.startedAt);
@@ -79,8 +80,7 @@ export function selectLastReport(state, propertyId) {
 
 function selectTenantsOn(state, leaseId, date) {
   const lease = selectRecord(state, 'leases', leaseId);
-  const tenantIds = lease ? getTermOn(lease, date).tenantIds : [];
-  return tenantIds.map((tenantId) => selectRecord(state, 'tenants', tenantId)).filter(Boolean);
+  return lease ? selectTenants(state, getTermOn(lease, date).tenantIds) : [];
 }
 
 export function selectTenantSummary(state, { leaseId, date }) {

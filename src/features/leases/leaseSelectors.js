@@ -17,7 +17,8 @@ import {
   selectRecordsById,
   selectToday,
 } from '../../sync';
-import { selectLeasePeriods } from './periodSelectors';
+import { selectTenants } from '../tenants/selectors';
+import { selectLeasePeriods, selectPeriodDocuments } from './periodSelectors';
 
 export function selectLease(state, leaseId) {
   return selectRecord(state, 'leases', leaseId);
@@ -34,10 +35,6 @@ export const selectCurrentTenants = createSelector(
   [selectCurrentTerm, (state) => selectRecordsById(state, 'tenants')],
   (term, tenantsById) => (term?.tenantIds ?? []).map((id) => tenantsById[id]).filter(Boolean),
 );
-
-export function selectTenants(state, tenantIds) {
-  return tenantIds.map((id) => selectRecord(state, 'tenants', id)).filter(Boolean);
-}
 
 /** Selects the 1st of next month, within the lease: a change from then corrects no current period. */
 export function selectNextChangeDate(state, { startDate, endDate }) {
@@ -98,7 +95,7 @@ export function selectRejectedUpdate(state, leaseId) {
 }
 
 function selectHasSentNotice(state, rentPeriodId) {
-  return selectRecordsBy(state, 'documents', 'rentPeriodId', rentPeriodId).some(
+  return selectPeriodDocuments(state, rentPeriodId).some(
     ({ id, kind }) =>
       kind === 'notice' &&
       selectRecordsBy(state, 'sendLogs', 'documentId', id).some(

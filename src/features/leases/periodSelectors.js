@@ -55,8 +55,21 @@ const selectAllMissingRecords = createListSelector((state) =>
   selectRecords(state, 'leases').flatMap((lease) => selectMissingRecords(state, lease)),
 );
 
+export function selectPeriodPayments(state, rentPeriodId) {
+  return selectRecordsBy(state, 'payments', 'rentPeriodId', rentPeriodId);
+}
+
+export function selectPeriodDocuments(state, rentPeriodId) {
+  return selectRecordsBy(state, 'documents', 'rentPeriodId', rentPeriodId);
+}
+
+/** A period created in the queue outlives a lease that another phone has deleted. */
+function selectHasLease(state, record) {
+  return Boolean(selectRecord(state, 'leases', record.leaseId));
+}
+
 function selectWithPayments(state, record) {
-  const payments = selectRecordsBy(state, 'payments', 'rentPeriodId', record.id);
+  const payments = selectPeriodPayments(state, record.id);
   return applyPaymentsCached(record, payments, selectToday(state));
 }
 
@@ -64,7 +77,7 @@ export function selectRentPeriod(state, rentPeriodId) {
   const record =
     selectRecord(state, 'rentPeriods', rentPeriodId) ??
     selectAllMissingRecords(state).find(({ id }) => id === rentPeriodId);
-  return record && selectWithPayments(state, record);
+  return record && selectHasLease(state, record) ? selectWithPayments(state, record) : undefined;
 }
 
 /** Selects the periods of one lease, ascending by month. */
@@ -83,7 +96,9 @@ export const selectMonthPeriods = createListSelector((state, month) =>
   [
     ...selectRecordsBy(state, 'rentPeriods', 'month', month),
     ...selectAllMissingRecords(state).filter((record) => record.month === month),
-  ].map((record) => selectWithPayments(state, record)),
+  ]
+    .filter((record) => selectHasLease(state, record))
+    .map((record) => selectWithPayments(state, record)),
 );
 
 const selectPeriodsOfEachLease = createListSelector((state) =>

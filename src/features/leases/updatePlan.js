@@ -8,15 +8,11 @@ import {
   upsertRecord,
 } from '../../sync';
 import { selectLease, selectRejectedUpdate } from './leaseSelectors';
-import { selectRentPeriod } from './periodSelectors';
-
-function selectPeriodDocuments(state, rentPeriodId) {
-  return selectRecordsBy(state, 'documents', 'rentPeriodId', rentPeriodId);
-}
+import { selectPeriodDocuments, selectPeriodPayments, selectRentPeriod } from './periodSelectors';
 
 function selectHasPeriodHistory(state, rentPeriodId) {
   return (
-    selectRecordsBy(state, 'payments', 'rentPeriodId', rentPeriodId).length > 0 ||
+    selectPeriodPayments(state, rentPeriodId).length > 0 ||
     selectPeriodDocuments(state, rentPeriodId).length > 0
   );
 }

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { getYear } from '../../domain/dates';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useNearDate } from '../../hooks/useNearDate';
 import { useToday } from '../../hooks/useToday';
 
 /** Returns the app's formatters, with the phrases that several lease screens share. */
 export function useLeaseFormatters() {
   const { t } = useTranslation('leases');
   const formatters = useFormatters();
+  const formatNearDate = useNearDate();
   const today = useToday();
   const { formatDate } = formatters;
 
@@ -18,9 +19,7 @@ export function useLeaseFormatters() {
     ...formatters,
     formatLeadDays,
     formatNoticeTime: (leadDays) => t('autoSend.atSendTime', { when: formatLeadDays(leadDays) }),
-    /** Leaves the year out when it is the current one. */
-    formatNearDate: (date) =>
-      formatDate(date, getYear(date) === getYear(today) ? 'dayMonth' : 'long'),
+    formatNearDate,
     formatLeaseDates({ startDate, endDate }) {
       const start = formatDate(startDate, 'medium');
       if (endDate) return t('dates.range', { start, end: formatDate(endDate, 'medium') });

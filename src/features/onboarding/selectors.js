@@ -1,12 +1,12 @@
+import { hasCompleteProfile } from '../../domain/landlords';
 import { selectLandlord, selectLoadState, selectRecords } from '../../sync';
 
 export const STEP_COUNT = 3;
 
 /** Selects whether each step is done, in order; compare it with shallowEqual. */
 export function selectStepCompletions(state) {
-  const landlord = selectLandlord(state);
   return [
-    Boolean(landlord?.fullName && landlord.address),
+    hasCompleteProfile(selectLandlord(state)),
     selectRecords(state, 'tenants').length > 0,
     selectRecords(state, 'leases').length > 0,
   ];

@@ -4,8 +4,9 @@ import { getTermOn } from '../../domain/leaseTerms';
 import { sumMonthlyCents } from '../../domain/occupancy';
 import { sortByText } from '../../domain/search';
 import { summarizeTenantNames } from '../../domain/tenants';
-import { selectRecord, selectRecords, selectToday } from '../../sync';
+import { selectRecords, selectToday } from '../../sync';
 import { selectActiveLeases } from '../records/selectors';
+import { selectTenants } from '../tenants/selectors';
 
 export const selectSortedProperties = createSelector(
   [(state) => selectRecords(state, 'properties')],
@@ -17,9 +18,7 @@ export function selectOccupantNames(state, propertyId) {
   const tenantIds = selectActiveLeases(state, 'properties', propertyId).flatMap(
     (lease) => getTermOn(lease, selectToday(state)).tenantIds,
   );
-  return summarizeTenantNames(
-    [...new Set(tenantIds)].map((id) => selectRecord(state, 'tenants', id)).filter(Boolean),
-  );
+  return summarizeTenantNames(selectTenants(state, [...new Set(tenantIds)]));
 }
 
 /** A lease that has not started counts neither as rented nor towards the monthly total. */

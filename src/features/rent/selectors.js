@@ -1,22 +1,21 @@
 import { addMonthsToMonth, getLater, getMonth, listMonths } from '../../domain/dates';
+import { hasCompleteProfile } from '../../domain/landlords';
 import { getLastPaymentMethod } from '../../domain/payments';
 import { applyPayments, buildRentPeriodRecord, isMonthInLease } from '../../domain/rentPeriods';
 import { isSubscriptionActive } from '../../domain/subscription';
 import { summarizeTenantNames } from '../../domain/tenants';
-import {
-  selectLandlord,
-  selectRecord,
-  selectRecordsBy,
-  selectSubscription,
-  selectToday,
-} from '../../sync';
+import { selectLandlord, selectRecord, selectSubscription, selectToday } from '../../sync';
 import {
   selectDocumentSendState,
   selectLiveReceipt,
-  selectTenants,
   selectTenantsToFix,
 } from '../documents/selectors';
-import { selectLeasePeriods } from '../leases/periodSelectors';
+import {
+  selectLeasePeriods,
+  selectPeriodDocuments,
+  selectPeriodPayments,
+} from '../leases/periodSelectors';
+import { selectTenants } from '../tenants/selectors';
 
 const MAX_PREPAID_MONTH_COUNT = 24;
 
@@ -29,14 +28,6 @@ export function selectPeriodLease(state, period) {
 export function selectPeriodPropertyLabel(state, period) {
   const propertyId = selectPeriodLease(state, period)?.propertyId;
   return selectRecord(state, 'properties', propertyId)?.label ?? '';
-}
-
-export function selectPeriodPayments(state, rentPeriodId) {
-  return selectRecordsBy(state, 'payments', 'rentPeriodId', rentPeriodId);
-}
-
-export function selectPeriodDocuments(state, rentPeriodId) {
-  return selectRecordsBy(state, 'documents', 'rentPeriodId', rentPeriodId);
 }
 
 export function selectLiveDocuments(state, rentPeriodId) {
@@ -68,8 +59,10 @@ export function selectWillSendReceipt(state, period) {
 
 /** Whether the server would accept a new document at the instant `now`. */
 export function selectCanIssueDocuments(state, now) {
-  const { fullName, address } = selectLandlord(state);
-  return Boolean(fullName && address) && isSubscriptionActive(selectSubscription(state), now);
+  return (
+    hasCompleteProfile(selectLandlord(state)) &&
+    isSubscriptionActive(selectSubscription(state), now)
+  );
 }
 
 /** Selects the periods that can take an excess paid on `period`, coming months included. */

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { showErrorSnackbar, showSnackbar } from '../../components';
-import { issueRentDocument, useSendDocument } from '../documents';
+import { issueRentDocument, useDocumentGate, useSendDocument } from '../documents';
 import { DocumentNumber } from './DocumentNumber';
-import { useDocumentGate } from './useDocumentGate';
 
 /** Returns `offerSend({id, kind})`, which announces a new document in a snackbar with Send. */
 export function useSendOffer() {

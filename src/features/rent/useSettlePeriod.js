@@ -3,11 +3,10 @@ import { useDispatch, useStore } from 'react-redux';
 
 import { showErrorSnackbar, showSnackbar } from '../../components';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useSendDocument } from '../documents';
+import { useDocumentGate, useSendDocument } from '../documents';
 import { DocumentNumber } from './DocumentNumber';
 import { settlePeriod, UNDO_DURATION_MS, undoSettlement } from './paymentThunks';
 import { selectWillSendReceipt } from './selectors';
-import { useDocumentGate } from './useDocumentGate';
 
 /** Returns `settle(period)`: pays the balance, issues the receipt, then offers Undo and Send. */
 export function useSettlePeriod() {

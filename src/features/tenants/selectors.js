@@ -7,6 +7,11 @@ import { selectRecord, selectRecords, selectToday } from '../../sync';
 import { selectRentPeriods } from '../leases/periodSelectors';
 import { selectActiveLeases } from '../records/selectors';
 
+/** Leaves out an id whose tenant was deleted on another phone. */
+export function selectTenants(state, tenantIds) {
+  return tenantIds.map((id) => selectRecord(state, 'tenants', id)).filter(Boolean);
+}
+
 export const selectSortedTenants = createSelector(
   [(state) => selectRecords(state, 'tenants')],
   (tenants) => sortByText(tenants, getTenantName),

@@ -4,18 +4,17 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import {
   EmptyState,
-  ErrorState,
   GroupedItem,
   HeaderButton,
   ListScreen,
   SearchBox,
   SectionHeader,
-  SkeletonList,
 } from '../../components';
 import { DocumentRow } from '../../features/documents';
 import { DocumentFilters } from '../../features/documents/DocumentFilters';
 import { NO_FILTERS } from '../../features/documents/history';
 import { useDocumentHistory } from '../../features/documents/useDocumentHistory';
+import { LoadFallback } from '../../features/records/LoadFallback';
 import { PendingBanner } from '../../features/sync/PendingBanner';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectLoadState, synchronize } from '../../sync';
@@ -37,11 +36,10 @@ function renderItem({ item }) {
 const getItemKey = (item) => item.id;
 const getItemType = (item) => item.type;
 
-function EmptyHistory({ onRetry, onOpenHome }) {
+function EmptyHistory({ onOpenHome }) {
   const { t } = useTranslation('documents');
   const loadState = useSelector(selectLoadState);
-  if (loadState === 'loading') return <SkeletonList rowCount={6} />;
-  if (loadState === 'failed') return <ErrorState onRetry={onRetry} />;
+  if (loadState !== 'ready') return <LoadFallback />;
   return (
     <EmptyState
       illustration="documents"
@@ -85,7 +83,7 @@ export function DocumentsScreen({ navigation, route }) {
       onAction={showAllDocuments}
     />
   ) : (
-    <EmptyHistory onRetry={refreshRecords} onOpenHome={() => navigation.navigate('Home')} />
+    <EmptyHistory onOpenHome={() => navigation.navigate('Home')} />
   );
 
   return (

@@ -4,15 +4,13 @@ import { useSelector } from 'react-redux';
 
 import { Notice } from '../../../components';
 import { getTenantName } from '../../../domain/tenants';
-import { selectTenants } from '../leaseSelectors';
+import { selectTenantsToFix } from '../../documents/selectors';
 
 /** Names the first of tenantIds to whom no automatic email can go, and opens their form. */
 export function MissingEmailNotice({ tenantIds }) {
   const { t } = useTranslation('leases');
   const navigation = useNavigation();
-  const tenant = useSelector((state) =>
-    selectTenants(state, tenantIds).find(({ email, emailSuspect }) => !email || emailSuspect),
-  );
+  const tenant = useSelector((state) => selectTenantsToFix(state, tenantIds)[0]);
   if (!tenant) return null;
 
   return (

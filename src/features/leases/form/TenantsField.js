@@ -16,8 +16,8 @@ import { MAX_TENANT_COUNT } from '../../../domain/leases';
 import { getTenantInitials, getTenantName } from '../../../domain/tenants';
 import { selectRecords } from '../../../sync';
 import { TenantFields } from '../../tenants';
+import { selectTenants } from '../../tenants/selectors';
 import { useTenantForm } from '../../tenants/useTenantForm';
-import { selectTenants } from '../leaseSelectors';
 import { RecordPicker } from './RecordPicker';
 
 function NewTenantSheet({ onClosed }) {

@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { FormSheet, Notice, SegmentedField, SelectField, Text } from '../../../components';
 import { sumCents } from '../../../domain/money';
 import { buildRentPeriod } from '../../../domain/rentPeriods';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useStateAtMount } from '../../../hooks/useStateAtMount';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { earlierMonthsSchema } from '../form/leaseSchema';
 import { selectMissingEarlierMonths } from '../leaseSelectors';
@@ -36,9 +36,8 @@ function EarlierMonthsPreview({ lease, months }) {
 export function EarlierMonthsSheet({ lease, isOffer = false, onClosed }) {
   const { t } = useTranslation('leases');
   const { formatDate, formatMonthTitle } = useFormatters();
-  const store = useStore();
-  // Read once: the months stop being missing while the sheet is still closing.
-  const [months] = useState(() => selectMissingEarlierMonths(store.getState(), lease.id));
+  const dispatch = useDispatch();
+  const months = useStateAtMount((state) => selectMissingEarlierMonths(state, lease.id));
   const form = useZodForm(earlierMonthsSchema, {
     fromMonth: months.slice(-DEFAULT_MONTH_COUNT)[0],
     paid: true,
@@ -51,7 +50,7 @@ export function EarlierMonthsSheet({ lease, isOffer = false, onClosed }) {
       submitLabel={t('earlier.submit')}
       dismissLabel={isOffer ? t('earlier.decline') : undefined}
       errorNamespace="leases"
-      onSubmit={(values) => store.dispatch(addEarlierMonths({ leaseId: lease.id, ...values }))}
+      onSubmit={(values) => dispatch(addEarlierMonths({ leaseId: lease.id, ...values }))}
       onClosed={onClosed}
     >
       <Text color="muted">{t('earlier.introduction', { date: formatDate(lease.startDate) })}</Text>

@@ -7,6 +7,7 @@ import { FormSheet } from '../../../components';
 import { parseAmountCents } from '../../../domain/money';
 import { splitPayment } from '../../../domain/payments';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useStateAtMount } from '../../../hooks/useStateAtMount';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { selectRentPeriod } from '../../leases/periodSelectors';
@@ -17,7 +18,6 @@ import { PaymentFields } from './PaymentFields';
 import { buildPaymentSchema } from './schemas';
 import { SplitOffer } from './SplitOffer';
 import { usePaymentFollowUp } from './usePaymentFollowUp';
-import { useStateAtMount } from './useStateAtMount';
 
 export function AddPaymentSheet({ rentPeriodId, onClosed }) {
   const { t } = useTranslation('rent');

@@ -12,13 +12,13 @@ import {
 } from '../../../components';
 import { parseAmountCents } from '../../../domain/money';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useStateAtMount } from '../../../hooks/useStateAtMount';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { selectRentPeriod } from '../../leases/periodSelectors';
 import { saveAdjustments } from '../adjustmentThunks';
 import { selectLiveDocuments } from '../selectors';
 import { buildAdjustmentSchema } from './schemas';
 import { SuggestedTextField } from './SuggestedTextField';
-import { useStateAtMount } from './useStateAtMount';
 import { useVoidWarning } from './useVoidWarning';
 
 const DIRECTIONS = ['addition', 'reduction'];

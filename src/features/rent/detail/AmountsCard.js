@@ -3,24 +3,23 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Card, Divider, ProgressBar, RentStatusChip, Text, ValueRow } from '../../../components';
-import { getMonthEnd, getMonthStart } from '../../../domain/dates';
 import { sumCents } from '../../../domain/money';
+import { isWholeMonth } from '../../../domain/rentPeriods';
 import { joinTenantNames } from '../../../domain/tenants';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { selectTenants } from '../../documents/selectors';
+import { useNearDate } from '../../../hooks/useNearDate';
+import { selectTenants } from '../../tenants/selectors';
 import { selectDisplayStatus, selectPeriodPropertyLabel } from '../selectors';
-import { useShortDate } from './useShortDate';
 
 export function AmountsCard({ period }) {
   const { t } = useTranslation('rent');
   const { formatCents, formatDate } = useFormatters();
-  const formatShortDate = useShortDate();
+  const formatNearDate = useNearDate();
   const status = useSelector((state) => selectDisplayStatus(state, period));
   const names = useSelector((state) => joinTenantNames(selectTenants(state, period.tenantIds)));
   const propertyLabel = useSelector((state) => selectPeriodPropertyLabel(state, period));
-  const { month, periodStart, periodEnd, adjustments, totalCents, paidCents } = period;
+  const { periodStart, periodEnd, adjustments, totalCents, paidCents } = period;
   const isPaid = period.status === 'paid';
-  const isProrated = periodStart !== getMonthStart(month) || periodEnd !== getMonthEnd(month);
 
   return (
     <Card raised>
@@ -36,7 +35,7 @@ export function AmountsCard({ period }) {
         </Text>
         <Divider />
         <View>
-          {isProrated && (
+          {!isWholeMonth(period) && (
             <ValueRow
               label={t('detail.period')}
               value={`${formatDate(periodStart, 'short')} – ${formatDate(periodEnd, 'short')}`}
@@ -53,7 +52,7 @@ export function AmountsCard({ period }) {
           <ValueRow label={t('detail.total')} value={formatCents(totalCents)} />
           <ValueRow
             label={t('detail.dueDate')}
-            value={formatShortDate(period.dueDate)}
+            value={formatNearDate(period.dueDate)}
             color={status === 'late' ? 'late' : undefined}
           />
         </View>

@@ -6,6 +6,7 @@ import { FormSheet, Notice, showSnackbar } from '../../../components';
 import { parseAmountCents } from '../../../domain/money';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useStateAtMount } from '../../../hooks/useStateAtMount';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { selectRentPeriod } from '../../leases/periodSelectors';
@@ -15,7 +16,6 @@ import { useSendOffer } from '../useIssueDocument';
 import { BalanceNotice } from './BalanceNotice';
 import { PaymentFields } from './PaymentFields';
 import { buildPaymentSchema } from './schemas';
-import { useStateAtMount } from './useStateAtMount';
 import { useVoidWarning } from './useVoidWarning';
 
 export function CorrectPaymentSheet({ payment, onClosed }) {

@@ -9,7 +9,7 @@ import { PAYMENT_METHODS } from '../../../domain/payments';
 import { getTenantName } from '../../../domain/tenants';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
-import { selectTenants } from '../../documents/selectors';
+import { selectTenants } from '../../tenants/selectors';
 import { SuggestedTextField } from './SuggestedTextField';
 
 const HOUSING_BENEFIT_OFFICE = 'CAF';

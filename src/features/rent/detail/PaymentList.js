@@ -14,10 +14,11 @@ import {
 } from '../../../components';
 import { sortPayments } from '../../../domain/payments';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useNearDate } from '../../../hooks/useNearDate';
+import { selectPeriodPayments } from '../../leases/periodSelectors';
 import { deletePayment } from '../paymentThunks';
-import { selectDocumentsCounting, selectPeriodPayments } from '../selectors';
+import { selectDocumentsCounting } from '../selectors';
 import { CorrectPaymentSheet } from './CorrectPaymentSheet';
-import { useShortDate } from './useShortDate';
 import { useVoidWarning } from './useVoidWarning';
 
 const METHOD_ICONS = {
@@ -57,12 +58,12 @@ function useDeletePayment() {
 function PaymentRow({ payment }) {
   const { t } = useTranslation('rent');
   const { formatCents } = useFormatters();
-  const formatShortDate = useShortDate();
+  const formatNearDate = useNearDate();
   const confirmDeletion = useDeletePayment();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isCorrecting, setIsCorrecting] = useState(false);
   const amount = formatCents(payment.amountCents);
-  const date = formatShortDate(payment.paidOn);
+  const date = formatNearDate(payment.paidOn);
 
   return (
     <>

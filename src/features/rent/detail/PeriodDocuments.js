@@ -11,7 +11,7 @@ import {
 } from '../../documents';
 import { getKindIcon } from '../../documents/kinds';
 import { selectLiveReceipt } from '../../documents/selectors';
-import { selectPeriodDocuments } from '../selectors';
+import { selectPeriodDocuments } from '../../leases/periodSelectors';
 import { useIssueDocument } from '../useIssueDocument';
 
 /** Maps each kind to the key of the reason that it cannot be issued now, or to false. */

@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
 import { useConfirm } from '../../components';
+import { hasCompleteProfile } from '../../domain/landlords';
+import { useSubscriptionGate } from '../../hooks/useSubscriptionGate';
 import { selectLandlord } from '../../sync';
 
-/** Returns `ensureProfile()`: true when a document can name the landlord, else offers the form. */
-export function useProfileGate() {
+/** Returns `ensureCanIssue()`, which resolves to false after showing what blocks a new document. */
+export function useDocumentGate() {
   const { t } = useTranslation('documents');
   const store = useStore();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const ensureSubscription = useSubscriptionGate();
 
-  return useCallback(async () => {
-    const { fullName, address } = selectLandlord(store.getState());
-    if (fullName && address) return true;
+  return async function ensureCanIssue() {
+    if (!ensureSubscription()) return false;
+    if (hasCompleteProfile(selectLandlord(store.getState()))) return true;
     const isAccepted = await confirm({
       title: t('profileGate.title'),
       message: t('profileGate.message'),
@@ -23,5 +25,5 @@ export function useProfileGate() {
     });
     if (isAccepted) navigation.navigate('ProfileForm');
     return false;
-  }, [confirm, navigation, store, t]);
+  };
 }
