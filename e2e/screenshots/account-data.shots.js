@@ -1,4 +1,4 @@
-const { expect, MAIN_VARIANTS, test } = require('../support');
+const { dragRight, expect, MAIN_VARIANTS, test } = require('../support');
 const {
   confirmDeletion,
   openGoogleSignIn,
@@ -60,6 +60,18 @@ test('export loading, then offline', async ({ page, app, server, landlord, captu
   await app.goOffline();
   await expect(page.getByText('Export isn’t available right now')).toBeVisible();
   await capture('account-data/export-offline');
+});
+
+test('export with work still on the phone', async ({ page, app, server, landlord, capture }) => {
+  await landlord.createRental();
+  await app.open(landlord);
+  await page.route(`${server.url}/payments`, (route) => route.abort());
+  await dragRight(page.getByRole('button', { name: /Léa Fontaine/ }));
+  await expect(page.getByText(/1 pending/)).toBeVisible();
+  await app.restart();
+  await app.navigate('Export');
+  await expect(page.getByText(/1 change is only on this phone/)).toBeVisible();
+  await capture('account-data/export-pending');
 });
 
 test('deletion', async ({ page, app, server, capture }) => {

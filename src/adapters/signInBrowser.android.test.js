@@ -1,21 +1,19 @@
-import { requireNativeModule } from 'expo';
 import { AppState, Linking } from 'react-native';
 
-import { signInBrowser } from './signInBrowser';
+import { loadSignInBrowser } from '../../test/loadSignInBrowser';
 
 const URLS = ['https://accounts.example/authorize', 'quitus://auth/google'];
 
 const emitLink = (url) => Linking.addEventListener.mock.lastCall[1]({ url });
 const returnToApp = () => AppState.addEventListener.mock.lastCall[1]('active');
 
-function stubCustomTab(openBrowserAsync) {
-  Object.assign(requireNativeModule('ExpoWebBrowser'), { openBrowserAsync });
-}
+const openBrowserAsync = jest.fn();
+const signInBrowser = loadSignInBrowser({ openBrowserAsync });
 
 beforeEach(() => {
   jest.spyOn(Linking, 'addEventListener').mockReturnValue({ remove() {} });
   jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove() {} });
-  stubCustomTab(async () => ({ type: 'opened' }));
+  openBrowserAsync.mockResolvedValue({ type: 'opened' });
 });
 
 test('resolves to the link that brought the app back', async () => {
@@ -37,7 +35,7 @@ test('resolves to null when the user returns without the redirect', async () => 
 });
 
 test('rejects when no browser is installed', async () => {
-  stubCustomTab(() => Promise.reject(new Error('No matching browser activity found')));
+  openBrowserAsync.mockRejectedValue(new Error('No matching browser activity found'));
 
   await expect(signInBrowser.openSession(...URLS)).rejects.toThrow('No matching browser');
 });

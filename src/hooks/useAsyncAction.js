@@ -19,5 +19,7 @@ export function useAsyncAction(action) {
     isRunningRef.current = false;
   }
 
-  return { ...state, run };
+  const clearError = () => setState((previousState) => ({ ...previousState, error: null }));
+
+  return { ...state, run, clearError };
 }

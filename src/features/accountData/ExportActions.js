@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 
 /** The footer buttons of each phase of the Export screen. */
-export function ExportActions({ phase, request, sharing, onReload }) {
+export function ExportActions({ phase, isRequesting, onCreate, onShare, onCancel, onReload }) {
   const { t } = useTranslation('accountData');
-  const requestProps = { loading: request.isRunning, onPress: request.run };
+  const requestProps = { loading: isRequesting, onPress: onCreate };
   switch (phase) {
     case 'unavailable':
       return <Button icon="refresh" label={t('common:actions.retry')} onPress={onReload} />;
@@ -14,17 +14,15 @@ export function ExportActions({ phase, request, sharing, onReload }) {
     case 'building':
       return <Button disabled label={t('export.actions.preparing')} />;
     case 'downloading':
-      return (
-        <Button variant="secondary" label={t('common:actions.cancel')} onPress={sharing.cancel} />
-      );
+      return <Button variant="secondary" label={t('common:actions.cancel')} onPress={onCancel} />;
     case 'ready':
       return (
         <>
           <Button
             icon="tray-arrow-down"
             label={t('export.actions.share')}
-            disabled={request.isRunning}
-            onPress={sharing.run}
+            disabled={isRequesting}
+            onPress={onShare}
           />
           <Button
             variant="text"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { NETWORK_UNREACHABLE } from '../../api/ApiError';
 import { Notice, Row, RowGroup, Screen, SectionHeader } from '../../components';
 import { ExportActions } from '../../features/accountData/ExportActions';
 import { ExportStatusCard } from '../../features/accountData/ExportStatusCard';
@@ -30,8 +31,19 @@ export function ExportScreen({ navigation }) {
 
   const phase = getPhase({ latestExport, loadError, isDownloading: sharing.isRunning });
   const progressByPhase = { building: latestExport?.progress, downloading: sharing.progress };
-  const downloadError = phase === 'ready' && sharing.error && 'download_failed';
-  const error = request.error || loadError || downloadError;
+  const isExplainedByCard = phase === 'unavailable' && loadError.code === NETWORK_UNREACHABLE;
+  const error =
+    (sharing.error && 'download_failed') || request.error || (!isExplainedByCard && loadError);
+
+  function createExport() {
+    sharing.clearError();
+    request.run();
+  }
+
+  function shareExport() {
+    request.clearError();
+    sharing.run();
+  }
 
   return (
     <Screen
@@ -40,7 +52,14 @@ export function ExportScreen({ navigation }) {
       footer={
         <>
           {Boolean(error) && <RequestErrorNotice error={error} />}
-          <ExportActions phase={phase} request={request} sharing={sharing} onReload={reload} />
+          <ExportActions
+            phase={phase}
+            isRequesting={request.isRunning}
+            onCreate={createExport}
+            onShare={shareExport}
+            onCancel={sharing.cancel}
+            onReload={reload}
+          />
         </>
       }
     >
@@ -63,7 +82,8 @@ export function ExportScreen({ navigation }) {
         />
       )}
       <SectionHeader title={t('export.contents.title')} />
-      <RowGroup>
+      {/* The body has no control, so this lets a keyboard scroll it. */}
+      <RowGroup tabIndex={0}>
         {Object.entries(CONTENT_ICONS).map(([name, icon]) => (
           <Row
             key={name}

@@ -18,7 +18,7 @@ const READY_EXPORT = {
 
 const buildExportReply = (overrides) => ({ data: { ...READY_EXPORT, ...overrides } });
 const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 /** `replies` answer the successive polls. */
 async function renderScreen(...replies) {
