@@ -4,8 +4,8 @@ import { addMonths } from 'date-fns/addMonths';
 import { BillingError } from '../src/adapters/BillingError';
 
 const PLANS = [
-  { plan: 'monthly', price: 5.99, priceText: '€5.99', currencyCode: 'EUR' },
-  { plan: 'yearly', price: 49.99, priceText: '€49.99', currencyCode: 'EUR' },
+  { plan: 'monthly', price: 5.99, currencyCode: 'EUR' },
+  { plan: 'yearly', price: 49.99, currencyCode: 'EUR' },
 ];
 const MONTH_COUNTS = { monthly: 1, yearly: 12 };
 

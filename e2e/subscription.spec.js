@@ -16,7 +16,7 @@ async function queueRefusedReceipt(app, landlord) {
   await expect(getRentRow(app.page)).toContainText('Paid');
   await app.setClock(AFTER_TRIAL);
   await app.goOnline();
-  await expect(app.page.getByText(/needs your attention/)).toBeVisible();
+  await expect(app.page.getByText('1 change needs your attention')).toBeVisible();
 }
 
 test('acceptance 10: after the trial a swipe opens the Paywall, and Documents still open', async ({
@@ -178,7 +178,7 @@ test('an offline swipe refused after the trial gets its receipt after subscribin
   await expect
     .poll(() => landlord.getRecords('documents'))
     .toMatchObject([{ number: 'Q-2027-0001' }]);
-  await expect(page.getByText(/needs your attention/)).toBeHidden();
+  await expect(page.getByText('1 change needs your attention')).toBeHidden();
 });
 
 test('a plan bought on another phone releases the refused receipt', async ({

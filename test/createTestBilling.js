@@ -6,8 +6,8 @@ export const TEST_PURCHASE = { store: 'appStore', token: 'store-token', accountI
 export function createTestBilling(overrides) {
   return {
     getPlans: jest.fn(async () => [
-      { plan: 'monthly', price: 5.99, priceText: '€5.99', currencyCode: 'EUR' },
-      { plan: 'yearly', price: 49.99, priceText: '€49.99', currencyCode: 'EUR' },
+      { plan: 'monthly', price: 5.99, currencyCode: 'EUR' },
+      { plan: 'yearly', price: 49.99, currencyCode: 'EUR' },
     ]),
     purchase: jest.fn(async () => ({ outcome: 'purchased', purchase: TEST_PURCHASE })),
     restore: jest.fn(async () => ({ plan: 'none', purchase: null })),

@@ -65,11 +65,14 @@ test('paywall', async ({ page, app, landlord, storeAccount, capture }) => {
   await capture('account/paywall', MAIN_VARIANTS);
   await pressButton(page, 'Restore purchases');
   await capture('account/paywall-nothing-to-restore');
-  for (const outcome of ['cancelled', 'failed', 'pending', 'purchased']) {
+  for (const outcome of ['cancelled', 'failed', 'pending']) {
     await storeAccount.update({ outcome });
     await pressButton(page, 'Subscribe yearly');
     await capture(`account/paywall-${outcome}`, ['fr-narrow']);
   }
+  await storeAccount.updatePurchase({ isPending: false });
+  await pressButton(page, 'Restore purchases');
+  await capture('account/paywall-purchased', ['fr-narrow']);
 });
 
 test('paywall without a store', async ({ page, app, landlord, storeAccount, capture }) => {

@@ -2,10 +2,17 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 const ENDING_SOON_DAYS = 5;
 
+/**
+ * A phone that is offline at the renewal date cannot learn of the renewal, so a renewing plan counts
+ * as paid until the server reports it inactive. The server enforces the real date.
+ */
+function isPlanPaid({ expiresAt, willRenew, active }, now) {
+  return Boolean(expiresAt) && (now < new Date(expiresAt) || (willRenew && active));
+}
+
 /** Whether the trial or a paid plan covers the instant `now`. */
 export function isSubscriptionActive(subscription, now) {
-  const endTimes = [subscription.trialEndsAt, subscription.expiresAt].filter(Boolean);
-  return endTimes.some((endTime) => now < new Date(endTime));
+  return isPlanPaid(subscription, now) || now < new Date(subscription.trialEndsAt);
 }
 
 /**
@@ -20,7 +27,7 @@ export function getSubscriptionStatus(subscription, now) {
     daysLeft: differenceInCalendarDays(new Date(endsAt), now),
   });
 
-  if (expiresAt && now < new Date(expiresAt)) {
+  if (isPlanPaid(subscription, now)) {
     return buildStatus(willRenew ? 'renewing' : 'cancelled', expiresAt);
   }
   if (now < new Date(trialEndsAt)) return buildStatus('trial', trialEndsAt);

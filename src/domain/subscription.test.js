@@ -9,7 +9,7 @@ import {
 } from './subscription';
 
 const TRIAL = { trialEndsAt: '2027-04-15T12:00:00', expiresAt: null, willRenew: false };
-const PLAN = { ...TRIAL, expiresAt: '2027-05-10T12:00:00', willRenew: true };
+const PLAN = { ...TRIAL, expiresAt: '2027-05-10T12:00:00', willRenew: true, active: true };
 const CANCELLED_PLAN = { ...PLAN, willRenew: false };
 const REFUNDED_PLAN = { ...TRIAL, expiresAt: '2027-04-05T12:00:00' };
 
@@ -17,6 +17,8 @@ test.each([
   ['trial', TRIAL, '2027-04-15T11:59:59'],
   ['trialEnded', TRIAL, '2027-04-15T12:00:00'],
   ['renewing', PLAN, '2027-04-10T12:00:00'],
+  ['renewing', PLAN, '2027-05-12T12:00:00'],
+  ['expired', { ...PLAN, active: false }, '2027-05-12T12:00:00'],
   ['cancelled', CANCELLED_PLAN, '2027-05-09T12:00:00'],
   ['expired', CANCELLED_PLAN, '2027-05-10T12:00:00'],
   ['trial', REFUNDED_PLAN, '2027-04-10T12:00:00'],
@@ -48,6 +50,7 @@ test('the displayed status agrees with the subscription gate', () => {
     trialEndsAt: isoInstant,
     expiresAt: fc.option(isoInstant),
     willRenew: fc.boolean(),
+    active: fc.boolean(),
   });
 
   fc.assert(

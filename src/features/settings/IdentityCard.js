@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, IconDisc, RowGroup } from '../../components';
+import { Avatar, IconDisc, RowGroup, Text } from '../../components';
 import { getTenantInitials } from '../../domain/tenants';
 import { useSubscriptionSummary } from '../subscription/useSubscriptionSummary';
 import { LinkRow } from './LinkRow';
@@ -16,25 +16,33 @@ export function IdentityCard({ landlord: { fullName, signInEmail } }) {
   const { t } = useTranslation('account');
   const summary = useSubscriptionSummary();
   return (
-    <RowGroup raised>
-      <LinkRow
-        routeName="ProfileForm"
-        leading={
-          fullName ? (
-            <Avatar initials={getInitials(fullName)} size={AVATAR_SIZE} />
-          ) : (
-            <IconDisc icon="account-outline" size={AVATAR_SIZE} />
-          )
-        }
-        title={fullName || t('settings.completeProfile')}
-        subtitle={signInEmail}
-      />
-      <LinkRow
-        routeName="Subscription"
-        icon="crown-outline"
-        title={t('subscription.title')}
-        subtitle={`${summary.planName} · ${summary.detail}`}
-      />
-    </RowGroup>
+    <>
+      <RowGroup raised>
+        <LinkRow
+          routeName="ProfileForm"
+          leading={
+            fullName ? (
+              <Avatar initials={getInitials(fullName)} size={AVATAR_SIZE} />
+            ) : (
+              <IconDisc icon="account-outline" size={AVATAR_SIZE} />
+            )
+          }
+          title={fullName || t('settings.completeProfile')}
+          subtitle={
+            <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+              {signInEmail}
+            </Text>
+          }
+        />
+      </RowGroup>
+      <RowGroup>
+        <LinkRow
+          routeName="Subscription"
+          icon="crown-outline"
+          title={t('subscription.title')}
+          subtitle={`${summary.planName} · ${summary.detail}`}
+        />
+      </RowGroup>
+    </>
   );
 }

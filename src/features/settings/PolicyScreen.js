@@ -12,7 +12,7 @@ export function PolicyScreen({ policyName, iconsBySection }) {
         <Text variant="row">{t('summary')}</Text>
       </Card>
       {Object.entries(iconsBySection).map(([section, icon]) => (
-        <Card key={section} className="gap-2.5">
+        <Card key={section} tabIndex={0} className="gap-2.5">
           <View className="flex-row items-center gap-3">
             <IconDisc icon={icon} size={36} />
             <Text role="heading" variant="row" className="flex-1">

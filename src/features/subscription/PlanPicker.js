@@ -8,7 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 function PlanOption({ offer, savingPercent, isSelected, onPress }) {
   const { t } = useTranslation('account');
   const { language } = useFormatters();
-  const { plan, price, priceText, currencyCode } = offer;
+  const { plan, price, currencyCode } = offer;
   const priceFormat = new Intl.NumberFormat(language, {
     style: 'currency',
     currency: currencyCode,
@@ -39,7 +39,7 @@ function PlanOption({ offer, savingPercent, isSelected, onPress }) {
       </View>
       <View className="items-end">
         <Text variant="row" weight="bold">
-          {priceText}
+          {priceFormat.format(price)}
         </Text>
         <Text variant="caption">{t(`paywall.plans.${plan}.period`)}</Text>
       </View>

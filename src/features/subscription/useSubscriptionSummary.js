@@ -24,12 +24,12 @@ export function useSubscriptionSummary() {
   if (!subscription) return null;
 
   const status = getSubscriptionStatus(subscription, clock.now());
-  const endDateText = formatDate(toDateString(status.endsAt));
+  const endDate = toDateString(status.endsAt);
   return {
     ...status,
     store: subscription.store,
-    endDateText,
+    endDateText: formatDate(endDate),
     planName: t(`subscription.plans.${getPlan(subscription, status)}`),
-    detail: t(`subscription.details.${status.state}`, { date: endDateText }),
+    detail: t(`subscription.details.${status.state}`, { date: formatDate(endDate, 'medium') }),
   };
 }

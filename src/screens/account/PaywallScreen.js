@@ -10,6 +10,7 @@ import { OutcomeNotice } from '../../features/subscription/OutcomeNotice';
 import { PaywallLinks } from '../../features/subscription/PaywallLinks';
 import { PlanPicker } from '../../features/subscription/PlanPicker';
 import { PlanSummaryCard } from '../../features/subscription/PlanSummaryCard';
+import { PurchaseButton } from '../../features/subscription/PurchaseButton';
 import { useStoreActions } from '../../features/subscription/useStoreActions';
 import { useStorePlans } from '../../features/subscription/useStorePlans';
 import { useSubscriptionSummary } from '../../features/subscription/useSubscriptionSummary';
@@ -40,27 +41,17 @@ function PlanConfirmation({ summary }) {
 
 function PlanOffer({ state }) {
   const { t } = useTranslation('account');
-  const { plans, hasFailed, reload } = useStorePlans();
-  const { activeAction, outcome, purchase, restore } = useStoreActions();
+  const storePlans = useStorePlans();
+  const storeActions = useStoreActions();
+  const { plans, hasFailed } = storePlans;
   const [pickedPlan, setPickedPlan] = useState(null);
   const selectedPlan = pickedPlan ?? plans?.[0].plan ?? 'yearly';
 
   const footer = (
     <>
-      <OutcomeNotice outcome={outcome} />
-      {hasFailed ? (
-        <Button label={t('common:actions.retry')} icon="refresh" onPress={reload} />
-      ) : (
-        <Button
-          label={t(
-            activeAction === 'restore' ? 'paywall.restoring' : `paywall.subscribe.${selectedPlan}`,
-          )}
-          loading={activeAction !== null}
-          disabled={!plans}
-          onPress={() => purchase(selectedPlan)}
-        />
-      )}
-      <PaywallLinks onRestore={restore} />
+      <OutcomeNotice outcome={storeActions.outcome} />
+      <PurchaseButton plan={selectedPlan} storePlans={storePlans} storeActions={storeActions} />
+      <PaywallLinks onRestore={storeActions.restore} />
     </>
   );
   return (

@@ -74,6 +74,14 @@ test.each([
   expect(api.getWrites()).toEqual([]);
 });
 
+test('a pending payment is not offered again', async () => {
+  await renderPaywall({ purchase: async () => ({ outcome: 'pending', purchase: null }) });
+
+  await pressButton('Subscribe yearly');
+
+  expect(screen.queryByRole('button', { name: 'Subscribe yearly' })).toBeNull();
+});
+
 test('a failed payment says what to check', async () => {
   await renderPaywall({
     purchase: jest.fn().mockRejectedValue(new BillingError('purchase_failed')),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Button, Row, RowGroup, Screen, Text } from '../../components';
+import { Button, Row, RowGroup, Screen, SectionHeader, Text } from '../../components';
 import { hasPaidPlan } from '../../domain/subscription';
 import { BenefitsCard } from '../../features/subscription/BenefitsCard';
 import { OutcomeNotice } from '../../features/subscription/OutcomeNotice';
@@ -59,6 +59,7 @@ export function SubscriptionScreen() {
           onPress={restore}
         />
       </RowGroup>
+      <SectionHeader title={t('subscription.included')} />
       <BenefitsCard />
       <Text variant="secondary" className="px-4 pt-1 text-center">
         {t('paywall.documentsStay')}
