@@ -54,7 +54,7 @@ export {
   selectToday,
   selectUploadProgress,
 } from './statusSelectors';
-export { StorageError } from './StorageError';
+export { StorageError, writeOrThrow } from './StorageError';
 export { parseStoredJson } from './storageKeys';
 export { refreshToday, requestSync, synchronize } from './syncLoop';
 export {

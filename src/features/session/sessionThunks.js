@@ -7,6 +7,7 @@ import {
   requestSync,
   selectLandlordId,
   syncErrorCleared,
+  writeOrThrow,
 } from '../../sync';
 import {
   preferencesChanged,
@@ -128,7 +129,9 @@ export const updatePreferences =
   (changedPreferences) =>
   async (dispatch, getState, { adapters: { storage } }) => {
     const preferences = { ...selectPreferences(getState()), ...changedPreferences };
-    await storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+    await writeOrThrow(PREFERENCES_KEY, () =>
+      storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences)),
+    );
     dispatch(preferencesChanged(preferences));
   };
 
