@@ -5,6 +5,7 @@ import json
 import os
 import re
 import tracemalloc
+from operator import itemgetter
 from pathlib import Path
 from uuid import UUID, uuid4
 from zipfile import ZipFile
@@ -112,8 +113,12 @@ def test_records_equal_those_of_a_pull(api: RentApi) -> None:
 
     archive = build_export(api.client)
 
-    records = get_json(api.client.get("/sync?since=0"))["records"]
-    assert {name: json.loads(archive.read(f"data/{name}.json")) for name in records} == records
+    # A pull has no defined order.
+    for name, records in get_json(api.client.get("/sync?since=0"))["records"].items():
+        exported_records = json.loads(archive.read(f"data/{name}.json"))
+        assert sorted(exported_records, key=itemgetter("id")) == sorted(
+            records, key=itemgetter("id")
+        )
 
 
 def test_every_inspection_photo_is_included(api: RentApi) -> None:
