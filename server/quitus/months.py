@@ -31,3 +31,9 @@ def list_months(first_month: str, last_month: str) -> list[str]:
         months.append(month)
         month = add_months(month, 1)
     return months
+
+
+def add_months_to_date(day: date, month_count: int) -> date:
+    """Keep the day of the month, or take the last day of a shorter month."""
+    last_day = get_last_day(add_months(get_month(day), month_count))
+    return last_day.replace(day=min(day.day, last_day.day))

@@ -58,7 +58,7 @@ def test_history_has_sent_bounced_void_and_signed_records(dev_client: ApiClient)
 
     assert count_values(records["sendLogs"], "state").keys() == {"sent", "bounced"}
     assert sum(document["voidedAt"] is not None for document in records["documents"]) == 1
-    assert count_values(records["inspections"], "status") == {"signed": 2, "draft": 1}
+    assert count_values(records["inspections"], "status") == {"signed": 4, "draft": 1}
 
 
 def test_jobs_email_nobody_in_a_new_demo_account(

@@ -1,6 +1,6 @@
 // The server has the same Liquid filters; contract/template-filters.json binds the two.
 import { formatDate, formatMonth, getMonth } from '../domain/dates';
-import { formatCents } from '../domain/money';
+import { formatAmountInput, formatCents } from '../domain/money';
 
 const CONJUNCTIONS = { en: 'and', fr: 'et' };
 const INITIAL_VOWEL_PATTERN = /^[aeiouàâäéèêëîïôöùûüœæ]/i;
@@ -26,6 +26,7 @@ export function buildFilters(language) {
   return {
     money: (cents) => formatCents(cents, language),
     decimal: (value) => value.toLocaleString(language, { maximumFractionDigits: 3 }),
+    hundredths: (hundredths) => formatAmountInput(hundredths, language),
     day: (date) => formatDate(date, language).split(' ')[0],
     month: (dateOrMonth) => formatMonth(getMonth(dateOrMonth), language),
     date: (date) => formatDate(date, language),

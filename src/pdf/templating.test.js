@@ -3,20 +3,12 @@ import fc from 'fast-check';
 import textCases from '../../contract/document-texts.json';
 import fileNameCases from '../../contract/file-names.json';
 import filterCases from '../../contract/template-filters.json';
+import { extractHtmlText } from '../../test/extractHtmlText';
 import { buildFileName } from './fileNames';
 import { getEngine, renderHtml } from './templating';
 
-const CHARACTERS_BY_ENTITY = { amp: '&', lt: '<', gt: '>', quot: '"', '#x27': "'", nbsp: ' ' };
-
 function toRecord({ isVoid, ...document }) {
   return { ...document, voidedAt: isVoid ? '2027-04-05T08:00:00Z' : null };
-}
-
-function extractText(html) {
-  return html
-    .replace(/<style>[^<]*<\/style>|<[^>]*>/g, ' ')
-    .replace(/&([\w#]+);/g, (_, entity) => CHARACTERS_BY_ENTITY[entity])
-    .replace(/\s+/g, ' ');
 }
 
 function buildReceiptFor(name) {
@@ -33,7 +25,7 @@ describe.each(['en', 'fr'])('filters in %s', (language) => {
 
 describe('renderHtml', () => {
   test.each(textCases)('$name', ({ document, presentTexts, absentTexts }) => {
-    const text = extractText(renderHtml(toRecord(document)));
+    const text = extractHtmlText(renderHtml(toRecord(document)));
 
     expect(presentTexts.filter((expected) => !text.includes(expected))).toEqual([]);
     expect(absentTexts.filter((unexpected) => text.includes(unexpected))).toEqual([]);

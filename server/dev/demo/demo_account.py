@@ -7,7 +7,7 @@ from functools import partial
 
 from dev.clock import OffsetClock
 from dev.demo import rent_actions
-from dev.demo.inspections import sign_entry_report, start_exit_report
+from dev.demo.inspections import sign_entry_report, sign_exit_report, start_exit_report
 from dev.demo.rentals import DemoLeases, create_demo_leases
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
@@ -50,6 +50,7 @@ def seed_demo_account(landlord: Landlord, clock: OffsetClock) -> None:
 def list_events(landlord: Landlord, leases: DemoLeases, today: date) -> list[Event]:
     current_month = get_month(today)
     previous_month = add_months(current_month, -1)
+    move_out_date = leases.ended.end_date or today
 
     def build_event(day: date, action: RentAction, lease: Lease, month: str) -> Event:
         return Event(day, lambda: action(landlord, ensure_period(landlord, lease, month)))
@@ -64,6 +65,8 @@ def list_events(landlord: Landlord, leases: DemoLeases, today: date) -> list[Eve
     events = [
         Event(leases.due.start_date, partial(sign_entry_report, landlord, leases.due)),
         Event(leases.paid.start_date, partial(sign_entry_report, landlord, leases.paid)),
+        Event(leases.ended.start_date, partial(sign_entry_report, landlord, leases.ended)),
+        Event(move_out_date, partial(sign_exit_report, landlord, leases.ended)),
         Event(today, partial(start_exit_report, landlord, leases.due)),
         build_notice(rent_actions.send_bouncing_notice, leases.late, current_month),
         build_notice(rent_actions.send_notice, leases.partial, current_month),

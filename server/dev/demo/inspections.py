@@ -5,7 +5,8 @@ import json
 from uuid import UUID, uuid4
 
 from dev.demo import inspection_rooms
-from dev.demo.entry_content import build_entry_content
+from dev.demo.entry_content import Json, build_entry_content
+from dev.demo.exit_content import build_exit_content
 from dev.demo.images import draw_parquet, draw_signature, store_image
 from dev.demo.inspection_rooms import build_good_rooms, get_floor_and_windows, translate_text
 from dev.demo.rent_actions import record_delivery
@@ -21,12 +22,29 @@ from quitus.leases.tenants import load_tenants
 from quitus.records import get_record
 
 CHECKED_EXIT_ROOM_COUNT = 3
+FORWARDING_ADDRESS = "9 rue des Olivettes\n44000 Nantes"
 
 
 def sign_entry_report(landlord: Landlord, lease: Lease) -> None:
     draft = build_entry_draft(landlord)
-    inspection = create_draft(landlord, lease, "entry", draft)
-    content = json.dumps(build_entry_content(landlord, lease, draft), ensure_ascii=False)
+    sign_report(landlord, lease, draft, build_entry_content(landlord, lease, draft))
+
+
+def sign_exit_report(landlord: Landlord, lease: Lease) -> None:
+    entry = load_entry_draft(landlord, lease)
+    draft = build_exit_draft(landlord, lease, checked_room_count=len(entry.rooms))
+    draft.forwarding_address = FORWARDING_ADDRESS
+    sign_report(landlord, lease, draft, build_exit_content(landlord, lease, draft, entry))
+
+
+def start_exit_report(landlord: Landlord, lease: Lease) -> None:
+    draft = build_exit_draft(landlord, lease, checked_room_count=CHECKED_EXIT_ROOM_COUNT)
+    create_draft(landlord, lease, "exit", draft)
+
+
+def sign_report(landlord: Landlord, lease: Lease, draft: InspectionDraft, report: Json) -> None:
+    inspection = create_draft(landlord, lease, report["kind"], draft)
+    content = json.dumps(report, ensure_ascii=False)
     content_hash = hashlib.sha256(content.encode()).hexdigest()
     draft.signatures = [build_signature(landlord, landlord.full_name, None, content_hash)] + [
         build_signature(landlord, tenant.full_name, tenant.id, content_hash)
@@ -44,10 +62,14 @@ def sign_entry_report(landlord: Landlord, lease: Lease) -> None:
     record_delivery(get_record(landlord, Document, fields.document_id))
 
 
-def start_exit_report(landlord: Landlord, lease: Lease) -> None:
-    """Leave a draft with its first rooms checked and two items worse than at entry."""
+def load_entry_draft(landlord: Landlord, lease: Lease) -> InspectionDraft:
+    return InspectionDraft.model_validate(get_signed_entry(landlord, lease, None).draft)
+
+
+def build_exit_draft(landlord: Landlord, lease: Lease, checked_room_count: int) -> InspectionDraft:
+    """Return a draft with its first rooms checked and two items worse than at entry."""
     language = landlord.document_language
-    draft = InspectionDraft.model_validate(get_signed_entry(landlord, lease, None).draft)
+    draft = load_entry_draft(landlord, lease)
     draft.date = landlord.get_today()
     draft.signatures = []
     draft.meters |= {"electricity": 14_420, "water": 242.4}
@@ -55,7 +77,7 @@ def start_exit_report(landlord: Landlord, lease: Lease) -> None:
         for item in room.items:
             item.entry = ItemState.model_validate(dict(item))
             item.comment, item.photo_urls = "", []
-            item.checked = room_index < CHECKED_EXIT_ROOM_COUNT
+            item.checked = room_index < checked_room_count
 
     floor, windows = get_floor_and_windows(draft.rooms)
     floor.condition = "poor"
@@ -63,7 +85,7 @@ def start_exit_report(landlord: Landlord, lease: Lease) -> None:
     attach_floor_photo(landlord, draft, floor, is_scratched=True)
     windows.condition = "fair"
     windows.comment = translate_text(inspection_rooms.HANDLE_COMMENT, language)
-    create_draft(landlord, lease, "exit", draft)
+    return draft
 
 
 def build_entry_draft(landlord: Landlord) -> InspectionDraft:

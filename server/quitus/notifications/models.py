@@ -10,6 +10,7 @@ NotificationKind = Literal[
     "rentDueTomorrow",
     "rentDueToday",
     "rentLate",
+    "revisionDue",
     "documentSent",
     "sendFailed",
     "emailBounced",

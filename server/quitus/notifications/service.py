@@ -1,6 +1,6 @@
 """A notification's `data` holds what its text needs, so that it outlives the linked records."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 from typing import Any
 from uuid import UUID, uuid5
 
@@ -8,6 +8,8 @@ from quitus.context import get_now
 from quitus.database import db
 from quitus.documents.models import Document
 from quitus.landlords.models import Landlord
+from quitus.leases.models import Lease
+from quitus.leases.terms import get_term_on
 from quitus.notifications.models import Notification, NotificationKind
 from quitus.records import add_record, list_records
 from quitus.rent_periods.models import RentPeriod
@@ -61,6 +63,27 @@ def notify_once_about_period(
                 "dueDate": period.due_date.isoformat(),
                 "balanceCents": period.total_cents - period.paid_cents,
                 **data,
+            },
+        )
+    )
+
+
+def notify_once_about_revision(lease: Lease, revision_date: date) -> None:
+    """Do nothing if `lease` already has a notification for `revision_date`."""
+    notification_id = uuid5(lease.id, f"revisionDue:{revision_date}")
+    if db.session.get(Notification, notification_id) is not None:
+        return
+    add_notification(
+        Notification(
+            id=notification_id,
+            landlord_id=lease.landlord_id,
+            kind="revisionDue",
+            lease_id=lease.id,
+            data={
+                "tenantNames": list_tenant_names(
+                    get_term_on(lease.terms, revision_date).tenant_ids
+                ),
+                "revisionDate": revision_date.isoformat(),
             },
         )
     )

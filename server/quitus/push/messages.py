@@ -23,6 +23,11 @@ WORDINGS: dict[Language, dict[NotificationKind, Wording]] = {
         ),
         "rentDueToday": Wording("Rent due today", "{count} rents due today", "{names}: {amount}"),
         "rentLate": Wording("Rent is late", "{count} rents are late", "{names}: {amount} unpaid"),
+        "revisionDue": Wording(
+            "Rent revision coming up",
+            "{count} rent revisions coming up",
+            "For {names}. Tap to work out the new rent.",
+        ),
         "sendFailed": Wording(
             "Email not sent", "{count} emails not sent", "To {names}. Tap to try again."
         ),
@@ -48,6 +53,11 @@ WORDINGS: dict[Language, dict[NotificationKind, Wording]] = {
             "Loyer en retard",
             "{count} loyers en retard",
             "{names}\u00a0: il reste {amount} à payer",
+        ),
+        "revisionDue": Wording(
+            "Révision de loyer à venir",
+            "{count} révisions de loyer à venir",
+            "Pour {names}. Touchez pour calculer le nouveau loyer.",
         ),
         "sendFailed": Wording(
             "E-mail non envoyé",

@@ -24,6 +24,10 @@ def format_decimal(language: str, value: float) -> str:
     return numbers.format_decimal(rounded, locale=LOCALES[language])
 
 
+def format_hundredths(language: str, hundredths: int) -> str:
+    return numbers.format_decimal(Decimal(hundredths) / 100, "0.00", locale=LOCALES[language])
+
+
 def format_day(language: str, iso_date: str) -> str:
     day = date.fromisoformat(iso_date).day
     return "1er" if language == "fr" and day == 1 else str(day)
@@ -58,6 +62,7 @@ def build_filters(language: str) -> dict[str, Callable[..., str]]:
     return {
         "money": partial(format_money, language),
         "decimal": partial(format_decimal, language),
+        "hundredths": partial(format_hundredths, language),
         "day": partial(format_day, language),
         "month": partial(format_month, language),
         "date": partial(format_date, language),

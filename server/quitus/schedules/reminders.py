@@ -2,9 +2,10 @@ from datetime import date, timedelta
 
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
+from quitus.letters.revisions import find_open_revision_date, is_rent_frozen
 from quitus.months import get_month
 from quitus.notifications.models import NotificationKind
-from quitus.notifications.service import notify_once_about_period
+from quitus.notifications.service import notify_once_about_period, notify_once_about_revision
 from quitus.records import find_record, list_records
 from quitus.rent_periods.creation import build_period
 from quitus.rent_periods.models import RentPeriod
@@ -31,6 +32,15 @@ def create_due_reminders(landlord: Landlord, active_leases: list[Lease]) -> None
         kind = get_reminder_kind(landlord, period, today)
         if kind is not None and not period.is_paid:
             notify_once_about_period(kind, period)
+
+
+def create_revision_reminders(landlord: Landlord, active_leases: list[Lease]) -> None:
+    """Notify once in the month before each revision date."""
+    today = landlord.get_today()
+    for lease in active_leases:
+        revision_date = find_open_revision_date(lease, today)
+        if revision_date and today <= revision_date and not is_rent_frozen(landlord, lease):
+            notify_once_about_revision(lease, revision_date)
 
 
 def get_reminder_kind(

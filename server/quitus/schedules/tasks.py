@@ -9,7 +9,7 @@ from quitus.notifications.service import prune_notifications
 from quitus.records import get_record, list_records
 from quitus.schedules.models import Schedule
 from quitus.schedules.notices import issue_due_notices
-from quitus.schedules.reminders import create_due_reminders
+from quitus.schedules.reminders import create_due_reminders, create_revision_reminders
 from quitus.schedules.times import (
     MIDNIGHT,
     NOTICE_TIME,
@@ -40,6 +40,7 @@ def run_schedule(landlord_id: UUID) -> None:
         schedule.notices_issued_on = notice_day
     if has_time_passed(local_now, reminder_time):
         create_due_reminders(landlord, active_leases)
+        create_revision_reminders(landlord, active_leases)
     prune_notifications(landlord)
     schedule.next_run_at = get_next_instant(local_now, [MIDNIGHT, NOTICE_TIME, reminder_time])
 

@@ -1,3 +1,4 @@
+import { isHousing } from '../properties';
 import { buildPartiesSnapshot } from '../snapshots/parties';
 import { isItemChanged, isItemWorse } from './conditions';
 import { isInventory } from './presets';
@@ -9,8 +10,6 @@ import {
   METER_KINDS,
   UNIT_BY_METER_KIND,
 } from './readings';
-
-const HOUSING_TYPES = ['flat', 'house', 'room'];
 
 function trimToNull(text) {
   return text?.trim() || null;
@@ -121,7 +120,7 @@ function buildParties({ landlord, property, tenants }) {
   const parties = buildPartiesSnapshot({ landlord: unsignedLandlord, property, tenants });
   return {
     ...parties,
-    property: { ...parties.property, isHousing: HOUSING_TYPES.includes(property.type) },
+    property: { ...parties.property, isHousing: isHousing(property) },
     tenants: tenants.map(({ id }, index) => ({ id, fullName: parties.tenantNames[index] })),
   };
 }

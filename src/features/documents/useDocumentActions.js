@@ -28,6 +28,8 @@ export function useDocumentActions(document) {
     const sentences = [
       t(`${name}.message`),
       name === 'void' && document.paymentIds.length > 0 && t('void.paymentsKept'),
+      document.kind === 'rentRevision' && t('void.rentKept'),
+      document.snapshot.deductions?.some(({ month }) => month) && t('void.depositPaymentsKept'),
       wasEmailed && t('void.alreadyEmailed'),
     ];
     return confirm({

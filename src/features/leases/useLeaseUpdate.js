@@ -22,24 +22,35 @@ function buildConfirmation(plan, t) {
 }
 
 /**
- * Returns saveLeaseChanges(changes, confirm?), which asks first when changes correct a period that
- * has a payment or a document, and resolves to false if the landlord declines. A sheet passes its
- * own confirm.
+ * Returns approveCorrections(changes, confirm?), which asks when changes correct a period that has
+ * a payment or a document. It resolves to the ids of the documents to void, or to null if the
+ * landlord declines. A sheet passes its own confirm.
  */
-export function useLeaseUpdate(leaseId) {
+export function useCorrectionApproval(leaseId) {
   const { t } = useTranslation('leases');
   const store = useStore();
   const screenConfirm = useConfirm();
 
-  return async function saveLeaseChanges(changes, confirm = screenConfirm) {
-    const state = store.getState();
-    if (Object.keys(changes).length === 0 && !selectRejectedUpdate(state, leaseId)) return true;
+  return async function approveCorrections(changes, confirm = screenConfirm) {
+    const plan = planLeaseUpdate(store.getState(), leaseId, changes);
+    const isApproved =
+      plan.correctedPeriods.length === 0 || (await confirm(buildConfirmation(plan, t)));
+    return isApproved ? plan.documentsToVoid.map((document) => document.id) : null;
+  };
+}
 
-    const plan = planLeaseUpdate(state, leaseId, changes);
-    if (plan.correctedPeriods.length > 0 && !(await confirm(buildConfirmation(plan, t))))
-      return false;
+/** Returns saveLeaseChanges(changes, confirm?), which resolves to false if the landlord declines. */
+export function useLeaseUpdate(leaseId) {
+  const store = useStore();
+  const approveCorrections = useCorrectionApproval(leaseId);
 
-    const voidDocumentIds = plan.documentsToVoid.map((document) => document.id);
+  return async function saveLeaseChanges(changes, confirm) {
+    const hasRejectedUpdate = selectRejectedUpdate(store.getState(), leaseId);
+    if (Object.keys(changes).length === 0 && !hasRejectedUpdate) return true;
+
+    const voidDocumentIds = await approveCorrections(changes, confirm);
+    if (!voidDocumentIds) return false;
+
     await store.dispatch(updateLease({ leaseId, changes, voidDocumentIds }));
     return true;
   };

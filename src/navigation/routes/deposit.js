@@ -1,1 +1,3 @@
-export const depositRoutes = { screens: {} };
+import { DepositReturnScreen } from '../../screens/deposit/DepositReturnScreen';
+
+export const depositRoutes = { screens: { DepositReturn: DepositReturnScreen } };

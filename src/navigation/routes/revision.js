@@ -1,1 +1,3 @@
-export const revisionRoutes = { screens: {} };
+import { RentRevisionScreen } from '../../screens/revision/RentRevisionScreen';
+
+export const revisionRoutes = { screens: { RentRevision: RentRevisionScreen } };

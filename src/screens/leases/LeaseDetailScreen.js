@@ -10,6 +10,7 @@ import {
   Screen,
 } from '../../components';
 import { getLeaseStatus } from '../../domain/leases';
+import { DepositSection } from '../../features/deposit/DepositSection';
 import { InspectionList } from '../../features/inspections/InspectionList';
 import { AutoSendSection } from '../../features/leases/detail/AutoSendSection';
 import { LeaseSyncStatus } from '../../features/leases/detail/LeaseSyncStatus';
@@ -19,6 +20,7 @@ import { PeriodLedger } from '../../features/leases/detail/PeriodLedger';
 import { TermHistory } from '../../features/leases/detail/TermHistory';
 import { useLeaseActions } from '../../features/leases/detail/useLeaseActions';
 import { selectLease } from '../../features/leases/leaseSelectors';
+import { RevisionSection } from '../../features/revision/RevisionSection';
 import { useToday } from '../../hooks/useToday';
 import { selectRecord, synchronize } from '../../sync';
 
@@ -60,6 +62,8 @@ function LeaseDetail({ lease }) {
       <LeaseSyncStatus leaseId={lease.id} />
       <PeriodLedger leaseId={lease.id} onAddEarlierMonths={actions.addEarlierMonths?.onPress} />
       {isActive && <AutoSendSection lease={lease} />}
+      <RevisionSection lease={lease} property={property} />
+      <DepositSection lease={lease} property={property} />
       <PartiesSection
         leaseId={lease.id}
         property={property}

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { HeaderMenu, MissingRecordScreen, Notice, Screen } from '../../components';
 import { selectRentPeriod } from '../../features/leases/periodSelectors';
+import { OverdueReminderCard } from '../../features/overdue/OverdueReminderCard';
 import { AddPaymentSheet } from '../../features/rent/detail/AddPaymentSheet';
 import { AdjustmentList } from '../../features/rent/detail/AdjustmentList';
 import { AdjustmentSheet } from '../../features/rent/detail/AdjustmentSheet';
@@ -53,6 +54,7 @@ export function RentPeriodDetailScreen({ navigation, route }) {
     >
       <AmountsCard period={period} />
       <RejectedNotice recordId={period.id} />
+      {period.status === 'late' && <OverdueReminderCard period={period} />}
       {period.excessCents > 0 && (
         <Notice
           tone="due"

@@ -199,3 +199,19 @@ th {
 .footer .amount {
   padding-left: 12mm;
 }
+
+.letter .paragraph,
+.letter .statement,
+.letter .note {
+  margin-top: 3mm;
+}
+.letter .statement,
+.letter .note {
+  padding: 3mm 5mm;
+}
+.letter .greeting {
+  margin-top: 6mm;
+}
+.closing {
+  break-inside: avoid;
+}

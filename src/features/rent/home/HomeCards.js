@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { selectRecords } from '../../../sync';
+import { YearlyTasks } from '../../letters/YearlyTasks';
 import { ChecklistCard } from '../../onboarding/ChecklistCard';
 import { selectIsChecklistOpen } from '../../onboarding/selectors';
 import { SubscriptionNotice } from '../../subscription/SubscriptionNotice';
@@ -21,6 +22,7 @@ export function HomeCards({ month, onMonthChange }) {
       <PendingBanner />
       <SubscriptionNotice />
       <FlaggedTenantsNotice />
+      <YearlyTasks />
     </>
   );
 }

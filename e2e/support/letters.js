@@ -1,0 +1,53 @@
+const { getButton } = require('./leaseActions');
+
+const REVISABLE_LEASE = { startDate: '2026-05-01', revisionDate: '2027-05-01', revisionQuarter: 4 };
+const ENDED_LEASE = {
+  startDate: '2026-05-01',
+  endDate: '2027-03-15',
+  depositCents: 80_000,
+  depositReceivedOn: '2026-05-01',
+};
+
+/** Screens lower in the stack stay in the page, so only visible text counts. */
+const getText = (page, text) => page.getByText(text).filter({ visible: true });
+
+async function fillIndexes(page, previousIndex = '146,68', newIndex = '148,37') {
+  await page.getByRole('textbox', { name: 'IRL Q4 2025' }).fill(previousIndex);
+  await page.getByRole('textbox', { name: 'IRL Q4 2026' }).fill(newIndex);
+}
+
+async function applyRevision(page) {
+  await fillIndexes(page);
+  await getButton(page, 'Apply and create the letter').click();
+  await page.getByTestId('pdf-page').first().waitFor();
+}
+
+/** Creates a rental whose February (400.00 paid) and March are late. Resolves to March. */
+async function createArrears(landlord, overrides = {}) {
+  const { lease } = await landlord.createRental({
+    ...overrides,
+    lease: { startDate: '2027-02-01', ...overrides.lease },
+  });
+  await landlord.api.post(`/leases/${lease.id}/earlier-periods`, {
+    fromMonth: '2027-02',
+    paid: false,
+  });
+  const periods = await landlord.getRecords('rentPeriods');
+  const findPeriod = (month) => periods.find((period) => period.month === month);
+  await landlord.api.create('/payments', {
+    rentPeriodId: findPeriod('2027-02').id,
+    amountCents: 40_000,
+    paidOn: '2027-02-05',
+    method: 'transfer',
+  });
+  return findPeriod('2027-03');
+}
+
+module.exports = {
+  applyRevision,
+  createArrears,
+  ENDED_LEASE,
+  fillIndexes,
+  getText,
+  REVISABLE_LEASE,
+};

@@ -1,0 +1,38 @@
+"""Dates and amounts of rent revisions and deposits.
+
+`src/domain/rentRevision.js` and `deposit.js` are the twins; contract/letter-rules.json binds them.
+"""
+
+from datetime import date
+
+from quitus.months import add_months_to_date
+
+FROZEN_RENT_ENERGY_CLASSES = {"F", "G"}
+
+
+def calculate_revised_rent(
+    rent_cents: int, previous_index_hundredths: int, new_index_hundredths: int
+) -> int:
+    """Return rent x new index / previous index in cents, rounded half up."""
+    numerator = 2 * rent_cents * new_index_hundredths + previous_index_hundredths
+    return numerator // (2 * previous_index_hundredths)
+
+
+def get_revision_opening_date(revision_date: date) -> date:
+    return add_months_to_date(revision_date, -1)
+
+
+def get_current_revision_date(stored_date: date, today: date) -> date:
+    """Return the latest anniversary of `stored_date` that has opened, else `stored_date`."""
+    year_count = 0
+    while get_revision_opening_date(add_years(stored_date, year_count + 1)) <= today:
+        year_count += 1
+    return add_years(stored_date, year_count)
+
+
+def get_deposit_deadline(keys_returned_on: date, *, exit_matches_entry: bool) -> date:
+    return add_months_to_date(keys_returned_on, 1 if exit_matches_entry else 2)
+
+
+def add_years(day: date, year_count: int) -> date:
+    return add_months_to_date(day, 12 * year_count)

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { FormCard, FormScreen, Notice, TextField, ValueRow } from '../../components';
+import { getDepositDeadline, settleDeposit } from '../../domain/deposit';
+import { isHousing } from '../../domain/properties';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
+import { useZodForm } from '../../hooks/useZodForm';
+import { selectRecord } from '../../sync';
+import { AmountSummaryCard } from '../letters/AmountSummaryCard';
+import { useStateAtMount } from '../../hooks/useStateAtMount';
+import { useDocumentGate } from '../documents';
+import { DeductionFields } from './DeductionFields';
+import { previewDeductions, selectSuggestedLines } from './deductionLines';
+import { issueDepositStatement } from './depositThunks';
+import { statementSchema } from './schemas';
+import { selectExitReport } from './selectors';
+
+function useSettlement(lease, control) {
+  const lines = useWatch({ control, name: 'lines' });
+  return settleDeposit(lease.depositCents, previewDeductions(lines));
+}
+
+function DeadlineNotice({ lease, onPress }) {
+  const { t } = useTranslation('deposit');
+  const { formatDate } = useFormatters();
+  const property = useSelector((state) => selectRecord(state, 'properties', lease.propertyId));
+  const deadline = getDepositDeadline(lease);
+  const isLate = deadline < useToday();
+
+  return (
+    <Notice
+      tone={isLate ? 'late' : 'accent'}
+      icon="calendar-clock-outline"
+      title={t(isLate ? 'home.late' : 'deadline', { date: formatDate(deadline) })}
+      message={
+        isLate && isHousing(property)
+          ? t('form.latePenalty')
+          : t('section.keysReturnedOn', { date: formatDate(lease.keysReturnedOn) })
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function StatementForm({ lease, onEditKeys }) {
+  const { t } = useTranslation('deposit');
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { formatCents } = useFormatters();
+  const ensureCanIssue = useDocumentGate();
+  const defaultValues = useStateAtMount((state) => ({
+    lines: selectSuggestedLines(state, lease.id),
+    forwardingAddress: selectExitReport(state, lease.id)?.forwardingAddress ?? '',
+  }));
+  const form = useZodForm(statementSchema, defaultValues);
+  const { deductedCents, refundCents, owedCents } = useSettlement(lease, form.control);
+  const caption = t(owedCents > 0 ? 'form.owed' : 'form.refund');
+  const balanceCents = owedCents || refundCents;
+
+  async function issueAndOpenStatement(values) {
+    if (!(await ensureCanIssue())) return;
+    const documentId = await dispatch(issueDepositStatement({ ...values, leaseId: lease.id }));
+    navigation.replace('DocumentViewer', { documentId });
+  }
+
+  return (
+    <FormScreen
+      overlap
+      form={form}
+      title={t('returnTitle')}
+      submitLabel={t('form.submit')}
+      footerHint={t('form.balance', { caption, amount: formatCents(balanceCents) })}
+      errorNamespace="deposit"
+      onSubmit={issueAndOpenStatement}
+    >
+      <AmountSummaryCard
+        lease={lease}
+        caption={caption}
+        cents={balanceCents}
+        color={owedCents > 0 ? 'late' : 'text'}
+      >
+        <ValueRow label={t('title')} value={formatCents(lease.depositCents)} />
+        <ValueRow label={t('form.deductions')} value={formatCents(0 - deductedCents)} />
+      </AmountSummaryCard>
+      <DeadlineNotice lease={lease} onPress={onEditKeys} />
+      <DeductionFields />
+      <FormCard>
+        <TextField multiline name="forwardingAddress" label={t('form.forwardingAddress')} />
+      </FormCard>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { getEarlier } from '../../domain/dates';
+import { allocateDepositToRent } from '../../domain/deposit';
+import { getTermOn } from '../../domain/leaseTerms';
+import { buildDepositSnapshot } from '../../domain/snapshots/letters';
+import { i18n } from '../../i18n';
+import { selectLandlord, selectToday } from '../../sync';
+import { selectSnapshotParties } from '../documents';
+import { selectLease } from '../leases/leaseSelectors';
+import { selectLeasePeriods } from '../leases/periodSelectors';
+import { enqueueLetter } from '../letters/issuing';
+import { buildPaymentOperations } from '../rent/paymentOperations';
+
+/** Records the deducted rent as paid, so that the tenant is not asked for it a second time. */
+function buildRentPaymentOperations(state, { lease, deductions, now, createUuid }) {
+  const periods = selectLeasePeriods(state, lease.id);
+  const payerName = i18n.t('deposit:payerName', { lng: selectLandlord(state).documentLanguage });
+  return allocateDepositToRent(lease.depositCents, deductions).flatMap(({ month, amountCents }) => {
+    const period = periods.find((candidate) => candidate.month === month);
+    const body = {
+      id: createUuid(),
+      rentPeriodId: period.id,
+      amountCents,
+      paidOn: selectToday(state),
+      method: 'other',
+      payerName,
+      settlesBalance: true,
+    };
+    return buildPaymentOperations(state, { period, body, now });
+  });
+}
+
+/** Resolves to the statement's id. Each deduction is { label, month, amountCents }. */
+export const issueDepositStatement =
+  ({ leaseId, deductions, forwardingAddress }) =>
+  (dispatch, _getState, { adapters: { crypto } }) =>
+    dispatch(
+      enqueueLetter((state, now) => {
+        const lease = selectLease(state, leaseId);
+        const lastDay = getEarlier(lease.keysReturnedOn, lease.endDate ?? lease.keysReturnedOn);
+        const { tenantIds } = getTermOn(lease, lastDay);
+        const parties = selectSnapshotParties(state, leaseId, tenantIds);
+        const snapshot = buildDepositSnapshot({ ...parties, lease, deductions, forwardingAddress });
+        const createUuid = () => crypto.createUuid();
+        return {
+          url: '/deposit-statements',
+          body: { leaseId, deductions, forwardingAddress },
+          letter: { kind: 'depositStatement', leaseId, tenantIds, snapshot },
+          followUps: buildRentPaymentOperations(state, { lease, deductions, now, createUuid }),
+        };
+      }),
+    );

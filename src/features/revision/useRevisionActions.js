@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { showErrorSnackbar, useConfirm } from '../../components';
+import { addYearsToDate } from '../../domain/rentRevision';
+import { useFormatters } from '../../hooks/useFormatters';
+import { voidDocument } from '../documents';
+import { useLeaseUpdate } from '../leases/useLeaseUpdate';
+
+/** Returns the confirmed actions on a lease's revision. Each resolves to whether it was saved. */
+export function useRevisionActions(leaseId) {
+  const { t } = useTranslation('revision');
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const { formatCents, formatDate } = useFormatters();
+  const saveLeaseChanges = useLeaseUpdate(leaseId);
+
+  async function confirmAndRun(name, values, runAction) {
+    const isConfirmed = await confirm({
+      title: t(`${name}.title`),
+      message: t(`${name}.message`, values),
+      confirmLabel: t(`${name}.confirm`),
+      cancelLabel: t('common:actions.back'),
+      destructive: name !== 'skip',
+    });
+    try {
+      return isConfirmed && (await runAction());
+    } catch (error) {
+      showErrorSnackbar(error, 'revision');
+      return false;
+    }
+  }
+
+  function skipRevision(revisionDate) {
+    const nextDate = addYearsToDate(revisionDate, 1);
+    return confirmAndRun('skip', { date: formatDate(nextDate) }, () =>
+      saveLeaseChanges({ revisionDate: nextDate }),
+    );
+  }
+
+  function stopRevisions() {
+    return confirmAndRun('stop', {}, () =>
+      saveLeaseChanges({ revisionDate: null, revisionQuarter: null }),
+    );
+  }
+
+  function undoRevision(letter) {
+    const { previousRentCents, effectiveDate, revisionDate } = letter.snapshot;
+    return confirmAndRun('undo', { amount: formatCents(previousRentCents) }, async () => {
+      const changes = { rentCents: previousRentCents, effectiveDate, revisionDate };
+      const isSaved = await saveLeaseChanges(changes);
+      if (isSaved) await dispatch(voidDocument(letter.id));
+      return isSaved;
+    });
+  }
+
+  return { skipRevision, stopRevisions, undoRevision };
+}

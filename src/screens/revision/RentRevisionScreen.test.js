@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildRental, buildSubscription } from '../../../test/factories';
+import { fillField, pressButton } from '../../../test/formActions';
+import { renderApp } from '../../../test/renderApp';
+import { selectOperations } from '../../sync';
+
+jest.useFakeTimers();
+
+function buildRevisableRental({ lease, property } = {}) {
+  return buildRental({
+    property,
+    lease: { revisionDate: '2027-05-01', revisionQuarter: 4, ...lease },
+  });
+}
+
+function renderRevision({ lease, records }, extraRecords) {
+  return renderApp({
+    records: { ...records, ...extraRecords },
+    route: ['RentRevision', { leaseId: lease.id }],
+  });
+}
+
+function fillIndexes(previousIndex, newIndex) {
+  fillField('IRL Q4 2025', previousIndex);
+  fillField('IRL Q4 2026', newIndex);
+}
+
+test('shows the new rent as the indexes are typed', async () => {
+  await renderRevision(buildRevisableRental());
+
+  fillIndexes('146,68', ' 148.37');
+
+  expect(screen.getByText('€809.22')).toBeOnTheScreen();
+});
+
+test('warns about swapped indexes', async () => {
+  await renderRevision(buildRevisableRental());
+
+  fillIndexes('148.37', '146.68');
+
+  expect(screen.getByText(/These indexes lower the rent/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['14837', 'Enter an index like 146.68.'],
+  ['146.68', 'The rent wouldn’t change.'],
+])('refuses the new index %s', async (newIndex, expectedMessage) => {
+  await renderRevision(buildRevisableRental());
+  fillIndexes('146.68', newIndex);
+
+  await pressButton('Apply and create the letter');
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('proposes next month for a missed revision', async () => {
+  await renderRevision(buildRevisableRental({ lease: { revisionDate: '2027-02-01' } }));
+
+  expect(screen.getByText('1 May 2027')).toBeOnTheScreen();
+});
+
+test('gives the reason for a frozen rent', async () => {
+  await renderRevision(buildRevisableRental({ property: { energyClass: 'F' } }));
+
+  expect(screen.getByText(/energy class is F/)).toBeOnTheScreen();
+});
+
+test('queues nothing after the trial', async () => {
+  const subscriptions = [buildSubscription({ trialEndsAt: '2027-04-01T08:00:00Z' })];
+  const { store } = await renderRevision(buildRevisableRental(), { subscriptions });
+  fillIndexes('146.68', '148.37');
+
+  await pressButton('Apply and create the letter');
+
+  expect(selectOperations(store.getState())).toEqual([]);
+});
+
+test('Home shows no revision more than a month ahead', async () => {
+  await renderApp({
+    records: buildRevisableRental({ lease: { revisionDate: '2027-05-04' } }).records,
+  });
+
+  expect(screen.queryByText(/Rent revision/)).toBeNull();
+});
