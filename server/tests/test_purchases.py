@@ -5,8 +5,10 @@ from pathlib import Path
 from typing import Any
 
 import pytest
+from apiflask import APIFlask
 
 from dev.fake_store import FakePurchase, FakeStore
+from dev.store_routes import create_store_blueprint
 from quitus.adapters import Adapters
 from quitus.app import create_app
 from quitus.jobs.runner import run_due_jobs
@@ -222,6 +224,17 @@ def test_fake_store_keeps_purchases_across_restarts(
     verified = FakeStore(clock, tmp_path / "store.json").verify_purchase("appStore", token)
 
     assert verified.expires_at == datetime.fromisoformat("2027-05-02T08:00Z")
+
+
+def test_dev_reset_replaces_the_plan_with_a_trial(
+    app: APIFlask, client: ApiClient, store: FakeStore, buy_plan: BuyPlan
+) -> None:
+    app.register_blueprint(create_store_blueprint(store))
+    submit_token(client, buy_plan())
+
+    subscription = get_json(client.put("/dev/subscription", json={"trialDaysLeft": 0}))
+
+    assert (subscription["expiresAt"], subscription["active"]) == (None, False)
 
 
 def test_production_accepts_no_dev_purchase(
