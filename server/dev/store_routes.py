@@ -1,14 +1,14 @@
 from datetime import timedelta
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from dev.fake_store import FakeStore, StoreAccount
 from quitus.api.request_cycle import get_current_landlord, public
 from quitus.api.schemas import Schema
 from quitus.context import get_now
 from quitus.records import delete_record, list_records, update_record
-from quitus.subscriptions.models import StorePurchase, Subscription
-from quitus.subscriptions.schemas import SubscriptionReply
+from quitus.subscriptions.models import StorePurchase
 from quitus.subscriptions.service import get_subscription
 
 
@@ -35,8 +35,7 @@ def create_store_blueprint(store: FakeStore) -> APIBlueprint:
 
     @blueprint.put("/subscription")
     @blueprint.input(TrialRequest)
-    @blueprint.output(SubscriptionReply)
-    def reset_to_trial(json_data: TrialRequest) -> Subscription:
+    def reset_to_trial(json_data: TrialRequest) -> Response:
         landlord = get_current_landlord()
         for purchase in list_records(landlord, StorePurchase):
             delete_record(purchase)
@@ -47,6 +46,7 @@ def create_store_blueprint(store: FakeStore) -> APIBlueprint:
             "will_renew": False,
             "store": None,
         }
-        return update_record(get_subscription(landlord), trial)
+        update_record(get_subscription(landlord), trial)
+        return Response(status=204)
 
     return blueprint

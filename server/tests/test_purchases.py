@@ -232,8 +232,9 @@ def test_dev_reset_replaces_the_plan_with_a_trial(
     app.register_blueprint(create_store_blueprint(store))
     submit_token(client, buy_plan())
 
-    subscription = get_json(client.put("/dev/subscription", json={"trialDaysLeft": 0}))
+    client.put("/dev/subscription", json={"trialDaysLeft": 0})
 
+    subscription = pull_subscription(client)
     assert (subscription["expiresAt"], subscription["active"]) == (None, False)
 
 
