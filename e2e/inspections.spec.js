@@ -1,5 +1,5 @@
 const { expect } = require('./support');
-const { test } = require('./support/InspectionFlow');
+const { addTenant, test } = require('./support/InspectionFlow');
 
 test.describe.configure({ timeout: 120_000 });
 
@@ -151,8 +151,7 @@ test('a report made offline survives a restart and an interrupted upload', async
   await app.restart();
   await app.navigate('Inspections');
   await flow.getRow('Move-in').click();
-  await flow.press('Review and sign');
-  await flow.press('Go to signatures');
+  await flow.press('Continue signing');
   await flow.signAs('Léa');
   await expect(flow.getText(/Number pending/)).toBeVisible();
   await app.restart();
@@ -226,6 +225,20 @@ test('a two-room flat reaches the signatures in 20 taps or fewer', async ({
 
   await expect(page.getByTestId('signature-pad')).toBeVisible();
   expect(await page.evaluate(() => window.tapCount)).toBeLessThanOrEqual(20);
+});
+
+test('a tenant can sign ahead of the landlord', async ({ page, landlord, app, flow }) => {
+  const lease = await flow.openRental(landlord);
+  await addTenant(landlord, lease);
+  await app.synchronize();
+  await flow.start(lease);
+  await flow.openSignatures();
+
+  await flow.press('Change signer');
+  await page.getByRole('dialog').getByText('Hugo Marchand').click();
+  await flow.signAs('Hugo');
+
+  await expect(flow.getText('1 of 3 has signed')).toBeVisible();
 });
 
 test('a dot is not a signature', async ({ page, landlord, flow }) => {

@@ -108,7 +108,7 @@ test('inspections: furnished, long names and sheets', async ({ page, app, landlo
   await flow.press('Start the inspection');
   await flow.press('Add a room');
   await capture('inspections/add-room');
-  await flow.chooseAction('Name a room…');
+  await flow.chooseAction('Another room…');
   await page.getByRole('textbox', { name: 'Name' }).fill('Buanderie sous l’escalier côté jardin');
   await capture('inspections/name-sheet');
   await flow.press('Save');

@@ -5,6 +5,15 @@ const { expect } = require('@playwright/test');
 const { test: appTest } = require('./fixtures');
 const { drawSignature } = require('./gestures');
 
+/** Makes Hugo Marchand a second tenant of `lease` from its first day, as another phone would. */
+async function addTenant(landlord, lease) {
+  const tenant = await landlord.createTenant({ firstName: 'Hugo', lastName: 'Marchand' });
+  await landlord.api.patch(`/leases/${lease.id}`, {
+    tenantIds: [...lease.tenantIds, tenant.id],
+    effectiveDate: lease.startDate,
+  });
+}
+
 /** The steps of an inspection, as a landlord performs them. */
 class InspectionFlow {
   constructor(app) {
@@ -116,6 +125,38 @@ class InspectionFlow {
     });
   }
 
+  /** From the editor, signs offline while another phone adds Hugo to the lease, then reconnects. */
+  async signWhileTenantIsAdded(landlord, lease) {
+    await this.app.goOffline();
+    await addTenant(landlord, lease);
+    await this.openSignatures();
+    await this.signAsLandlordAndTenant();
+    await this.app.goOnline();
+    await expect(this.getText('Not saved to your account')).toBeVisible();
+  }
+
+  async discardRejectedSigning() {
+    await this.press('Discard');
+    await this.page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  }
+
+  /** Signs an entry report with a photo of the bedroom floor, and waits until the server has it. */
+  async signEntryWithPhoto(lease) {
+    await this.start(lease);
+    await this.getRow('Bedroom').click();
+    await this.addPhotos('Floor', 1);
+    await this.press('Back');
+    await this.openSignatures();
+    await this.signAsLandlordAndTenant();
+    await expect(this.getText(/E-2027-0001/)).toBeVisible();
+  }
+
+  /** Signs the account in on a phone that holds none of its files. */
+  async switchPhone(landlord) {
+    await this.app.uninstall();
+    await this.app.open(landlord);
+  }
+
   /** Resolves to the text of the report's PDF, as the phone renders it. */
   async readPdf() {
     await this.press('Open the PDF');
@@ -127,4 +168,4 @@ class InspectionFlow {
 
 const test = appTest.extend({ flow: ({ app }, use) => use(new InspectionFlow(app)) });
 
-module.exports = { InspectionFlow, test };
+module.exports = { addTenant, InspectionFlow, test };

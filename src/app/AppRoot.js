@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ErrorState } from '../components';
+import { useEntryPhotoDownload } from '../features/inspections/photos/useEntryPhotoDownload';
 import { restoreSession, selectSessionStatus } from '../features/session';
 import { useSubscriptionSync } from '../features/subscription/useSubscriptionSync';
 import { useBackgroundSync } from '../features/sync/useBackgroundSync';
@@ -28,6 +29,7 @@ function RestoreFailure() {
 function SessionGate() {
   const status = useSelector(selectSessionStatus);
   useBackgroundSync();
+  useEntryPhotoDownload();
   useSubscriptionSync();
   if (status === 'restoring') return null;
   return status === 'failed' ? <RestoreFailure /> : <RootNavigator />;

@@ -21,9 +21,11 @@ const ensureRendering =
   (document) =>
   async (dispatch, getState, { adapters: { printer } }) => {
     const path = getRenderingPath(getState(), document);
+    // A copy without a number is provisional, and is never uploaded.
+    const options = { allowsMissingPhotos: document.number === null };
 
     const render = async () =>
-      printer.printToFile(await dispatch(embedImages(renderHtml(document))), path);
+      printer.printToFile(await dispatch(embedImages(renderHtml(document), options)), path);
     return dispatch(ensureFile(path, render));
   };
 

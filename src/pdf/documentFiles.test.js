@@ -1,3 +1,4 @@
+import exitSample from '../../contract/inspection-exit.json';
 import { createTestStore } from '../../test/createTestStore';
 import { buildReceiptedRental } from '../../test/documentFactories';
 import { ensureDocumentPdf, shareDocumentPdf } from './documentFiles';
@@ -73,6 +74,38 @@ describe('ensureDocumentPdf', () => {
     adapters.files.download.mockRejectedValue(new Error('offline'));
 
     await expect(readPdf()).rejects.toThrow('offline');
+  });
+});
+
+describe('a photo that cannot be downloaded', () => {
+  const { content, signatures } = exitSample;
+  const report = {
+    id: 'report',
+    kind: 'inspection',
+    issuedOn: '2027-04-30',
+    snapshot: { ...content, signatures },
+  };
+
+  function createPhoneWithoutPhotos() {
+    const phone = createPhone();
+    const { download } = phone.adapters.files;
+    const downloadFile = download.getMockImplementation();
+    download.mockImplementation((url, ...rest) =>
+      url.endsWith('.jpg') ? Promise.reject(new Error('offline')) : downloadFile(url, ...rest),
+    );
+    return phone;
+  }
+
+  test('is left out of a copy without a number', async () => {
+    const { readPdf } = createPhoneWithoutPhotos();
+
+    expect(await readPdf({ ...report, number: null })).not.toContain('image/jpeg');
+  });
+
+  test('fails the numbered copy', async () => {
+    const { readPdf } = createPhoneWithoutPhotos();
+
+    await expect(readPdf({ ...report, number: 'E-2027-0002' })).rejects.toThrow('offline');
   });
 });
 

@@ -28,12 +28,26 @@ const loadDataUri =
     return `data:${MIME_TYPES.jpg};base64,${base64}`;
   };
 
-/** Inlines each `src="<file URL>"`, downscaled when the URL ends in `?maxDimension=<pixels>`. */
-export const embedImages = (html) => async (dispatch) => {
-  const dataUrisBySource = new Map();
-  // One image at a time: a report has up to 500 photos, and each is decoded whole.
-  for (const [source, fileUrl, extension, maxDimension] of html.matchAll(IMAGE_SOURCE_PATTERN)) {
-    dataUrisBySource.set(source, await dispatch(loadDataUri(fileUrl, extension, maxDimension)));
-  }
-  return html.replace(IMAGE_SOURCE_PATTERN, (source) => `src="${dataUrisBySource.get(source)}"`);
-};
+const canLoadFile = (fileUrl) => (dispatch) =>
+  dispatch(ensureLocalFile(fileUrl)).then(
+    () => true,
+    () => false,
+  );
+
+/**
+ * Inlines each `src="<file URL>"`, downscaled when the URL ends in `?maxDimension=<pixels>`.
+ * With `allowsMissingPhotos`, a JPEG that cannot be downloaded loses its `src` instead.
+ */
+export const embedImages =
+  (html, { allowsMissingPhotos = false } = {}) =>
+  async (dispatch) => {
+    const attributesBySource = new Map();
+    // One image at a time: a report has up to 500 photos, and each is decoded whole.
+    for (const [source, fileUrl, extension, maxDimension] of html.matchAll(IMAGE_SOURCE_PATTERN)) {
+      if (allowsMissingPhotos && extension === 'jpg' && !(await dispatch(canLoadFile(fileUrl))))
+        continue;
+      const dataUri = await dispatch(loadDataUri(fileUrl, extension, maxDimension));
+      attributesBySource.set(source, `src="${dataUri}"`);
+    }
+    return html.replace(IMAGE_SOURCE_PATTERN, (source) => attributesBySource.get(source) ?? '');
+  };

@@ -42,6 +42,16 @@ def test_every_page_carries_the_number() -> None:
     assert all("E-2027-0002" in page.extract_text() for page in pages)
 
 
+def test_comments_of_the_maximum_length_add_at_most_two_pages() -> None:
+    report = build_report("exit")
+    page_count = len(read_rendered_pdf(report).pages)
+    comment = "Rayure du parquet. " * 105
+    for item in (report.snapshot["rooms"][0]["items"][1], report.snapshot["changes"][0]):
+        item.update(comment=comment, entryComment=comment)
+
+    assert len(read_rendered_pdf(report).pages) <= page_count + 2
+
+
 def test_every_signed_file_is_printed() -> None:
     report = build_report("exit")
 

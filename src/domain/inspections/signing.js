@@ -1,4 +1,5 @@
 import { addDaysToDate, formatTime, toDateString } from '../dates';
+import { MAX_SIGNED_BYTES_BY_KIND } from './limits';
 import { isInventory } from './presets';
 import { getRoomProgress } from './progress';
 
@@ -28,11 +29,17 @@ function listRoomBlockers(rooms) {
   return blockers;
 }
 
+/** The signing request holds the draft, and the content as JSON text. */
+function isTooLargeToSign(inspection, content) {
+  const body = JSON.stringify({ ...inspection, signatures: [], content: JSON.stringify(content) });
+  return new TextEncoder().encode(body).length > MAX_SIGNED_BYTES_BY_KIND[inspection.kind];
+}
+
 /**
  * Lists what must be completed before the first signature.
  * @returns {{ code: string, roomId?: string, roomName?: string, itemId?: string, count?: number }[]}
  */
-export function listBlockers({ inspection, landlord, entry }) {
+export function listBlockers({ inspection, content, landlord, entry }) {
   const blockers = [];
   if (!landlord.fullName || !landlord.address) blockers.push({ code: 'profileIncomplete' });
   if (entry && inspection.date < entry.date) blockers.push({ code: 'dateBeforeEntry' });
@@ -43,6 +50,7 @@ export function listBlockers({ inspection, landlord, entry }) {
     blockers.push({ code: 'noRemarks' });
   }
   if (inspection.format === 'full') blockers.push(...listRoomBlockers(inspection.rooms));
+  if (isTooLargeToSign(inspection, content)) blockers.push({ code: 'tooLarge' });
   return blockers;
 }
 
@@ -64,6 +72,10 @@ export function listSigners(content, signatures, contentHash) {
           signature.tenantId === party.tenantId && signature.contentHash === contentHash,
       ) ?? null,
   }));
+}
+
+export function hasStaleSignatures(draft, contentHash) {
+  return draft.signatures.some((signature) => signature.contentHash !== contentHash);
 }
 
 export function buildSignature({ signer, representative, file, contentHash, now }) {

@@ -15,6 +15,15 @@ function listCodes(overrides, sources = {}) {
 }
 
 describe('blockers', () => {
+  test.each([
+    ['entry', ['tooLarge']],
+    ['exit', []],
+  ])('1 MB of content in an %s report gives %j', (kind, expectedCodes) => {
+    const content = { remarks: 'é'.repeat(500_000) };
+
+    expect(listCodes({ kind }, { content })).toEqual(expectedCodes);
+  });
+
   test('blank meters and keys do not block', () => {
     expect(listCodes({})).toEqual([]);
   });

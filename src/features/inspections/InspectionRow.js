@@ -4,20 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Chip, ProgressBar, Row, Text } from '../../components';
+import { ProgressBar, Row, Text } from '../../components';
 import { getProgress } from '../../domain/inspections/progress';
-import { selectRecordSyncState } from '../../sync';
-import { getReportType, ICON_BY_REPORT_TYPE, joinDetails } from './labels';
+import { getReportType } from '../../domain/inspections/reportType';
+import { joinDetails } from '../../domain/text';
+import { ICON_BY_REPORT_TYPE } from './appearance';
 import { isSigned, selectTenantSummary } from './selectors';
+import { StatusChip } from './StatusChip';
 import { useInlineDate } from './useInlineDate';
-
-function getStatusChip(inspection, syncState) {
-  if (syncState === 'rejected') return { status: 'rejected', tone: 'late', icon: 'alert-circle' };
-  if (isSigned(inspection)) return { status: 'signed', tone: 'paid', icon: 'check-circle' };
-  if (inspection.conflictOfId) return { status: 'copy', tone: 'partial', icon: 'content-copy' };
-  if (inspection.signatures.length > 0) return { status: 'signing', tone: 'due', icon: 'draw' };
-  return { status: 'draft', tone: 'neutral', icon: 'pencil-outline' };
-}
 
 function DraftProgress({ inspection }) {
   const { t } = useTranslation('inspections');
@@ -42,9 +36,7 @@ export const InspectionRow = memo(function InspectionRow({ inspection }) {
   const navigation = useNavigation();
   const formatDate = useInlineDate();
   const tenantSummary = useSelector((state) => selectTenantSummary(state, inspection));
-  const syncState = useSelector((state) => selectRecordSyncState(state, inspection.id));
   const reportType = getReportType(inspection);
-  const { status, ...chip } = getStatusChip(inspection, syncState);
 
   return (
     <Row
@@ -58,7 +50,7 @@ export const InspectionRow = memo(function InspectionRow({ inspection }) {
           {!isSigned(inspection) && <DraftProgress inspection={inspection} />}
         </View>
       }
-      trailing={<Chip {...chip} label={t(`status.${status}`)} />}
+      trailing={<StatusChip inspection={inspection} />}
       onPress={() => navigation.navigate('InspectionEditor', { inspectionId: inspection.id })}
     />
   );

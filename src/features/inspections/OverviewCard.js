@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Card, ProgressBar, Text } from '../../components';
 import { getProgress } from '../../domain/inspections/progress';
-import { joinDetails } from './labels';
+import { joinDetails } from '../../domain/text';
 import { selectLeaseProperty, selectTenantSummary } from './selectors';
 import { useInlineDate } from './useInlineDate';
 

@@ -27,8 +27,9 @@ function buildFirstDraft(state, { leaseId, kind, format, date, copiesLastReport,
   if (format !== 'full') return buildEmptyDraft(date);
   const property = selectLeaseProperty(state, leaseId);
   const options = { date, property, createId, language: selectLandlord(state).documentLanguage };
-  if (kind === 'exit')
+  if (kind === 'exit') {
     return buildExitDraft({ ...options, entry: selectSignedEntry(state, leaseId) });
+  }
   const lastReport = copiesLastReport ? selectLastReport(state, property.id) : undefined;
   return buildEntryDraft({ ...options, lastReport });
 }

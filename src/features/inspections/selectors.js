@@ -58,11 +58,12 @@ export function selectSignedEntry(state, leaseId) {
 }
 
 /** Returns the entry report that an exit report or an addendum refers to, else null. */
-export function selectEntryOf(state, inspection) {
+export function selectReferencedEntry(state, inspection) {
   return selectRecord(state, 'inspections', inspection.entryInspectionId) ?? null;
 }
 
-function selectSignedAddenda(state, inspection) {
+/** Lists, oldest first, the addenda of the entry report that `inspection` refers to. */
+export function selectSignedAddenda(state, inspection) {
   return selectLeaseInspections(state, inspection.leaseId)
     .filter((other) => other.format === 'addendum' && isSigned(other))
     .filter((addendum) => addendum.entryInspectionId === inspection.entryInspectionId)
@@ -95,7 +96,7 @@ export function selectContentSources(state, inspection) {
     landlord: selectLandlord(state),
     property: selectLeaseProperty(state, inspection.leaseId),
     tenants: selectTenantsOn(state, inspection.leaseId, inspection.date),
-    entry: selectEntryOf(state, inspection),
+    entry: selectReferencedEntry(state, inspection),
     addenda: selectSignedAddenda(state, inspection),
   };
 }

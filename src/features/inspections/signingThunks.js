@@ -59,12 +59,13 @@ export const signInspection =
     return dispatch(commitContent({ inspectionId, content, contentHash, signature }));
   };
 
-/** Locks a paper report, whose signatures are on its photographed pages. */
-export const recordPaperReport =
+/** Locks a draft that lacks no signature: a paper report, or one whose signing was discarded. */
+export const lockInspection =
   (inspectionId) =>
   async (dispatch, getState, { adapters: { crypto } }) => {
-    const state = getState();
-    const content = buildContent(selectContentSources(state, selectDraft(state, inspectionId)));
+    const draft = selectDraft(getState(), inspectionId);
+    if (!draft) return false;
+    const content = buildContent(selectContentSources(getState(), draft));
     const contentHash = await crypto.hashText(JSON.stringify(content));
     return dispatch(commitContent({ inspectionId, content, contentHash }));
   };

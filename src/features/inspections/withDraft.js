@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 
 import { MissingRecordScreen } from '../../components';
 import { selectConflictCopyId } from '../../sync';
+import { SignedReport } from './report/SignedReport';
 import { isSigned, selectInspection } from './selectors';
-import { SignedReport } from './SignedReport';
 import { useFocusedSelector } from './useFocusedSelector';
 
 function DraftGuard({ inspectionId, DraftScreen, screenProps }) {

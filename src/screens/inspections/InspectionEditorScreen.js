@@ -2,23 +2,17 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import {
-  Chip,
-  HeaderMenu,
-  Screen,
-  SectionHeader,
-  showErrorSnackbar,
-  useConfirm,
-} from '../../components';
-import { AttachedPhotosSection } from '../../features/inspections/AttachedPhotosSection';
-import { DetailsCard } from '../../features/inspections/DetailsCard';
-import { DraftNotices } from '../../features/inspections/DraftNotices';
+import { HeaderMenu, Screen, SectionHeader, showErrorSnackbar, useConfirm } from '../../components';
+import { getReportType } from '../../domain/inspections/reportType';
 import { deleteInspection } from '../../features/inspections/draftThunks';
-import { EditorFooter } from '../../features/inspections/EditorFooter';
-import { getReportType } from '../../features/inspections/labels';
-import { MetersCard } from '../../features/inspections/MetersCard';
+import { AttachedPhotosSection } from '../../features/inspections/editor/AttachedPhotosSection';
+import { DetailsCard } from '../../features/inspections/editor/DetailsCard';
+import { DraftNotices } from '../../features/inspections/editor/DraftNotices';
+import { EditorFooter } from '../../features/inspections/editor/EditorFooter';
+import { MetersCard } from '../../features/inspections/editor/MetersCard';
+import { RoomsSection } from '../../features/inspections/editor/RoomsSection';
 import { OverviewCard, OverviewProgress } from '../../features/inspections/OverviewCard';
-import { RoomsSection } from '../../features/inspections/RoomsSection';
+import { StatusChip } from '../../features/inspections/StatusChip';
 import { useDraftEdit } from '../../features/inspections/useDraftEdit';
 import { withDraft } from '../../features/inspections/withDraft';
 
@@ -74,7 +68,7 @@ function InspectionEditor({ inspection, navigation, route }) {
     >
       <OverviewCard
         inspection={inspection}
-        chip={<Chip tone="neutral" icon="content-save-check-outline" label={t('status.saved')} />}
+        chip={<StatusChip inspection={inspection} isInEditor />}
       >
         <OverviewProgress inspection={inspection} />
       </OverviewCard>

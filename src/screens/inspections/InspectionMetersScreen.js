@@ -4,17 +4,17 @@ import { useSelector } from 'react-redux';
 
 import { ActionMenu, Button, FormCard, Screen, SectionHeader } from '../../components';
 import { getMeterReading, MAIN_METER_KINDS, METER_KINDS } from '../../domain/inspections/readings';
-import { KeysSection } from '../../features/inspections/KeysSection';
-import { MeterField } from '../../features/inspections/MeterField';
-import { selectEntryOf } from '../../features/inspections/selectors';
-import { useConfirmLowerMeters } from '../../features/inspections/useConfirmLowerMeters';
+import { KeysSection } from '../../features/inspections/meters/KeysSection';
+import { MeterField } from '../../features/inspections/meters/MeterField';
+import { useConfirmLowerMeters } from '../../features/inspections/meters/useConfirmLowerMeters';
+import { usePhotoImport } from '../../features/inspections/photos/usePhotoImport';
+import { selectReferencedEntry } from '../../features/inspections/selectors';
 import { useDraftEdit } from '../../features/inspections/useDraftEdit';
-import { usePhotoImport } from '../../features/inspections/usePhotoImport';
 import { withDraft } from '../../features/inspections/withDraft';
 
 function InspectionMeters({ inspection, navigation, route }) {
   const { t } = useTranslation('inspections');
-  const entry = useSelector((state) => selectEntryOf(state, inspection));
+  const entry = useSelector((state) => selectReferencedEntry(state, inspection));
   const editDraft = useDraftEdit(inspection.id);
   const photoImport = usePhotoImport(inspection.id);
   const confirmLowerMeters = useConfirmLowerMeters(inspection);

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Text, useConfirm } from '../../components';
 import { removePhoto } from '../../domain/inspections/photos';
+import { ZoomablePhoto } from '../../features/inspections/photos/ZoomablePhoto';
 import { useDraftEdit } from '../../features/inspections/useDraftEdit';
-import { ZoomablePhoto } from '../../features/inspections/ZoomablePhoto';
 
 /** Shows `photoUrls` full screen. With an `inspectionId` and a `target`, they can be deleted. */
 export function InspectionPhotoScreen({ navigation, route: { params } }) {

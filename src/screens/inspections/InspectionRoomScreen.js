@@ -1,6 +1,5 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   ActionMenu,
@@ -12,16 +11,19 @@ import {
 } from '../../components';
 import { addItem, checkRemainingRoomItems } from '../../domain/inspections/edits';
 import { MAX_ITEMS_PER_ROOM } from '../../domain/inspections/limits';
-import { CheckRestButton } from '../../features/inspections/CheckRestButton';
-import { ItemCard } from '../../features/inspections/ItemCard';
-import { ItemMenu } from '../../features/inspections/ItemMenu';
 import { NameSheet } from '../../features/inspections/NameSheet';
-import { RoomFooter } from '../../features/inspections/RoomFooter';
+import { usePhotoImport } from '../../features/inspections/photos/usePhotoImport';
+import { CheckRemainingButton } from '../../features/inspections/room/CheckRemainingButton';
+import { ItemCard } from '../../features/inspections/room/ItemCard';
+import { ItemMenu } from '../../features/inspections/room/ItemMenu';
+import { RoomFooter } from '../../features/inspections/room/RoomFooter';
 import { useDraftEdit } from '../../features/inspections/useDraftEdit';
-import { usePhotoImport } from '../../features/inspections/usePhotoImport';
 import { useSheet } from '../../features/inspections/useSheet';
 import { withDraft } from '../../features/inspections/withDraft';
 import { useAdapters } from '../../hooks/useAdapters';
+
+// Keeps the control above the first item in view.
+const SCROLL_MARGIN = 72;
 
 function InspectionRoom({ inspection, route: { params } }) {
   const { t } = useTranslation('inspections');
@@ -33,14 +35,13 @@ function InspectionRoom({ inspection, route: { params } }) {
   const scrollRef = useRef(null);
   // The item to scroll to once it is laid out: a blocker's, or the one just added.
   const scrollTargetId = useRef(params.itemId);
-  const room = inspection.rooms.find(({ id }) => id === params.roomId);
-  if (!room) return <MissingRecordScreen title={t('room.section')} />;
-
-  function scrollToTarget(itemId, { y }) {
+  const scrollToTarget = useCallback((itemId, { y }) => {
     if (itemId !== scrollTargetId.current) return;
     scrollTargetId.current = null;
-    if (itemId !== room.items[0].id) scrollRef.current.scrollTo({ y });
-  }
+    scrollRef.current.scrollTo({ y: y - SCROLL_MARGIN });
+  }, []);
+  const room = inspection.rooms.find(({ id }) => id === params.roomId);
+  if (!room) return <MissingRecordScreen title={t('room.section')} />;
 
   function saveNewItem(name) {
     const id = crypto.createUuid();
@@ -49,9 +50,11 @@ function InspectionRoom({ inspection, route: { params } }) {
   }
 
   function askNewItemName() {
-    if (room.items.length >= MAX_ITEMS_PER_ROOM)
+    if (room.items.length >= MAX_ITEMS_PER_ROOM) {
       showErrorSnackbar('item_limit_reached', 'inspections');
-    else nameSheet.open({ title: t('item.add'), name: '', onSave: saveNewItem });
+      return;
+    }
+    nameSheet.open({ title: t('item.add'), name: '', onSave: saveNewItem });
   }
 
   return (
@@ -72,23 +75,23 @@ function InspectionRoom({ inspection, route: { params } }) {
           onAction={askNewItemName}
         />
       ) : (
-        <CheckRestButton
+        <CheckRemainingButton
           rooms={[room]}
           onPress={() => editDraft((draft) => checkRemainingRoomItems(draft, room.id))}
         />
       )}
       {room.items.map((item) => (
-        <View key={item.id} onLayout={(event) => scrollToTarget(item.id, event.nativeEvent.layout)}>
-          <ItemCard
-            inspectionId={inspection.id}
-            roomId={room.id}
-            item={item}
-            isImporting={photoImport.importingTarget?.itemId === item.id}
-            editDraft={editDraft}
-            onAddPhoto={photoImport.chooseSource}
-            onOpenMenu={menuSheet.open}
-          />
-        </View>
+        <ItemCard
+          key={item.id}
+          inspectionId={inspection.id}
+          roomId={room.id}
+          item={item}
+          isImporting={photoImport.importingTarget?.itemId === item.id}
+          editDraft={editDraft}
+          onAddPhoto={photoImport.chooseSource}
+          onOpenMenu={menuSheet.open}
+          onLayout={scrollToTarget}
+        />
       ))}
       <ItemMenu
         sheet={menuSheet}

@@ -2,13 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Notice, Screen, showErrorSnackbar, SkeletonList } from '../../components';
-import { listSigners } from '../../domain/inspections/signing';
-import { BlockerList } from '../../features/inspections/BlockerList';
-import { SignerSteps } from '../../features/inspections/SignerSteps';
-import { SignerTurn } from '../../features/inspections/SignerTurn';
-import { signInspection } from '../../features/inspections/signingThunks';
-import { useContentHash, useDraftContent } from '../../features/inspections/useDraftContent';
+import { Screen, showErrorSnackbar, SkeletonList } from '../../components';
+import { hasStaleSignatures, listSigners } from '../../domain/inspections/signing';
+import { AllSignedScreen } from '../../features/inspections/signing/AllSignedScreen';
+import { BlockerList } from '../../features/inspections/signing/BlockerList';
+import { SignatureForm } from '../../features/inspections/signing/SignatureForm';
+import { SignerSteps } from '../../features/inspections/signing/SignerSteps';
+import { StaleSignaturesNotice } from '../../features/inspections/signing/StaleSignaturesNotice';
+import {
+  useContentHash,
+  useDraftContent,
+} from '../../features/inspections/signing/useDraftContent';
+import { lockInspection, signInspection } from '../../features/inspections/signingThunks';
 import { withDraft } from '../../features/inspections/withDraft';
 import { useAdapters } from '../../hooks/useAdapters';
 import { selectRecordsById } from '../../sync';
@@ -38,15 +43,11 @@ function InspectionSignature({ inspection, navigation }) {
   const remainingSigners = signers.filter((signer) => !signer.signature);
   const signer =
     remainingSigners.find(({ tenantId }) => tenantId === chosenTenantId) ?? remainingSigners[0];
-  const hasStaleSignatures = inspection.signatures.some(
-    (signature) => signature.contentHash !== contentHash,
-  );
-  const isLast = remainingSigners.length === 1;
+  const isLast = remainingSigners.length <= 1;
+  const inspectionId = inspection.id;
 
-  async function saveSignature(drawing) {
-    const inspectionId = inspection.id;
-    const isSaved = await dispatch(signInspection({ inspectionId, content, signer, ...drawing }));
-    if (!isSaved) {
+  async function commitSigning(thunk) {
+    if (!(await dispatch(thunk))) {
       showErrorSnackbar('content_changed', 'inspections');
       return;
     }
@@ -54,8 +55,11 @@ function InspectionSignature({ inspection, navigation }) {
     if (isLast) navigation.popTo('InspectionEditor', { inspectionId });
   }
 
+  if (!signer)
+    return <AllSignedScreen onLock={() => commitSigning(lockInspection(inspectionId))} />;
+
   return (
-    <SignerTurn
+    <SignatureForm
       key={`${contentHash}:${signer.tenantId}`}
       inspection={inspection}
       signer={signer}
@@ -68,16 +72,12 @@ function InspectionSignature({ inspection, navigation }) {
             currentSigner={signer}
             onSelect={({ tenantId }) => setChosenTenantId(tenantId)}
           />
-          {hasStaleSignatures && (
-            <Notice
-              tone="partial"
-              icon="alert-circle-outline"
-              title={t('errors.content_changed')}
-            />
-          )}
+          {hasStaleSignatures(inspection, contentHash) && <StaleSignaturesNotice />}
         </>
       }
-      onSign={saveSignature}
+      onSign={(drawing) =>
+        commitSigning(signInspection({ inspectionId, content, signer, ...drawing }))
+      }
     />
   );
 }

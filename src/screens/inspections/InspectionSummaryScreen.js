@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FooterActions, Notice } from '../../components';
 import { listOmissions } from '../../domain/inspections/signing';
-import { BlockerList } from '../../features/inspections/BlockerList';
+import { useConfirmLowerMeters } from '../../features/inspections/meters/useConfirmLowerMeters';
 import { OverviewCard, OverviewProgress } from '../../features/inspections/OverviewCard';
 import { ReportScreen } from '../../features/inspections/report/ReportScreen';
-import { useConfirmLowerMeters } from '../../features/inspections/useConfirmLowerMeters';
-import { useDraftContent } from '../../features/inspections/useDraftContent';
+import { BlockerList } from '../../features/inspections/signing/BlockerList';
+import { useDraftContent } from '../../features/inspections/signing/useDraftContent';
 import { withDraft } from '../../features/inspections/withDraft';
 
 function InspectionSummary({ inspection, navigation, route }) {
@@ -21,9 +21,11 @@ function InspectionSummary({ inspection, navigation, route }) {
   const openMeters = () => navigation.navigate('InspectionMeters', { inspectionId });
 
   function openOmission(code) {
-    if (code === 'forwardingAddress')
+    if (code === 'forwardingAddress') {
       navigation.popTo('InspectionEditor', { inspectionId, showsDetails: true });
-    else openMeters();
+    } else {
+      openMeters();
+    }
   }
 
   async function openSignatures() {

@@ -4,18 +4,17 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import {
   EmptyState,
-  ErrorState,
   HeaderButton,
   ListScreen,
   RowGroup,
   SectionHeader,
-  SkeletonList,
   StatsCard,
 } from '../../components';
 import { InspectionRow } from '../../features/inspections/InspectionRow';
 import { isSigned, selectInspectionGroups } from '../../features/inspections/selectors';
 import { useFocusedSelector } from '../../features/inspections/useFocusedSelector';
 import { useOpenNewInspection } from '../../features/inspections/useOpenNewInspection';
+import { LoadFallback } from '../../features/records/LoadFallback';
 import { PendingBanner } from '../../features/sync/PendingBanner';
 import { selectLoadState, synchronize } from '../../sync';
 
@@ -53,23 +52,18 @@ export function InspectionsScreen() {
   const dispatch = useDispatch();
   const openNewInspection = useOpenNewInspection();
   const groups = useFocusedSelector(selectInspectionGroups);
-  const loadState = useSelector(selectLoadState);
-  const refresh = () => dispatch(synchronize());
+  const isLoaded = useSelector(selectLoadState) === 'ready';
 
-  const emptyByLoadState = {
-    loading: <SkeletonList />,
-    failed: <ErrorState onRetry={refresh} />,
-    ready: (
-      <EmptyState
-        illustration="inspection"
-        title={t('tab.emptyTitle')}
-        message={t('tab.emptyMessage')}
-        actionLabel={t('tab.emptyAction')}
-        actionIcon="plus"
-        onAction={() => openNewInspection()}
-      />
-    ),
-  };
+  const emptyState = (
+    <EmptyState
+      illustration="inspection"
+      title={t('tab.emptyTitle')}
+      message={t('tab.emptyMessage')}
+      actionLabel={t('tab.emptyAction')}
+      actionIcon="plus"
+      onAction={() => openNewInspection()}
+    />
+  );
 
   return (
     <ListScreen
@@ -85,11 +79,11 @@ export function InspectionsScreen() {
           <PendingBanner />
         </>
       }
-      empty={emptyByLoadState[loadState]}
+      empty={isLoaded ? emptyState : <LoadFallback />}
       data={groups}
       keyExtractor={(group) => group.property.id}
       renderItem={renderGroup}
-      onRefresh={refresh}
+      onRefresh={() => dispatch(synchronize())}
     />
   );
 }

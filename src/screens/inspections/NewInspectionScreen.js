@@ -13,20 +13,23 @@ import {
   Screen,
 } from '../../components';
 import { summarizeTenantNames } from '../../domain/tenants';
-import { KindChoice } from '../../features/inspections/KindChoice';
-import { joinDetails } from '../../features/inspections/labels';
-import { LeaseSituation } from '../../features/inspections/LeaseSituation';
+import { joinDetails } from '../../domain/text';
+import { EarlierReports } from '../../features/inspections/creation/EarlierReports';
+import { KindChoice } from '../../features/inspections/creation/KindChoice';
 import { selectLeaseChoices, selectSignedEntry } from '../../features/inspections/selectors';
 import { useSheet } from '../../features/inspections/useSheet';
 import { useStartInspection } from '../../features/inspections/useStartInspection';
+import { LoadFallback } from '../../features/records/LoadFallback';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
+import { selectLoadState } from '../../sync';
 
 export function NewInspectionScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation('inspections');
   const { formatDate } = useFormatters();
   const today = useToday();
   const leaseSheet = useSheet();
+  const isLoaded = useSelector(selectLoadState) === 'ready';
   const choices = useSelector((state) => selectLeaseChoices(state, params.propertyId));
   const [chosenLeaseId, setChosenLeaseId] = useState(params.leaseId);
   const [chosenKind, setChosenKind] = useState(null);
@@ -41,6 +44,13 @@ export function NewInspectionScreen({ navigation, route: { params = {} } }) {
   const openEditor = (inspectionId) => navigation.replace('InspectionEditor', { inspectionId });
   const startInspection = useStartInspection(openEditor);
 
+  if (!isLoaded) {
+    return (
+      <Screen title={t('new.title')}>
+        <LoadFallback />
+      </Screen>
+    );
+  }
   if (choices.length === 0) {
     return (
       <Screen title={t('new.title')}>
@@ -84,7 +94,7 @@ export function NewInspectionScreen({ navigation, route: { params = {} } }) {
       </FormCard>
       <KindChoice value={kind} onChange={setChosenKind} />
       {choice && (
-        <LeaseSituation
+        <EarlierReports
           leaseId={leaseId}
           kind={kind}
           copiesLastReport={copiesLastReport}

@@ -76,6 +76,35 @@ describe('a room', () => {
     expect(screen.getByLabelText('Comment: Walls')).toHaveDisplayValue('Old crack');
   });
 
+  test('a comment near its limit shows its length', async () => {
+    const rooms = buildRooms(buildTestItem({ comment: 'a'.repeat(1950) }));
+
+    await openDraft('InspectionRoom', { rooms });
+
+    expect(screen.getByText('1,950 of 2,000 characters')).toBeOnTheScreen();
+  });
+
+  test('the 101st item is refused', async () => {
+    const items = Array.from({ length: 100 }, (_item, index) => buildTestItem({ id: `${index}` }));
+    await openDraft('InspectionRoom', { rooms: buildRooms(...items) });
+
+    await fireAndSettle(screen.getByLabelText('Add an item'), 'press');
+
+    expect(screen.getByText('A room holds 100 items at most.')).toBeOnTheScreen();
+  });
+
+  test('the 501st photo is refused', async () => {
+    const photoUrls = ['a', 'b', 'c', 'd', 'e'].map((name) => `/files/${name}.jpg`);
+    const items = Array(100).fill(buildTestItem({ photoUrls }));
+    const rooms = [buildTestRoom(), buildTestRoom({ id: 'kitchen', items })];
+    await openDraft('InspectionRoom', { rooms });
+
+    await press('Add a photo: Walls');
+    await press(/Take a photo/);
+
+    expect(screen.getByText(/Photo limit reached/)).toBeOnTheScreen();
+  });
+
   test('a refused camera is explained', async () => {
     const { adapters } = await openDraft('InspectionRoom');
     adapters.camera.takePhoto.mockResolvedValue({ status: 'denied', uris: [] });
@@ -95,6 +124,15 @@ describe('a room', () => {
 
     expect(adapters.camera.pickPhotos).toHaveBeenCalledWith(3);
   });
+});
+
+test('a report with 60 rooms offers no other', async () => {
+  const rooms = Array.from({ length: 60 }, (_room, index) => buildTestRoom({ id: `${index}` }));
+
+  await openDraft('InspectionEditor', { rooms });
+
+  expect(screen.queryByText('Add a room')).not.toBeOnTheScreen();
+  expect(screen.getByText('A report holds 60 rooms at most.')).toBeOnTheScreen();
 });
 
 describe('an edit after a signature', () => {

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, Text } from '../../../components';
-import { EntryCondition, EntryEvidence } from '../EntryState';
-import { TONE_BY_CONDITION } from '../labels';
-import { PhotoStrip } from '../PhotoStrip';
+import { TONE_BY_CONDITION } from '../appearance';
+import { PhotoStrip } from '../photos/PhotoStrip';
+import { EntryCondition, EntryAttachments } from '../room/EntryState';
 
 function ConditionChip({ condition, isWorse }) {
   const { t } = useTranslation('inspections');
@@ -32,7 +32,7 @@ export function ReportItem({ item, title = item.name, photos = [] }) {
         </View>
         <ConditionChip condition={item.condition} isWorse={item.isWorse} />
       </View>
-      <EntryEvidence
+      <EntryAttachments
         name={item.name}
         entry={{ comment: item.entryComment, photoUrls: entryUrls }}
       />

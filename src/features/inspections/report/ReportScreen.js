@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { ListScreen, RowGroup, SectionHeader } from '../../../components';
-import { ReportEnding } from './ReportEnding';
-import { ReportFacts } from './ReportFacts';
+import { ReportFooter } from './ReportFooter';
+import { ReportHeader } from './ReportHeader';
 import { ReportItem } from './ReportItem';
 
 function renderRoom({ item: room }) {
@@ -29,12 +29,12 @@ export function ReportScreen({ content, children, ...screenProps }) {
       header={
         <>
           {children}
-          <ReportFacts content={content} />
+          <ReportHeader content={content} />
         </>
       }
       data={content.rooms}
       renderItem={renderRoom}
-      ListFooterComponent={<ReportEnding content={content} />}
+      ListFooterComponent={<ReportFooter content={content} />}
     />
   );
 }

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Input, Text } from '../../../components';
+import { setMeterReading } from '../../../domain/inspections/edits';
+import { getPhotoUrls } from '../../../domain/inspections/photos';
+import {
+  formatMeterInput,
+  getMeterReading,
+  parseMeterReading,
+  UNIT_BY_METER_KIND,
+} from '../../../domain/inspections/readings';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { EditablePhotoStrip } from '../photos/PhotoStrip';
+import { useTypedText } from '../useTypedText';
+import { MeterComparison } from './comparisons';
+
+export function MeterField({ inspection, kind, entryReading, autoFocus, editDraft, photoImport }) {
+  const { t } = useTranslation('inspections');
+  const { language } = useFormatters();
+  const label = t(`meters.kinds.${kind}`);
+  const unit = UNIT_BY_METER_KIND[kind];
+  const reading = getMeterReading(inspection, kind);
+  const target = { meterKind: kind };
+  // Unreadable text is saved as no reading, so that a truncated number is never signed.
+  const textProps = useTypedText(formatMeterInput(reading, language), (text) =>
+    editDraft((draft) => setMeterReading(draft, kind, parseMeterReading(text, unit))),
+  );
+  const isInvalid =
+    textProps.value.trim() !== '' && parseMeterReading(textProps.value, unit) === null;
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row items-end gap-2.5">
+        <View className="flex-1">
+          <Input
+            {...textProps}
+            label={label}
+            suffix={unit}
+            inputMode="decimal"
+            maxLength={20}
+            autoFocus={autoFocus}
+          />
+        </View>
+        <EditablePhotoStrip
+          inspectionId={inspection.id}
+          target={target}
+          title={label}
+          size={50}
+          photoUrls={getPhotoUrls(inspection, target)}
+          isImporting={photoImport.importingTarget?.meterKind === kind}
+          onAdd={photoImport.chooseSource}
+        />
+      </View>
+      {isInvalid && (
+        <Text variant="secondary" color="late" role="alert">
+          {t('meters.invalid')}
+        </Text>
+      )}
+      <MeterComparison reading={reading} entryReading={entryReading} unit={unit} />
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Row, RowGroup } from '../../../components';
+import { getAddendumDeadline } from '../../../domain/inspections/signing';
+import { useToday } from '../../../hooks/useToday';
+import { ICON_BY_REPORT_TYPE } from '../appearance';
+import { selectLatestInspection, selectSignedEntry } from '../selectors';
+import { useInlineDate } from '../useInlineDate';
+import { useOpenNewInspection } from '../useOpenNewInspection';
+import { useStartInspection } from '../useStartInspection';
+
+/** What can follow the lease's entry report until the exit is signed. */
+export function EntryActions({ inspection }) {
+  const { t } = useTranslation('inspections');
+  const navigation = useNavigation();
+  const formatDate = useInlineDate();
+  const today = useToday();
+  const openNewInspection = useOpenNewInspection();
+  const startInspection = useStartInspection((inspectionId) =>
+    navigation.push('InspectionEditor', { inspectionId }),
+  );
+  const { leaseId } = inspection;
+  const isCurrentEntry = useSelector(
+    (state) =>
+      selectSignedEntry(state, leaseId)?.id === inspection.id &&
+      !selectLatestInspection(state, leaseId, { kind: 'exit', status: 'signed' }),
+  );
+  if (!isCurrentEntry) return null;
+
+  const deadline = getAddendumDeadline(inspection);
+  return (
+    <RowGroup>
+      <Row
+        icon={ICON_BY_REPORT_TYPE.addendum}
+        title={t('addendum.start')}
+        subtitle={t(today > deadline ? 'addendum.late' : 'addendum.open', {
+          date: formatDate(deadline),
+        })}
+        chevron
+        onPress={() => startInspection({ leaseId, kind: 'entry', format: 'addendum', date: today })}
+      />
+      <Row
+        icon={ICON_BY_REPORT_TYPE.exit}
+        title={t('signed.startExit')}
+        chevron
+        onPress={() => openNewInspection({ leaseId })}
+      />
+    </RowGroup>
+  );
+}
