@@ -6,7 +6,7 @@ import { MAX_ATTACHED_PHOTOS, MAX_PHOTOS_PER_INSPECTION, MAX_PHOTOS_PER_ITEM } f
  * @typedef {{ roomId?: string, itemId?: string, meterKind?: string }} PhotoTarget
  */
 
-export function findItem(draft, { roomId, itemId }) {
+function findItem(draft, { roomId, itemId }) {
   return draft.rooms.find((room) => room.id === roomId)?.items.find((item) => item.id === itemId);
 }
 
