@@ -64,6 +64,7 @@ def build_cases(own: FullAccount, other: FullAccount) -> dict[str, list[Case]]:
         **build_party_cases(other),
         **build_rent_cases(own, other),
         **build_document_cases(own, other),
+        **build_letter_cases(own, other),
         **build_inspection_cases(own, other),
         **build_account_cases(other),
     }
@@ -141,6 +142,30 @@ def build_document_cases(own: FullAccount, other: FullAccount) -> dict[str, list
             with_upload(documentId=document_id),
         ],
         "GET /files/{file_id}.{extension}": [Case()],
+    }
+
+
+def build_letter_cases(own: FullAccount, other: FullAccount) -> dict[str, list[Case]]:
+    document_id, lease_id = other.get_id("documents"), other.get_id("leases")
+    statement = {"leaseId": own.get_id("leases")}
+    reminder = {"rentPeriodId": own.get_id("rentPeriods")}
+    revision = {
+        "leaseId": own.get_id("leases"),
+        "revisionDate": "2028-04-01",
+        "effectiveDate": "2028-04-01",
+        "indexQuarter": 4,
+        "indexYear": 2027,
+        "previousIndexHundredths": 14_500,
+        "newIndexHundredths": 14_800,
+    }
+    return {
+        "POST /deposit-statements": with_foreign_fields(
+            statement, id=document_id, leaseId=lease_id
+        ),
+        "POST /overdue-reminders": with_foreign_fields(
+            reminder, id=document_id, rentPeriodId=other.get_id("rentPeriods")
+        ),
+        "POST /rent-revisions": with_foreign_fields(revision, id=document_id, leaseId=lease_id),
     }
 
 
