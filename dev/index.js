@@ -5,11 +5,13 @@ import { Platform } from 'react-native';
 import { createApp } from '../src/app/createApp';
 import { DevSignIn } from './DevSignIn';
 import { createFakeBilling } from './fakeBilling';
+import { createFakePush } from './fakePush';
 
 function createDevApp(adapters) {
   return createApp({
     ...adapters,
     billing: createFakeBilling(adapters),
+    push: createFakePush(adapters),
     WelcomeAccessory: DevSignIn,
   });
 }
@@ -21,7 +23,7 @@ if (Platform.OS === 'web') {
   // The native PDF view cannot be bundled for a browser, and Metro bundles import() only on demand.
   const PhoneApp = lazy(async () => {
     const { createPhoneAdapters } = await import('./createPhoneAdapters');
-    return { default: createDevApp(createPhoneAdapters()) };
+    return { default: createDevApp(await createPhoneAdapters()) };
   });
   registerRootComponent(() => (
     <Suspense>

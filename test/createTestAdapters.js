@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createTestBilling } from './createTestBilling';
 import { createTestFiles } from './createTestFiles';
+import { createTestNotifications, createTestPush } from './createTestNotifications';
 
 export const TEST_NOW = '2027-04-03T10:00:00Z';
 
@@ -74,6 +75,8 @@ export function createTestAdapters({
     locale: { getLanguage: () => language, getTimeZone: () => 'Europe/Paris' },
     haptics: { playThreshold: jest.fn(), playSuccess: jest.fn(), playSelection: jest.fn() },
     billing: createTestBilling(),
+    notifications: createTestNotifications(),
+    push: createTestPush(),
     files,
     printer: { printToFile: jest.fn((html, path) => files.writeText(path, html)) },
     sharing: { shareFile: jest.fn(async () => {}) },

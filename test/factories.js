@@ -168,3 +168,23 @@ export function buildRental(overrides = {}) {
   };
   return { property, tenant, lease, rentPeriod, records };
 }
+
+export function buildNotification(rentPeriod, { data, ...overrides } = {}) {
+  return {
+    id: randomUUID(),
+    kind: 'rentDueToday',
+    createdAt: '2027-04-03T10:00:00Z',
+    readAt: null,
+    rentPeriodId: rentPeriod.id,
+    leaseId: rentPeriod.leaseId,
+    documentId: null,
+    tenantId: null,
+    data: {
+      tenantNames: ['Léa Fontaine'],
+      dueDate: rentPeriod.dueDate,
+      balanceCents: rentPeriod.totalCents,
+      ...data,
+    },
+    ...overrides,
+  };
+}

@@ -11,6 +11,11 @@ Object.assign(require('react-native').NativeModules, {
   RNCMaterialTimePicker: {},
 });
 
+Object.assign(
+  globalThis.expo.modules,
+  require('./nativeNotificationModules').nativeNotificationModules,
+);
+
 jest.mock('expo-crypto', () => require('./expoCryptoMock'));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

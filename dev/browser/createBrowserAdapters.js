@@ -4,20 +4,32 @@ import { crypto } from '../../src/adapters/crypto';
 import { images } from '../../src/adapters/images';
 import { locale } from '../../src/adapters/locale';
 import { getDevApiUrl } from '../getDevApiUrl';
+import { DevMenu } from '../menu/DevMenu';
 import { camera } from './camera';
+import { clock } from './clock';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { createKeyValueStorage } from './keyValueStorage';
 import { network } from './network';
+import { createNotifications, presentNotification } from './notifications';
 import { PdfView } from './PdfView';
 import { PreviewBridge } from './PreviewBridge';
-import { getPreviewSettings } from './previewSettings';
+import { getPreviewSettings, updatePreviewSettings } from './previewSettings';
 import { printer } from './printer';
 import { sharing } from './sharing';
 import { signInBrowser } from './signInBrowser';
 
 // A browser has no haptic engine; each effect is logged so that a test can observe it.
 const logHaptic = (effectName) => console.debug(`haptic: ${effectName}`);
+
+function PreviewAccessory() {
+  return (
+    <>
+      <PreviewBridge />
+      <DevMenu />
+    </>
+  );
+}
 
 /** Builds the browser preview's adapters: the device's own where they work, else stand-ins. */
 export function createBrowserAdapters() {
@@ -26,7 +38,10 @@ export function createBrowserAdapters() {
       apiUrl: getPreviewSettings().apiUrl ?? getDevApiUrl(location.host),
       storeAccountId: getPreviewSettings().storeAccountId,
     },
-    clock: { now: () => new Date(Date.now() + (getPreviewSettings().clockOffsetMs ?? 0)) },
+    clock,
+    devSettings: { get: getPreviewSettings, update: updatePreviewSettings },
+    notifications: createNotifications(),
+    presentNotification,
     storage: createKeyValueStorage('quitus-storage'),
     secureStore: createKeyValueStorage('quitus-secure-store'),
     haptics: {
@@ -45,6 +60,6 @@ export function createBrowserAdapters() {
     signInBrowser,
     DatePicker,
     PdfView,
-    RootAccessory: PreviewBridge,
+    RootAccessory: PreviewAccessory,
   };
 }

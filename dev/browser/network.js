@@ -6,8 +6,9 @@ export const network = {
     const subscription = new AbortController();
     // Chromium's emulated offline mode resets navigator.onLine on reload, hence the setting.
     const reportState = () => onChange(navigator.onLine && !getPreviewSettings().isOffline);
-    window.addEventListener('online', reportState, { signal: subscription.signal });
-    window.addEventListener('offline', reportState, { signal: subscription.signal });
+    for (const eventName of ['online', 'offline', 'previewsettingschange']) {
+      window.addEventListener(eventName, reportState, { signal: subscription.signal });
+    }
     reportState();
     return () => subscription.abort();
   },

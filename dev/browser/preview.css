@@ -11,3 +11,20 @@
   display: flex !important;
   visibility: hidden;
 }
+
+.notification-banner {
+  position: fixed;
+  inset: calc(env(safe-area-inset-top) + 8px) 8px auto;
+  z-index: 10000;
+  display: grid;
+  gap: 2px;
+  padding: 12px 16px;
+  border: 0;
+  border-radius: 20px;
+  background: #f2f2f7;
+  box-shadow: 0 8px 24px #0004;
+  color: #111;
+  font: 15px system-ui;
+  text-align: left;
+  white-space: pre-line;
+}

@@ -4,9 +4,16 @@ const { createPhotos } = require('./photos');
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
+// No prompt, banner or handle appears unless a test asks for it. Push is off, as in production.
+const DEFAULT_SETTINGS = {
+  notificationPermission: 'granted',
+  isPushDisabled: true,
+  areBannersHidden: true,
+  isDevMenuHidden: true,
+};
+
 /** The app in one browser page, with the controls of the simulated phone around it. */
 class App {
-  settings = {};
   pageErrors = [];
 
   constructor({ page, server, previewUrl }) {
@@ -23,17 +30,16 @@ class App {
 
     // Any document of the preview's origin gives access to its localStorage.
     await this.page.goto(`${this.previewUrl}/metadata.json`);
-    await this.updateSettings({ apiUrl: this.server.url });
+    await this.updateSettings({ ...DEFAULT_SETTINGS, apiUrl: this.server.url });
     await this.setClock(now);
   }
 
   /** Changes settings of the simulated phone: see dev/browser/previewSettings.js. */
   async updateSettings(changes) {
-    Object.assign(this.settings, changes);
-    await this.page.evaluate(
-      (settings) => localStorage.setItem('previewSettings', JSON.stringify(settings)),
-      this.settings,
-    );
+    await this.page.evaluate((values) => {
+      const settings = JSON.parse(localStorage.getItem('previewSettings'));
+      localStorage.setItem('previewSettings', JSON.stringify({ ...settings, ...values }));
+    }, changes);
   }
 
   /** Starts the app. With `landlord`, signs that account in and waits for its first pull. */

@@ -10,7 +10,9 @@ import { images } from './images';
 import { locale } from './locale';
 import { network } from './network';
 import { PdfView } from './PdfView';
+import { notifications } from './notifications';
 import { printer } from './printer';
+import { push } from './push';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { signInBrowser } from './signInBrowser';
@@ -29,7 +31,9 @@ export function createDeviceAdapters({ apiUrl }) {
     images,
     locale,
     network,
+    notifications,
     printer,
+    push,
     secureStore,
     sharing,
     signInBrowser,

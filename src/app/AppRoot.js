@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { ErrorState } from '../components';
 import { useEntryPhotoDownload } from '../features/inspections/photos/useEntryPhotoDownload';
+import { ReminderScheduler } from '../features/notifications/ReminderScheduler';
 import { restoreSession, selectSessionStatus } from '../features/session';
 import { useSubscriptionSync } from '../features/subscription/useSubscriptionSync';
 import { useBackgroundSync } from '../features/sync/useBackgroundSync';
@@ -35,7 +36,8 @@ function SessionGate() {
   return status === 'failed' ? <RestoreFailure /> : <RootNavigator />;
 }
 
-export function AppRoot() {
+/** `children` are drawn above every screen, inside the theme. */
+export function AppRoot({ children }) {
   const dispatch = useDispatch();
 
   useEffect(() => {
@@ -46,7 +48,9 @@ export function AppRoot() {
     <AppProviders>
       <ErrorBoundary>
         <SessionGate />
+        <ReminderScheduler />
       </ErrorBoundary>
+      {children}
     </AppProviders>
   );
 }

@@ -36,8 +36,7 @@ export function createApp(adapters) {
       <AdaptersContext value={adapters}>
         <Provider store={store}>
           <SplashGate>
-            <AppRoot />
-            {RootAccessory && <RootAccessory />}
+            <AppRoot>{RootAccessory && <RootAccessory />}</AppRoot>
           </SplashGate>
         </Provider>
       </AdaptersContext>

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 
 import { createApiClient } from '../api/client';
+import { notificationsReducer } from '../features/notifications/notificationsSlice';
 import { sessionReducer } from '../features/session/sessionSlice';
 import { createSyncRuntime, syncReducer } from '../sync';
 
@@ -10,7 +11,7 @@ export function createStore(adapters, { preloadedState } = {}) {
     httpAdapter: adapters.httpAdapter,
   });
   return configureStore({
-    reducer: { session: sessionReducer, sync: syncReducer },
+    reducer: { notifications: notificationsReducer, session: sessionReducer, sync: syncReducer },
     preloadedState,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

@@ -55,7 +55,7 @@ export {
   selectUploadProgress,
 } from './statusSelectors';
 export { StorageError, writeOrThrow } from './StorageError';
-export { parseStoredJson } from './storageKeys';
+export { getAccountKeyPrefix, parseStoredJson } from './storageKeys';
 export { refreshToday, requestSync, synchronize } from './syncLoop';
 export {
   lostOperationsAcknowledged,

@@ -126,6 +126,22 @@ function OfflineScene({ colors }) {
   );
 }
 
+function NotificationsScene({ colors }) {
+  return (
+    <>
+      <Circle cx={146} cy={44} r={10} fill={colors['art-outline']} />
+      <Circle cx={146} cy={166} r={18} fill={colors['art-outline']} />
+      <Path
+        d="M146 46c-30 0-48 22-48 52 0 26-6 36-16 48-6 8-2 18 9 18h110c11 0 15-10 9-18-10-12-16-22-16-48 0-30-18-52-48-52z"
+        fill={colors['art-orange']}
+      />
+      <Line d="M116 98c0-14 6-26 18-31" color={colors['art-cream']} width={7} />
+      <Line d="M64 82v14M57 89h14M236 126v20M226 136h20" color={colors['art-yellow']} />
+      <CheckBadge colors={colors} transform="translate(194 66) scale(1.25)" />
+    </>
+  );
+}
+
 export const SCENES = {
   property: PropertyScene,
   tenants: TenantsScene,
@@ -133,5 +149,6 @@ export const SCENES = {
   inspection: InspectionScene,
   search: SearchScene,
   done: DoneScene,
+  notifications: NotificationsScene,
   offline: OfflineScene,
 };

@@ -9,6 +9,7 @@ const ICONS_BY_COLLECTION = {
   tenants: 'account-group-outline',
   leases: 'file-sign',
   rentPeriods: 'cash-multiple',
+  notifications: 'bell-outline',
   inspections: 'clipboard-check-outline',
 };
 
@@ -30,7 +31,7 @@ export function PendingItemCard({ item: { subject, operations, rejectedOperation
       <Row
         icon={ICONS_BY_COLLECTION[subject.collection] ?? 'file-document-outline'}
         title={subject.title || steps[0]}
-        subtitle={steps.join(' · ')}
+        subtitle={(subject.title ? steps : steps.slice(1)).join(' · ') || null}
         trailing={
           !rejectedOperation && <Chip tone="partial" icon="clock-outline" label={t('waiting')} />
         }

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useAdapters } from '../../hooks/useAdapters';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import {
   connectLiveUpdates,
   networkChanged,
@@ -25,17 +25,6 @@ const REFRESH_INTERVAL_MS = 60_000;
 
 /** These requests are repeated at the next foreground, reconnection or refresh interval. */
 function ignoreFailure() {}
-
-function useIsForeground() {
-  const [isForeground, setIsForeground] = useState(true);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      setIsForeground(appState !== 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
-  return isForeground;
-}
 
 function useLiveUpdates(isEnabled) {
   const dispatch = useDispatch();

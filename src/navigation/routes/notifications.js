@@ -1,1 +1,3 @@
-export const notificationsRoutes = { screens: {} };
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
+
+export const notificationsRoutes = { screens: { Notifications: NotificationsScreen } };

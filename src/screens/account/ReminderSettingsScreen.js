@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Row, RowGroup, Screen, SectionHeader, SwitchRow, Text } from '../../components';
+import { PermissionNotice } from '../../features/notifications/PermissionNotice';
 import { saveProfile } from '../../features/profile/profileThunks';
 import { REMINDER_FIELDS } from '../../features/settings/reminderFields';
 import { useSaveSetting } from '../../features/settings/useSaveSetting';
@@ -36,6 +37,7 @@ export function ReminderSettingsScreen() {
           onPress={() => setIsPickingTime(true)}
         />
       </RowGroup>
+      <PermissionNotice />
       <SectionHeader title={t('reminders.when')} />
       <RowGroup>
         {REMINDER_FIELDS.map((field) => (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderButton } from '../../../components';
+import { NotificationBell } from '../../notifications/NotificationBell';
 
 export function HomeActions() {
   const { t } = useTranslation('rent');
@@ -9,11 +10,7 @@ export function HomeActions() {
 
   return (
     <>
-      <HeaderButton
-        icon="bell-outline"
-        label={t('home.notifications')}
-        onPress={() => navigation.navigate('Notifications')}
-      />
+      <NotificationBell />
       <HeaderButton
         icon="cog-outline"
         label={t('home.settings')}

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { selectRecords } from '../../../sync';
 import { YearlyTasks } from '../../letters/YearlyTasks';
+import { PermissionHint } from '../../notifications/PermissionNotice';
 import { ChecklistCard } from '../../onboarding/ChecklistCard';
 import { selectIsChecklistOpen } from '../../onboarding/selectors';
 import { SubscriptionNotice } from '../../subscription/SubscriptionNotice';
@@ -23,6 +24,7 @@ export function HomeCards({ month, onMonthChange }) {
       <SubscriptionNotice />
       <FlaggedTenantsNotice />
       <YearlyTasks />
+      <PermissionHint />
     </>
   );
 }

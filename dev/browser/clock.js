@@ -1,0 +1,5 @@
+import { getPreviewSettings } from './previewSettings';
+
+export const clock = {
+  now: () => new Date(Date.now() + (getPreviewSettings().clockOffsetMs ?? 0)),
+};
