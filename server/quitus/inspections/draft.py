@@ -70,7 +70,7 @@ class InspectionRoom(Schema):
     id: UUID
     name: DraftName
     type: RoomType = "other"
-    items: list[InspectionItem] = Field(default=[], max_length=MAX_ITEM_COUNT)
+    items: list[InspectionItem] = Field(default=[], max_length=MAX_ITEM_COUNT, fail_fast=True)
 
 
 class KeyCount(Schema):
@@ -102,12 +102,12 @@ class InspectionDraft(Schema):
     remarks: DraftText = ""
     forwarding_address: DraftText = ""
     photo_urls: list[FileUrl] = Field(default=[], max_length=MAX_PAGE_PHOTO_COUNT)
-    meters: dict[MeterKind, MeterReading | None] = Field(default={})
-    meter_photo_urls: dict[MeterKind, FileUrl] = Field(default={})
+    meters: dict[MeterKind, MeterReading | None] = Field(default={}, fail_fast=True)
+    meter_photo_urls: dict[MeterKind, FileUrl] = Field(default={}, fail_fast=True)
     keys: list[KeyCount] = Field(default=[], max_length=MAX_KEY_KIND_COUNT)
     keys_count: Annotated[int, Field(strict=True, ge=0, le=99 * MAX_KEY_KIND_COUNT)] = 0
-    rooms: list[InspectionRoom] = Field(default=[], max_length=MAX_ROOM_COUNT)
-    file_hashes: dict[FileUrl, Sha256] = Field(default={})
+    rooms: list[InspectionRoom] = Field(default=[], max_length=MAX_ROOM_COUNT, fail_fast=True)
+    file_hashes: dict[FileUrl, Sha256] = Field(default={}, fail_fast=True)
     signatures: list[Signature] = Field(default=[], max_length=MAX_TENANT_COUNT + 1)
 
     @field_validator("rooms")

@@ -1,6 +1,7 @@
 """What must hold before an inspection becomes signed. Each check raises a 422 with its own code."""
 
 import hashlib
+from collections import Counter
 from pathlib import PurePosixPath
 from uuid import UUID
 
@@ -73,7 +74,8 @@ def check_signatures(content: SignedContent, lease: Lease, fields: InspectionSig
 
 
 def check_files(landlord: Landlord, content: SignedContent, fields: InspectionSign) -> None:
-    if unhashed_urls := set(content.list_photo_urls()) - {file.url for file in content.files}:
+    hashed_urls = Counter(file.url for file in content.files)
+    if unhashed_urls := Counter(content.list_photo_urls()) - hashed_urls:
         raise SigningError("file_missing", f"content.files must list {min(unhashed_urls)}")
 
     signed_hashes = [(file.url, file.sha256) for file in content.files]

@@ -51,6 +51,7 @@ def test_three_tenants_are_named_with_their_signatures(
     tenant_id = api.create_tenant(firstName="Noé", lastName="Perrin")["id"]
     api.patch_lease(lease, tenantIds=[*lease["tenantIds"], tenant_id], effectiveDate="2024-09-01")
     entry.content["tenants"].append({"id": tenant_id, "fullName": "Noé Perrin"})
+    entry.content["tenantNames"].append("Noé Perrin")
     entry.signatures.append(entry.signatures[1] | {"tenantId": tenant_id, "name": "Noé Perrin"})
     replace_signature_images(api, entry)
     replace_photos(api, entry, photo_count=0)
