@@ -5,6 +5,7 @@ import unicodedata
 from datetime import UTC, date, datetime
 from functools import cache
 from typing import Annotated, Any, Literal
+from uuid import UUID
 from zoneinfo import available_timezones
 
 from email_validator import EmailNotValidError, validate_email
@@ -41,6 +42,8 @@ def convert_blank_to_none(value: Any) -> Any:
 
 
 def normalize_email(value: str) -> str:
+    if "=?" in value:
+        raise FieldValueError("invalid_email", 'address contains "=?", an RFC 2047 encoded word')
     try:
         address = validate_email(value, check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError as error:
@@ -109,6 +112,8 @@ Instant = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(co
 TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 TimeZoneName = Annotated[str, AfterValidator(check_time_zone)]
 
+# Without fail_fast, a 2 MB body of invalid items would allocate a million errors.
+RecordIds = Annotated[list[UUID], Field(max_length=5_000, fail_fast=True)]
 Language = Literal["fr", "en"]
 FileUrl = Annotated[
     str,

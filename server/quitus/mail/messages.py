@@ -1,3 +1,4 @@
+from email.header import Header
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.policy import SMTP
@@ -8,6 +9,7 @@ from quitus.context import get_now, get_settings
 
 # 7-bit bodies pass through relays that lack the 8BITMIME extension.
 MESSAGE_POLICY = SMTP.clone(cte_type="7bit")
+ADDRESS_DELIMITERS = set('"(),:;<>@[\\]')
 
 
 def build_message_id(unique_id: UUID) -> str:
@@ -18,8 +20,7 @@ def build_message(
     *, unique_id: UUID, sender_name: str, to: list[str], subject: str, text: str, html: str
 ) -> EmailMessage:
     message = EmailMessage(MESSAGE_POLICY)
-    sender_address = get_settings().mail_from_address
-    message["From"] = Address(escape_encoded_words(sender_name), addr_spec=sender_address)
+    set_sender(message, escape_encoded_words(sender_name), get_settings().mail_from_address)
     message["To"] = [Address(addr_spec=address) for address in to]
     message["Subject"] = escape_encoded_words(subject)
     message["Date"] = format_datetime(get_now())
@@ -27,6 +28,15 @@ def build_message(
     message.set_content(text)
     message.add_alternative(html, subtype="html")
     return message
+
+
+def set_sender(message: EmailMessage, name: str, address: str) -> None:
+    if ADDRESS_DELIMITERS.isdisjoint(name):
+        message["From"] = Address(name, addr_spec=address)
+    else:
+        # The email package drops the quotes of a name that it folds, which would add addresses.
+        encoded_name = Header(name, "utf-8", header_name="From").encode()
+        message.set_raw("From", f"{encoded_name}\n <{address}>")
 
 
 def escape_encoded_words(text: str) -> str:

@@ -5,7 +5,7 @@ from base64 import b64encode
 from collections.abc import Callable
 from io import BytesIO
 
-from PIL import Image
+from PIL import Image, ImageOps
 
 FileLoader = Callable[[str], bytes]
 
@@ -23,8 +23,16 @@ def resize_to_jpeg(data: bytes, max_dimension: int) -> bytes:
     output = BytesIO()
     with Image.open(BytesIO(data)) as image:
         image.thumbnail((max_dimension, max_dimension))
-        image.convert("RGB").save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
+        # The copy has no EXIF data, so the orientation is applied to its pixels.
+        upright_image = flatten_on_white(ImageOps.exif_transpose(image))
+    upright_image.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
     return output.getvalue()
+
+
+def flatten_on_white(image: Image.Image) -> Image.Image:
+    if image.has_transparency_data:
+        image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
+    return image.convert("RGB")
 
 
 def embed_images(html: str, load_file: FileLoader) -> str:
