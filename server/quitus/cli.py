@@ -2,10 +2,12 @@ from pathlib import Path
 
 import click
 from alembic import command
+from sqlalchemy import NullPool, create_engine
 
 from quitus.api.openapi import export_openapi
 from quitus.app import create_api
 from quitus.migrations import build_alembic_config, migrate_database
+from quitus.sync.restore import invalidate_phone_copies
 
 database_url_option = click.option("--database-url", envvar="DATABASE_URL", required=True)
 
@@ -20,6 +22,14 @@ def cli() -> None:
 def apply_migrations(database_url: str) -> None:
     """Upgrade the database to the latest revision."""
     migrate_database(database_url)
+
+
+@cli.command("resync-phones")
+@database_url_option
+def resync_phones(database_url: str) -> None:
+    """Make every phone download its copy again. Run it after a restore, before the processes."""
+    with create_engine(database_url, poolclass=NullPool).begin() as connection:
+        invalidate_phone_copies(connection)
 
 
 @cli.command("create-migration")

@@ -1,11 +1,13 @@
 import hashlib
 from io import BytesIO
+from pathlib import Path
 from typing import Any
 from uuid import uuid4
 
 import pytest
 from PIL import Image
 
+from quitus.files.storage import DirectoryFileStorage
 from tests.support import ApiClient
 
 MEGABYTE = 1024 * 1024
@@ -102,3 +104,14 @@ def test_signature_must_be_uploaded_first(client: ApiClient) -> None:
     response = client.patch("/landlord", json={"signatureUrl": f"/files/{uuid4()}.png"})
 
     assert response.json["fields"] == {"signatureUrl": "file_missing"}
+
+
+def test_failed_write_leaves_no_partial_file(files_directory: Path) -> None:
+    landlord_id = uuid4()
+    source = BytesIO(PDF)
+    source.close()
+
+    with pytest.raises(ValueError, match="closed file"):
+        DirectoryFileStorage(files_directory).write_file(landlord_id, "receipt.pdf", source)
+
+    assert list((files_directory / str(landlord_id)).iterdir()) == []

@@ -1,3 +1,5 @@
+import contextvars
+from typing import Any
 from uuid import uuid4
 
 import pytest
@@ -5,6 +7,8 @@ import pytest
 from quitus.database import db
 from quitus.landlords.models import Landlord
 from quitus.records import add_record
+from quitus.sync import service
+from quitus.sync.restore import invalidate_phone_copies
 from quitus.tenants.models import Tenant
 from tests.factories import create_property, create_tenant
 from tests.support import ApiClient
@@ -86,3 +90,43 @@ def test_version_ahead_of_the_server_requires_a_reset(client: ApiClient) -> None
     response = client.get("/sync?since=99")
 
     assert (response.status_code, response.json["code"]) == (409, "sync_reset_required")
+
+
+def test_record_rewritten_during_a_pull_is_in_a_further_page(
+    client: ApiClient, landlord: Landlord, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    path = f"/tenants/{create_tenant(landlord).id}"
+    load_records = service.load_records
+
+    def load_after_a_concurrent_write(*arguments: Any) -> Any:
+        contextvars.Context().run(client.patch, path, json={"firstName": "Lou"})
+        return load_records(*arguments)
+
+    monkeypatch.setattr(service, "load_records", load_after_a_concurrent_write)
+    first_page = client.get("/sync").json
+    second_page = client.get(f"/sync?since={first_page['version']}").json
+
+    assert (first_page["records"]["tenants"], first_page["hasMore"]) == ([], True)
+    assert [tenant["firstName"] for tenant in second_page["records"]["tenants"]] == ["Lou"]
+
+
+def test_each_restore_invalidates_the_versions_pulled_before_it(client: ApiClient) -> None:
+    for _ in range(2):
+        version = client.get("/sync").json["version"]
+
+        invalidate_phone_copies(db.session.connection())
+
+        assert client.get(f"/sync?since={version}").json["code"] == "sync_reset_required"
+
+
+def test_pages_after_a_restore_cover_every_record(
+    client: ApiClient, landlord: Landlord, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    create_tenant(landlord)
+    invalidate_phone_copies(db.session.connection())
+    monkeypatch.setattr(service, "PAGE_SIZE", 2)
+
+    first_page = client.get("/sync").json
+    second_page = client.get(f"/sync?since={first_page['version']}").json
+
+    assert len(first_page["records"]["landlords"]) == len(second_page["records"]["tenants"]) == 1

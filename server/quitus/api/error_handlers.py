@@ -5,13 +5,15 @@ from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, SQLAlchemyError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from quitus.api.schemas import ErrorReply
 from quitus.errors import ApiError, FieldValueError
 
 logger = logging.getLogger(__name__)
 
+MAX_REPORTED_ERROR_COUNT = 50
 CODES_BY_STATUS = {404: "not_found", 405: "method_not_allowed", 413: "payload_too_large"}
 
 FIELD_CODES_BY_ERROR_TYPE = {
@@ -32,10 +34,14 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, build_error_response)
     app.register_error_handler(RecursionError, handle_deep_nesting)
     app.register_error_handler(OperationalError, handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, handle_database_outage)
 
 
 def convert_validation_error(error: ValidationError) -> ApiError:
-    details = {".".join(map(str, detail["loc"])) or "body": detail for detail in error.errors()}
+    details = {
+        ".".join(map(str, detail["loc"])) or "body": detail
+        for detail in error.errors(include_url=False)[:MAX_REPORTED_ERROR_COUNT]
+    }
     message = "; ".join(f"{field}: {detail['msg']}" for field, detail in details.items())
     fields = {field: get_field_code(detail) for field, detail in details.items()}
     return ApiError(422, "validation_failed", message, fields)
@@ -63,7 +69,7 @@ def handle_deep_nesting(error: RecursionError) -> Response:
     return build_error_response(ApiError(400, "bad_request", "JSON body is nested too deeply"))
 
 
-def handle_database_outage(error: OperationalError) -> Response:
+def handle_database_outage(error: SQLAlchemyError) -> Response:
     logger.error("Database operation failed", exc_info=error)
     return build_error_response(ApiError(503, "service_unavailable", "Database is unavailable"))
 

@@ -8,7 +8,9 @@ from collections.abc import Callable
 from typing import Any, TypeVar, cast
 
 from flask import Flask, Response, current_app, g, request
+from sqlalchemy.exc import OperationalError
 
+from quitus.api.error_handlers import handle_database_outage
 from quitus.auth.sessions import authenticate_token
 from quitus.database import db
 from quitus.landlords.models import Landlord
@@ -47,8 +49,9 @@ def get_bearer_token() -> str:
 
 def register_request_cycle(app: Flask) -> None:
     app.before_request(begin_request)
-    app.after_request(commit_request)
+    # These run in reverse order.
     app.after_request(set_common_headers)
+    app.after_request(commit_request)
 
 
 def begin_request() -> Response | None:
@@ -79,13 +82,21 @@ def begin_write() -> Response | None:
 def commit_request(response: Response) -> Response:
     if request.method not in WRITE_METHODS or not 200 <= response.status_code < 300:
         return response
+    try:
+        commit_write(response)
+    except OperationalError as error:
+        # Flask applies no error handler to an after_request function.
+        return handle_database_outage(error)
+    return response
+
+
+def commit_write(response: Response) -> None:
     if "new_idempotency_key" in g:
         store_response(g.landlord, g.new_idempotency_key, response)
     if "landlord" in g:
         db.session.flush()
         response.headers["Sync-Version"] = str(g.landlord.sync_version)
     db.session.commit()
-    return response
 
 
 def set_common_headers(response: Response) -> Response:

@@ -36,6 +36,8 @@ class Landlord(Base):
 
     # Incremented once by each transaction that writes one of this account's synced records.
     sync_version: Mapped[int] = mapped_column(BigInteger, default=0)
+    # The lowest version that a pull can resume from; raised by quitus.sync.restore.
+    min_sync_version: Mapped[int] = mapped_column(BigInteger, default=0)
     # These two attributes let the landlord be pulled like a SyncedRecord.
     changed_version: Mapped[int] = mapped_column(BigInteger, default=0)
     landlord_id: Mapped[UUID] = synonym("id")

@@ -5,7 +5,14 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 from sqlalchemy import ColumnElement
 
-from quitus.api.fields import AmountCents, CalendarDate, Flag, Month, NonNegativeAmountCents
+from quitus.api.fields import (
+    AmountCents,
+    CalendarDate,
+    Flag,
+    Month,
+    NonNegativeAmountCents,
+    RecordIds,
+)
 from quitus.api.paging import PageQuery, PageReply
 from quitus.api.schemas import PatchSchema, Schema, omittable
 from quitus.leases.models import Lease, LeaseStatus
@@ -111,7 +118,7 @@ class LeasePatch(PatchSchema):
     effective_date: CalendarDate | None = Field(
         default=None, description="Required with rentCents, chargesCents or tenantIds."
     )
-    void_document_ids: list[UUID] = Field(
+    void_document_ids: RecordIds = Field(
         default=[], description="The live documents of the changed periods, which become void."
     )
 

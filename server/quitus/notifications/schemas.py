@@ -1,9 +1,8 @@
 from datetime import datetime
-from typing import Annotated, Any
+from typing import Any
 from uuid import UUID
 
-from pydantic import Field
-
+from quitus.api.fields import RecordIds
 from quitus.api.paging import PageReply
 from quitus.api.schemas import Schema
 from quitus.notifications.models import Notification, NotificationKind
@@ -28,4 +27,4 @@ class NotificationPage(PageReply[NotificationReply]):
 
 
 class ReadRequest(Schema):
-    ids: Annotated[list[UUID], Field(max_length=5_000)]
+    ids: RecordIds

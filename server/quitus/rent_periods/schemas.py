@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 from sqlalchemy import ColumnElement
 
-from quitus.api.fields import Month
+from quitus.api.fields import Month, RecordIds
 from quitus.api.paging import PageQuery, PageReply
 from quitus.api.schemas import Schema
 from quitus.records import match_fields
@@ -53,6 +53,6 @@ class RentPeriodCreate(Schema):
 
 class RentPeriodPatch(Schema):
     adjustments: list[Adjustment] = Field(max_length=MAX_ADJUSTMENT_COUNT)
-    void_document_ids: list[UUID] = Field(
+    void_document_ids: RecordIds = Field(
         default=[], description="The period's live documents, which become void."
     )

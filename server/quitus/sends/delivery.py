@@ -61,6 +61,8 @@ def transmit_message(
     ]
     if not recipients:
         return Attempt(to_emails, recipients)
+    # A connection held over SMTP may be lost, and the email then sent again for want of a record.
+    db.session.commit()
     try:
         refusals = get_adapters().mailer.send_message(message, envelope_sender, recipients)
     except MailTransportError as error:

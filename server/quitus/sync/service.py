@@ -18,10 +18,10 @@ TOMBSTONES = "tombstones"
 def pull_changes(landlord: Landlord, since: int) -> SyncReply:
     """Return the changes after version `since`. A page never splits a version.
 
-    A record that is rewritten during the pull moves past `version`, into the next pull.
+    A record that is rewritten during the pull moves past `version`, into the next page.
     """
-    if since > landlord.sync_version:
-        message = f"since={since} is ahead of version {landlord.sync_version}"
+    if since != 0 and not landlord.min_sync_version <= since <= landlord.sync_version:
+        message = f"since={since} is outside {landlord.min_sync_version} to {landlord.sync_version}"
         raise ConflictError("sync_reset_required", message)
     window = {"landlord_id": landlord.id, "since": since, "until": landlord.sync_version}
     changes = db.session.execute(build_change_index_query(), window | {"limit": PAGE_SIZE}).all()
@@ -31,9 +31,12 @@ def pull_changes(landlord: Landlord, since: int) -> SyncReply:
         version = window["until"] = changes[-1].changed_version
         names = {*COLLECTIONS, TOMBSTONES}
     records = {name: load_records(name, window) if name in names else [] for name in COLLECTIONS}
+    deleted_ids = load_deleted_ids(window, records) if TOMBSTONES in names else {}
+    # Without a further page, a phone would apply this one less the records rewritten meanwhile.
+    db.session.refresh(landlord, ["sync_version"])
     return SyncReply(
         records=records,
-        deleted_ids=load_deleted_ids(window, records) if TOMBSTONES in names else {},
+        deleted_ids=deleted_ids,
         version=version,
         has_more=version < landlord.sync_version,
     )

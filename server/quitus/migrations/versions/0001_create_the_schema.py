@@ -37,6 +37,7 @@ def upgrade() -> None:
         sa.Column("remind_when_late", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.Column("min_sync_version", sa.BigInteger(), nullable=False),
         sa.Column("changed_version", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_landlords")),
         sa.UniqueConstraint("auth_subject", name=op.f("uq_landlords_auth_subject")),
