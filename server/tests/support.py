@@ -1,6 +1,5 @@
 import contextvars
 from datetime import UTC, datetime, timedelta
-from functools import partialmethod
 from typing import Any
 
 from flask import Flask, has_app_context
@@ -40,11 +39,20 @@ class ApiClient:
             client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {self.token}"
         return contextvars.Context().run(lambda: client.open(path, method=method, **options))
 
-    get = partialmethod(open, method="GET")
-    post = partialmethod(open, method="POST")
-    put = partialmethod(open, method="PUT")
-    patch = partialmethod(open, method="PATCH")
-    delete = partialmethod(open, method="DELETE")
+    def get(self, path: str, **options: Any) -> Any:
+        return self.open(path, method="GET", **options)
+
+    def post(self, path: str, **options: Any) -> Any:
+        return self.open(path, method="POST", **options)
+
+    def put(self, path: str, **options: Any) -> Any:
+        return self.open(path, method="PUT", **options)
+
+    def patch(self, path: str, **options: Any) -> Any:
+        return self.open(path, method="PATCH", **options)
+
+    def delete(self, path: str, **options: Any) -> Any:
+        return self.open(path, method="DELETE", **options)
 
 
 def commit_test_session() -> None:

@@ -4,17 +4,17 @@ import json
 import re
 from collections.abc import Iterator
 from datetime import UTC, datetime
-from typing import Any
+from pathlib import Path
 
 import pytest
-import requests
 import simple_websocket
 from aiosmtpd.smtp import SMTP, Envelope, Session
 from sqlalchemy import update
 
+from dev.database import create_temporary_database
 from quitus.database import db
 from quitus.sends.models import SendLog
-from tests.production.deployment import WAIT_TIMEOUT_SECONDS, WORKER_NAMES, Deployment, wait_until
+from tests.production.deployment import WORKER_NAMES, Deployment, wait_until
 from tests.rent_api import RentApi, extract_pdf_text
 from tests.sending.helpers import create_receipt, post_send, pull_records
 from tests.smtp_sink import SmtpSink
@@ -43,13 +43,14 @@ class ProductionSink(SmtpSink):
 
 
 @pytest.fixture(scope="module")
-def deployment(database_url: str, tmp_path_factory: pytest.TempPathFactory) -> Iterator[Deployment]:
-    deployment = Deployment(database_url, tmp_path_factory.mktemp("deployment"))
-    try:
+def deployment(
+    database_url: str, tmp_path_factory: pytest.TempPathFactory, bin_directory: Path
+) -> Iterator[Deployment]:
+    with Deployment(
+        database_url, tmp_path_factory.mktemp("processes"), bin_directory
+    ) as deployment:
         deployment.start_all()
         yield deployment
-    finally:
-        deployment.kill_processes(*deployment.processes)
 
 
 @pytest.fixture
@@ -60,19 +61,14 @@ def clock() -> FrozenClock:
     return clock
 
 
-def call_api(deployment: Deployment, method: str, path: str, token: str = "", **body: Any) -> Any:
-    url = f"http://127.0.0.1:{deployment.ports['api']}{path}"
-    headers = {"Authorization": f"Bearer {token}"}
-    return requests.request(method, url, json=body, headers=headers, timeout=WAIT_TIMEOUT_SECONDS)
-
-
 def sign_in(deployment: Deployment) -> tuple[str, str]:
     """Return the emailed code and the token."""
     email = "camille@example.com"
     with ProductionSink(deployment) as sink:
-        call_api(deployment, "POST", "/auth/code/request", email=email)
+        deployment.create_client().post("/auth/code/request", json={"email": email})
     code = re.findall(r"\d{6}", sink.emails[0].subject)[0]
-    reply = call_api(deployment, "POST", "/auth/code/verify", email=email, code=code).json()
+    body = {"email": email, "code": code}
+    reply = deployment.create_client().post("/auth/code/verify", json=body).json
     return code, reply["token"]
 
 
@@ -131,7 +127,7 @@ def test_send_accepted_while_the_broker_is_down_leaves_once(
     deployment.kill_processes("redis")
 
     with ProductionSink(deployment) as sink:
-        response = call_api(deployment, "POST", path, token)
+        response = deployment.create_client(token).post(path)
         deployment.start_processes("redis")
         wait_until(lambda: list_send_states(api) == {"sent"})
 
@@ -153,7 +149,7 @@ def test_send_leaves_once_after_the_mail_server_returns(
 
 def test_logs_are_structured_and_hold_no_secret(deployment: Deployment, api: RentApi) -> None:
     code, token = sign_in(deployment)
-    call_api(deployment, "GET", "/landlord", token)
+    deployment.create_client(token).get("/landlord")
 
     log = deployment.read_log("api")
 
@@ -163,6 +159,24 @@ def test_logs_are_structured_and_hold_no_secret(deployment: Deployment, api: Ren
 
 
 def test_dev_routes_do_not_exist(deployment: Deployment) -> None:
-    response = call_api(deployment, "POST", "/dev/sign-in", email="camille@example.com")
+    response = deployment.create_client().post("/dev/sign-in", json={"email": "lea@example.com"})
 
     assert response.status_code == 404
+
+
+def test_wheel_migrates_an_empty_database_and_emails_a_receipt(
+    tmp_path: Path, bin_directory: Path
+) -> None:
+    with create_temporary_database() as url, Deployment(url, tmp_path, bin_directory) as deployment:
+        deployment.run_script("quitus migrate")
+        deployment.start_all()
+        api = RentApi(deployment.create_client(sign_in(deployment)[1]))
+        api.client.patch("/landlord", json={"fullName": "Camille Moreau", "address": "Lyon"})
+
+        with ProductionSink(deployment) as sink:
+            api.create_paid_period(autoSendReceipt=True)
+            wait_until(lambda: list_send_states(api) == {"sent"})
+
+    [(file_name, pdf)] = sink.emails[0].get_attachments().items()
+    assert re.match(r"Q-\d{4}-0001_", file_name)
+    assert "Léa Fontaine" in extract_pdf_text(pdf)

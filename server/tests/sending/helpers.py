@@ -42,9 +42,12 @@ def reload_send(api: RentApi, send: Record) -> Record:
 
 
 def pull_records(api: RentApi, collection: str) -> list[Record]:
-    reply = get_json(api.client.get("/sync"))
-    assert not reply["hasMore"]
-    return list(reply["records"][collection])
+    records_by_id: dict[str, Record] = {}
+    page: Record = {"version": 0, "hasMore": True}
+    while page["hasMore"]:
+        page = get_json(api.client.get(f"/sync?since={page['version']}"))
+        records_by_id |= {record["id"]: record for record in page["records"][collection]}
+    return list(records_by_id.values())
 
 
 def list_notification_kinds(api: RentApi) -> list[str]:
