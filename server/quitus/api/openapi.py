@@ -47,11 +47,19 @@ def export_openapi(app: APIFlask) -> str:
     for operations in spec["paths"].values():
         for method, operation in operations.items():
             is_public = operation["operationId"].removeprefix(f"{method}_") in public_endpoints
+            describe_path_ids(operation)
             operation["security"] = [] if is_public else [{"bearer": []}]
             if method.upper() in WRITE_METHODS and not is_public:
                 describe_write(operation)
             operation["responses"]["default"] = ERROR_RESPONSE
     return json.dumps(spec, indent=2, sort_keys=True, ensure_ascii=False) + "\n"
+
+
+def describe_path_ids(operation: dict[str, Any]) -> None:
+    """APIFlask describes a `<uuid:...>` parameter as any string."""
+    for parameter in operation["parameters"]:
+        if parameter["in"] == "path" and parameter["name"].endswith("_id"):
+            parameter["schema"]["format"] = "uuid"
 
 
 def describe_write(operation: dict[str, Any]) -> None:

@@ -1,3 +1,5 @@
+from typing import Any
+
 from apiflask import APIBlueprint
 from flask import Response
 
@@ -11,6 +13,8 @@ from quitus.google_sign_in.schemas import (
     GoogleStartReply,
     GoogleStartRequest,
 )
+
+REDIRECT_RESPONSE: Any = {"description": "Redirect to the app, with a `code` or an `error`"}
 
 blueprint = APIBlueprint("google", __name__, url_prefix="/auth/google")
 
@@ -26,7 +30,7 @@ def start_attempt(json_data: GoogleStartRequest) -> GoogleStartReply:
 @blueprint.get("/callback")
 @public
 @blueprint.input(GoogleCallbackQuery, location="query")
-@blueprint.doc(responses={302: "Redirect to the app, with a `code` or an `error` parameter"})
+@blueprint.doc(responses={302: REDIRECT_RESPONSE})
 def complete_attempt(query_data: GoogleCallbackQuery) -> Response:
     return Response(status=302, headers={"Location": service.complete_attempt(query_data)})
 

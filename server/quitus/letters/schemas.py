@@ -11,6 +11,7 @@ from quitus.api.fields import (
     Month,
     OptionalAddress,
     OptionalName,
+    RecordIds,
 )
 from quitus.api.schemas import Schema
 from quitus.errors import FieldValueError
@@ -32,7 +33,7 @@ class RentRevisionCreate(Schema):
     index_year: int = Field(strict=True, ge=MIN_YEAR, le=MAX_YEAR, description="Of the new index.")
     previous_index_hundredths: IndexHundredths
     new_index_hundredths: IndexHundredths
-    void_document_ids: list[UUID] = Field(
+    void_document_ids: RecordIds = Field(
         default=[], description="The live documents of the changed periods, which become void."
     )
 
