@@ -124,7 +124,7 @@ export function DepositSection({ lease, property }) {
     <>
       <SectionHeader
         title={t('title')}
-        actionLabel={isHeld ? t('common:actions.edit') : undefined}
+        actionLabel={isHeld ? t('section.manage') : undefined}
         onAction={() => setIsMenuOpen(true)}
       />
       <RowGroup>

@@ -4,15 +4,15 @@ import { useSelector } from 'react-redux';
 
 import { IconDisc, Row } from '../../components';
 import { getDepositDeadline } from '../../domain/deposit';
+import { useNearDate } from '../../hooks/useNearDate';
 import { useToday } from '../../hooks/useToday';
 import { getKindIcon } from '../documents/kinds';
 import { selectLeaseSubject } from '../leases/leaseSelectors';
-import { useLeaseFormatters } from '../leases/useLeaseFormatters';
 
 export function DepositTaskRow({ lease }) {
   const { t } = useTranslation('deposit');
   const navigation = useNavigation();
-  const { formatNearDate } = useLeaseFormatters();
+  const formatNearDate = useNearDate();
   const today = useToday();
   const leaseTitle = useSelector((state) => selectLeaseSubject(state, lease).title);
   const deadline = lease.keysReturnedOn && getDepositDeadline(lease);

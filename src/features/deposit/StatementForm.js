@@ -24,7 +24,7 @@ function useSettlement(lease, control) {
   return settleDeposit(lease.depositCents, previewDeductions(lines));
 }
 
-function DeadlineNotice({ lease, onPress }) {
+function DeadlineNotice({ lease, hasRefund, onPress }) {
   const { t } = useTranslation('deposit');
   const { formatDate } = useFormatters();
   const property = useSelector((state) => selectRecord(state, 'properties', lease.propertyId));
@@ -37,7 +37,7 @@ function DeadlineNotice({ lease, onPress }) {
       icon="calendar-clock-outline"
       title={t(isLate ? 'home.late' : 'deadline', { date: formatDate(deadline) })}
       message={
-        isLate && isHousing(property)
+        isLate && hasRefund && isHousing(property)
           ? t('form.latePenalty')
           : t('section.keysReturnedOn', { date: formatDate(lease.keysReturnedOn) })
       }
@@ -86,7 +86,7 @@ export function StatementForm({ lease, onEditKeys }) {
         <ValueRow label={t('title')} value={formatCents(lease.depositCents)} />
         <ValueRow label={t('form.deductions')} value={formatCents(0 - deductedCents)} />
       </AmountSummaryCard>
-      <DeadlineNotice lease={lease} onPress={onEditKeys} />
+      <DeadlineNotice lease={lease} hasRefund={refundCents > 0} onPress={onEditKeys} />
       <DeductionFields />
       <FormCard>
         <TextField multiline name="forwardingAddress" label={t('form.forwardingAddress')} />

@@ -14,6 +14,16 @@ import { RevisionSettingsSheet } from './RevisionSettingsSheet';
 import { selectRevision } from './selectors';
 import { useRevisionActions } from './useRevisionActions';
 
+/** Whether letter is the revision that set the lease's date, and starts within the lease. */
+function canUndoRevision(lease, letter) {
+  if (!letter) return false;
+  const { revisionDate, effectiveDate } = letter.snapshot;
+  return (
+    lease.revisionDate === addYearsToDate(revisionDate, 1) &&
+    getLeaseStatus(lease, effectiveDate) === 'active'
+  );
+}
+
 function StatusRow({ lease, property, revision: { status, revisionDate }, onSetUp }) {
   const { t } = useTranslation('revision');
   const { formatDate } = useFormatters();
@@ -61,10 +71,13 @@ export function RevisionSection({ lease, property }) {
   if (getLeaseStatus(lease, today) === 'ended' && !letter) return null;
 
   const openSheet = () => setIsSheetOpen(true);
-  const canUndo = letter && lease.revisionDate === addYearsToDate(letter.snapshot.revisionDate, 1);
   const menuActions = [
     { label: t('section.editSettings'), icon: 'pencil-outline', onPress: openSheet },
-    canUndo && { label: t('undo.action'), icon: 'undo', onPress: () => undoRevision(letter) },
+    canUndoRevision(lease, letter) && {
+      label: t('undo.action'),
+      icon: 'undo',
+      onPress: () => undoRevision(letter),
+    },
     {
       label: t('stop.action'),
       icon: 'bell-off-outline',

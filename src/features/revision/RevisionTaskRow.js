@@ -4,15 +4,15 @@ import { useSelector } from 'react-redux';
 
 import { Row } from '../../components';
 import { getCurrentRevisionDate } from '../../domain/rentRevision';
+import { useNearDate } from '../../hooks/useNearDate';
 import { useToday } from '../../hooks/useToday';
 import { getKindIcon } from '../documents/kinds';
 import { selectLeaseSubject } from '../leases/leaseSelectors';
-import { useLeaseFormatters } from '../leases/useLeaseFormatters';
 
 export function RevisionTaskRow({ lease }) {
   const { t } = useTranslation('revision');
   const navigation = useNavigation();
-  const { formatNearDate } = useLeaseFormatters();
+  const formatNearDate = useNearDate();
   const today = useToday();
   const leaseTitle = useSelector((state) => selectLeaseSubject(state, lease).title);
   const revisionDate = getCurrentRevisionDate(lease.revisionDate, today);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -12,8 +13,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { selectRecord } from '../../sync';
 
-function UnavailableScreen({ lease, onOpenLease }) {
+function UnavailableScreen({ lease }) {
   const { t } = useTranslation('revision');
+  const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const property = useSelector((state) => selectRecord(state, 'properties', lease.propertyId));
   const { status, revisionDate } = getRevision(lease, property, useToday());
@@ -23,34 +25,40 @@ function UnavailableScreen({ lease, onOpenLease }) {
   return (
     <Screen title={t('title')}>
       <EmptyState
-        illustration={reason === 'scheduled' ? 'done' : 'property'}
+        illustration={reason === 'scheduled' ? 'done' : 'search'}
         title={t(`unavailable.${reason}.title`, { date: revisionDate && formatDate(revisionDate) })}
         message={t(`unavailable.${reason}.message`, {
           energyClass: property?.energyClass,
           date: revisionDate && formatDate(getRevisionOpeningDate(revisionDate)),
         })}
         actionLabel={t('viewLease')}
-        onAction={onOpenLease}
+        onAction={() => navigation.popTo('LeaseDetail', { leaseId: lease.id })}
       />
     </Screen>
   );
 }
 
-export function RentRevisionScreen({ navigation, route }) {
-  const { t } = useTranslation('revision');
-  const { leaseId } = route.params;
-  const lease = useSelector((state) => selectLease(state, leaseId));
+function RentRevision({ lease }) {
   // Applying the revision changes the lease, which must not redraw the form as it closes.
-  const initialLease = useStateAtMount(() => lease);
-  const revision = useStateAtMount((state) => lease && selectRevision(state, lease));
+  const [initialLease] = useState(lease);
+  const revision = useStateAtMount((state) => selectRevision(state, lease));
   const [isSkipped, setIsSkipped] = useState(false);
 
-  if (!lease) return <MissingRecordScreen title={t('title')} />;
-  if (revision?.status !== 'open' || !initialLease.revisionQuarter || isSkipped) {
-    const openLease = () => navigation.popTo('LeaseDetail', { leaseId });
-    return <UnavailableScreen lease={lease} onOpenLease={openLease} />;
+  if (revision.status !== 'open' || !initialLease.revisionQuarter || isSkipped) {
+    return <UnavailableScreen lease={lease} />;
   }
   return (
     <RevisionForm lease={initialLease} revision={revision} onSkipped={() => setIsSkipped(true)} />
+  );
+}
+
+export function RentRevisionScreen({ route }) {
+  const { t } = useTranslation('revision');
+  const lease = useSelector((state) => selectLease(state, route.params.leaseId));
+  // A notification can open another lease on this same route.
+  return lease ? (
+    <RentRevision key={lease.id} lease={lease} />
+  ) : (
+    <MissingRecordScreen title={t('title')} />
   );
 }
