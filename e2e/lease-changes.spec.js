@@ -8,9 +8,9 @@ const {
   openLease,
   pollLease,
   pollPeriods,
-  recordPayment,
   requestEndDate,
 } = require('./support/leaseActions');
+const { createPayment } = require('./support/rent');
 
 test('an earlier end date voids the receipt and shows the refund', async ({
   app,
@@ -70,7 +70,7 @@ test.describe('in May 2027', () => {
     const { lease, rentPeriod } = await landlord.createRental({
       lease: { startDate: '2027-05-01' },
     });
-    await recordPayment(landlord, rentPeriod, 40_000);
+    await createPayment(landlord, rentPeriod, { amountCents: 40_000, paidOn: '2027-05-01' });
     await openLease(app, landlord, lease);
     await requestEndDate({ app, page }, '2027-05-31');
     await pollLease(landlord, lease).toMatchObject({ endDate: '2027-05-31' });

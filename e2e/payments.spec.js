@@ -244,12 +244,17 @@ test.describe('with a lease from 2024 entered in January 2027', () => {
     await app.open(landlord);
     await expect(getRentRow(page)).toHaveCount(1);
 
-    for (const number of ['Q-2027-0001', 'Q-2027-0002', 'Q-2027-0003']) {
-      await pressButton(page, 'Previous month');
-      await dragRight(getRentRow(page, /no receipt yet/));
-      await expect(getSnackbar(page)).toContainText(number);
-    }
+    await app.navigate('LeaseDetail', { leaseId: lease.id });
+    await pressButton(page, 'Generate 3 receipts');
 
+    await expect
+      .poll(async () => {
+        const receipts = await landlord.getRecords('documents');
+        return Object.fromEntries(
+          receipts.map(({ number, snapshot }) => [number, snapshot.period.month]),
+        );
+      })
+      .toEqual({ 'Q-2027-0001': '2026-10', 'Q-2027-0002': '2026-11', 'Q-2027-0003': '2026-12' });
     expect(await landlord.getSentEmails()).toEqual([]);
   });
 });

@@ -38,3 +38,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...listLayout, height: 72 }),
   };
 });
+
+// react-native-modal reads InteractionManager, whose getter prints a deprecation in every test file.
+Object.defineProperty(require('react-native'), 'InteractionManager', {
+  value: { createInteractionHandle: () => 1, clearInteractionHandle: () => {} },
+});

@@ -94,12 +94,7 @@ test('home with arrears, long names and a bounce', async ({ app, landlord, captu
 });
 
 test('home of a new account', async ({ page, app, server, landlord, capture }) => {
-  await app.open();
-  await page.route(`${server.url}/sync*`, () => {});
-  await page.evaluate((session) => void window.preview.signIn(session), {
-    ...landlord.session,
-    isNewAccount: false,
-  });
+  await app.openBeforeFirstPull(landlord);
   await capture('rent/home-loading');
   await app.goOffline();
   await capture('rent/home-load-failed', ['fr-narrow']);

@@ -52,6 +52,14 @@ class App {
     }
   }
 
+  /** Starts the app and signs `landlord` in, with every pull left unanswered. */
+  async openBeforeFirstPull(landlord) {
+    await this.open();
+    await this.page.route(`${this.server.url}/sync*`, () => {});
+    const session = { ...landlord.session, isNewAccount: false };
+    await this.page.evaluate((value) => void window.preview.signIn(value), session);
+  }
+
   /** Ends the app and starts it again; only what it has persisted remains. */
   async restart() {
     await this.page.reload();

@@ -1,5 +1,7 @@
 const { expect } = require('@playwright/test');
 
+const { createPayment } = require('./rent');
+
 const getButton = (scope, name) =>
   scope.getByRole('button', { name, exact: typeof name === 'string' });
 const getSheet = (page, name) => page.getByRole('dialog', { name, exact: true });
@@ -38,18 +40,8 @@ async function requestEndDate({ app, page }, endDate) {
   await getButton(sheet, 'End lease').click();
 }
 
-function recordPayment(landlord, rentPeriod, amountCents = rentPeriod.totalCents) {
-  const fields = {
-    rentPeriodId: rentPeriod.id,
-    amountCents,
-    paidOn: rentPeriod.periodStart,
-    method: 'transfer',
-  };
-  return landlord.api.create('/payments', fields);
-}
-
 async function issueReceipt(landlord, rentPeriod) {
-  await recordPayment(landlord, rentPeriod);
+  await createPayment(landlord, rentPeriod, { paidOn: rentPeriod.periodStart });
   return landlord.api.create('/documents', { kind: 'receipt', rentPeriodId: rentPeriod.id });
 }
 
@@ -74,6 +66,5 @@ module.exports = {
   openNewLeaseForm,
   pollLease,
   pollPeriods,
-  recordPayment,
   requestEndDate,
 };

@@ -33,5 +33,6 @@ export { MissingRecordScreen } from './scaffold/MissingRecordScreen';
 export { ListScreen, Screen } from './scaffold/Screen';
 export { ScreenIntro } from './scaffold/ScreenIntro';
 export { SignaturePad } from './signature/SignaturePad';
+export { SeparatedTexts } from './SeparatedTexts';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { Text } from './Text';

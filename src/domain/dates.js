@@ -32,11 +32,6 @@ export function toDateString(instant) {
   return lightFormat(new Date(instant), 'yyyy-MM-dd');
 }
 
-/** Returns midnight of date in the device's time zone. */
-export function toLocalDate(date) {
-  return parseISO(date);
-}
-
 export function getMonth(date) {
   return date.slice(0, 7);
 }

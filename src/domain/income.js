@@ -26,7 +26,7 @@ export function buildIncomeEntries(period, payments) {
   });
 }
 
-export function getEntryMonth({ period, payment }, basis) {
+function getEntryMonth({ period, payment }, basis) {
   return basis === 'received' ? getMonth(payment.paidOn) : period.month;
 }
 

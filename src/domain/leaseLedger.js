@@ -2,7 +2,7 @@ import { getMonth } from './dates';
 import { sumCents } from './money';
 
 /** A period of a later month is upcoming until it is paid: it is not owed yet. */
-export function isUpcomingPeriod(period, today) {
+function isUpcomingPeriod(period, today) {
   return period.month > getMonth(today) && period.status !== 'paid';
 }
 

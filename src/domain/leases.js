@@ -8,7 +8,9 @@ export const DEFAULT_DUE_DAY = 5;
 export const MAX_NOTICE_LEAD_DAYS = 15;
 export const DEFAULT_NOTICE_LEAD_DAYS = 5;
 export const MAX_TENANT_COUNT = 10;
-export const MAX_EARLIER_MONTH_COUNT = 120;
+const MAX_EARLIER_MONTH_COUNT = 120;
+// A tenant who applies for a new home is asked for the last three receipts.
+export const RECENT_RECEIPT_COUNT = 3;
 
 /** Returns "ended" from the day after endDate, else "active" (also before the lease starts). */
 export function getLeaseStatus(lease, today) {

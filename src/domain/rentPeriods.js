@@ -112,6 +112,11 @@ export function getRentPeriodStatus(period, today) {
   return period.paidCents > 0 ? 'partial' : 'due';
 }
 
+/** False for a period that fell outside its lease, is kept for its documents and holds no money. */
+export function hasAmounts({ totalCents, paidCents, adjustments }) {
+  return totalCents > 0 || paidCents > 0 || adjustments.length > 0;
+}
+
 /** Adds paidCents, balanceCents (left to pay), excessCents (to refund) and status to period. */
 export function applyPayments(period, payments, today) {
   const paidCents = sumCents(payments, 'amountCents');

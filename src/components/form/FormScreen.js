@@ -17,11 +17,16 @@ export function FormCard({ className = '', ...cardProps }) {
 }
 
 /** Puts fields side by side, and stacks them when the screen is too narrow. */
-export function FieldRow({ children }) {
+export function FieldRow({ hasWideFirstField = false, children }) {
+  function getWidthClasses(index) {
+    if (!hasWideFirstField) return 'min-w-[140px] flex-1';
+    return index === 0 ? 'grow basis-[180px]' : 'grow basis-[110px]';
+  }
+
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-3.5">
-      {Children.toArray(children).map((child) => (
-        <View key={child.key} className="min-w-[140px] flex-1">
+      {Children.toArray(children).map((child, index) => (
+        <View key={child.key} className={getWidthClasses(index)}>
           {child}
         </View>
       ))}

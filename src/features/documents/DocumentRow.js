@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { IconDisc, Row, Text } from '../../components';
+import { IconDisc, Row, SeparatedTexts, Text } from '../../components';
 import { getMonth } from '../../domain/dates';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getKindIcon, getKindKey, summarizeDocumentTenants } from './kinds';
 import { selectDocument } from './selectors';
 import { SendStateChip } from './SendStateChip';
-
-// Below this width at normal text size, the name and the number need the icon's room.
-const MIN_WIDTH_WITH_ICON = 340;
 
 function useRowTexts(document, title) {
   const { t } = useTranslation('documents');
@@ -22,39 +19,31 @@ function useRowTexts(document, title) {
   const month = document.snapshot.period?.month;
   const isAboutOtherMonth = month && month !== getMonth(document.issuedOn);
 
-  if (title === 'kind') {
-    return { heading: kindName, parts: [number, formatDate(document.issuedOn, 'medium')] };
-  }
-  return {
-    heading: summarizeDocumentTenants(document),
-    parts: [kindName, number],
-    note: isAboutOtherMonth ? t('forMonth', { month: formatMonth(month) }) : null,
-  };
+  const note = isAboutOtherMonth ? t('forMonth', { month: formatMonth(month) }) : null;
+  return title === 'kind'
+    ? { heading: kindName, parts: [number, formatDate(document.issuedOn, 'medium')], note }
+    : { heading: summarizeDocumentTenants(document), parts: [kindName, number], note };
 }
 
 function DocumentRowContent({ document, title, ...rowProps }) {
   const { heading, parts, note } = useRowTexts(document, title);
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = width / fontScale >= MIN_WIDTH_WITH_ICON;
+  const isNarrow = useIsNarrow();
   const isVoid = Boolean(document.voidedAt);
-  const partClasses = isVoid ? 'line-through' : '';
   return (
     <Row
       leading={
-        hasIcon && (
+        !isNarrow && (
           <IconDisc icon={getKindIcon(document.kind)} tone={isVoid ? 'neutral' : 'accent'} />
         )
       }
       title={heading}
       subtitle={
         <>
-          {/* Two texts, so that a narrow row wraps between them and never inside the number. */}
-          <View className="flex-row flex-wrap">
-            <Text variant="secondary" className={partClasses}>{`${parts[0]} ·\u00a0`}</Text>
-            <Text variant="secondary" className={partClasses}>
-              {parts[1]}
-            </Text>
-          </View>
+          <SeparatedTexts
+            first={parts[0]}
+            second={parts[1]}
+            textClassName={isVoid ? 'line-through' : ''}
+          />
           {note && <Text variant="secondary">{note}</Text>}
         </>
       }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { FilterPill, OptionSheet } from '../../components';
@@ -21,7 +21,12 @@ export function IncomeFilters({ filters, onChange }) {
   }));
 
   return (
-    <View className="-my-1 flex-row flex-wrap gap-x-2">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 -my-1 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    >
       {INCOME_BASES.map((basis) => (
         <FilterPill
           key={basis}
@@ -47,6 +52,6 @@ export function IncomeFilters({ filters, onChange }) {
         onSelect={(propertyId) => onChange({ propertyId })}
         onClose={() => setIsPropertySheetOpen(false)}
       />
-    </View>
+    </ScrollView>
   );
 }

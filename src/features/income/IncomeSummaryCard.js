@@ -7,7 +7,12 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { IncomeChart } from './IncomeChart';
 import { selectIncomeYearRange } from './selectors';
 
-export function IncomeSummaryCard({ report: { totals, months }, year, basis, onYearChange }) {
+export function IncomeSummaryCard({
+  report: { totals, months, monthsWithAmounts },
+  year,
+  basis,
+  onYearChange,
+}) {
   const { t } = useTranslation('income');
   const { formatCents } = useFormatters();
   const { firstYear, lastYear } = useSelector(selectIncomeYearRange);
@@ -34,13 +39,13 @@ export function IncomeSummaryCard({ report: { totals, months }, year, basis, onY
         <Text variant="display" testID="income-total">
           {formatCents(totals.collectedCents)}
         </Text>
-        {basis === 'due' && (
+        {basis === 'due' && totals.expectedCents > 0 && (
           <Text color="muted">
             {t('ofExpected', { amount: formatCents(totals.expectedCents) })}
           </Text>
         )}
       </View>
-      <IncomeChart months={months} />
+      {monthsWithAmounts.length > 0 && <IncomeChart months={months} />}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Row, Text } from '../../components';
 import { summarizeTenantNames } from '../../domain/tenants';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectRecord } from '../../sync';
 import { selectCurrentTenants, selectCurrentTerm, selectLease } from './leaseSelectors';
 import { LeaseStatusChip } from './LeaseStatusChip';
@@ -13,6 +14,7 @@ import { useLeaseFormatters } from './useLeaseFormatters';
 export function LeaseRow({ leaseId, title = 'tenants' }) {
   const navigation = useNavigation();
   const { formatCents, formatLeaseDates } = useLeaseFormatters();
+  const isNarrow = useIsNarrow();
   const lease = useSelector((state) => selectLease(state, leaseId));
   const term = useSelector((state) => selectCurrentTerm(state, leaseId));
   const tenants = useSelector((state) => selectCurrentTenants(state, leaseId));
@@ -21,7 +23,7 @@ export function LeaseRow({ leaseId, title = 'tenants' }) {
 
   return (
     <Row
-      icon="file-sign"
+      icon={isNarrow ? undefined : 'file-sign'}
       title={title === 'property' ? property?.label : summarizeTenantNames(tenants)}
       subtitle={formatLeaseDates(lease)}
       trailing={

@@ -98,3 +98,10 @@ describe('buildEnsurePeriodOperations', () => {
     ]);
   });
 });
+
+test('leaves out a period whose lease was deleted', () => {
+  const state = createStore({ leases: [] }).getState();
+
+  expect(selectMonthPeriods(state, '2027-01')).toEqual([]);
+  expect(selectRentPeriod(state, storedPeriods[0].id)).toBeUndefined();
+});

@@ -6,6 +6,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { Card, Divider, IconDisc, LinkButton, Row, Text } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectRentSummary } from '../records/selectors';
 import { PropertyChip } from './PropertyChip';
 import { formatAddressLine, getPropertyIcon } from './propertyTypes';
@@ -47,6 +48,7 @@ function RentedFooter({ property, monthlyCents }) {
 export const PropertyCard = memo(function PropertyCard({ record: property }) {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const summary = useSelector(
     (state) => selectRentSummary(state, 'properties', property.id),
     shallowEqual,
@@ -59,10 +61,12 @@ export const PropertyCard = memo(function PropertyCard({ record: property }) {
     <Card padded={false} className="mb-2.5 px-4 pt-0.5" onPress={isVacant ? undefined : openDetail}>
       <Row
         leading={
-          <IconDisc
-            icon={getPropertyIcon(property.type)}
-            tone={property.archived ? 'neutral' : 'accent'}
-          />
+          !isNarrow && (
+            <IconDisc
+              icon={getPropertyIcon(property.type)}
+              tone={property.archived ? 'neutral' : 'accent'}
+            />
+          )
         }
         title={property.label}
         subtitle={

@@ -21,7 +21,7 @@ const MAX_PREPAID_MONTH_COUNT = 24;
 
 export const selectCurrentMonth = (state) => getMonth(selectToday(state));
 
-export function selectPeriodLease(state, period) {
+function selectPeriodLease(state, period) {
   return selectRecord(state, 'leases', period.leaseId);
 }
 
@@ -44,6 +44,13 @@ export function selectDocumentsCounting(state, payment) {
 export function selectLastPaymentMethod(state, leaseId) {
   return getLastPaymentMethod(
     selectLeasePeriods(state, leaseId).flatMap(({ id }) => selectPeriodPayments(state, id)),
+  );
+}
+
+/** Selects the paid periods of a lease that a receipt can cover, ascending by month. */
+export function selectPaidPeriods(state, leaseId) {
+  return selectLeasePeriods(state, leaseId).filter(
+    ({ status, totalCents }) => status === 'paid' && totalCents > 0,
   );
 }
 

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { showErrorSnackbar, showSnackbar } from '../../components';
 import { issueRentDocument, useDocumentGate, useSendDocument } from '../documents';
 import { DocumentNumber } from './DocumentNumber';
+import { buildSendAction } from './sendAction';
 
 /** Returns `offerSend({id, kind})`, which announces a new document in a snackbar with Send. */
 export function useSendOffer() {
@@ -15,14 +16,7 @@ export function useSendOffer() {
       title: t(`snackbar.created.${kind}`),
       message: <DocumentNumber documentId={id} />,
       tone: 'success',
-      actions: [
-        {
-          label: t('common:actions.send'),
-          icon: 'send',
-          primary: true,
-          onPress: () => sendDocument({ documentId: id }),
-        },
-      ],
+      actions: [buildSendAction(() => sendDocument({ documentId: id }))],
     });
   };
 }

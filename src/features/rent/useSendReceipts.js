@@ -10,7 +10,6 @@ function partitionReceipts(state, receiptIds) {
   const receipts = receiptIds.map((id) => selectDocument(state, id));
   const getTenantsToFix = (receipt) => selectTenantsToFix(state, receipt.tenantIds);
   return {
-    firstReceipt: receipts[0],
     sendableReceipts: receipts.filter((receipt) => getTenantsToFix(receipt).length === 0),
     tenantsToFix: [...new Set(receipts.flatMap(getTenantsToFix))],
   };
@@ -25,13 +24,13 @@ export function useSendReceipts() {
   const sendWithPrompt = useSendDocument();
 
   return async function sendReceipts(receiptIds) {
-    const { firstReceipt, sendableReceipts, tenantsToFix } = partitionReceipts(
-      store.getState(),
-      receiptIds,
-    );
+    const { sendableReceipts, tenantsToFix } = partitionReceipts(store.getState(), receiptIds);
     const count = sendableReceipts.length;
     if (receiptIds.length === 1 || count === 0) {
-      await sendWithPrompt({ documentId: firstReceipt.id });
+      const [firstId, ...otherIds] = receiptIds;
+      const isQueued = await sendWithPrompt({ documentId: firstId });
+      // The address given at the prompt can make the other receipts sendable.
+      if (isQueued && otherIds.length > 0) await sendReceipts(otherIds);
       return;
     }
 

@@ -7,6 +7,7 @@ import { useDocumentGate, useSendDocument } from '../documents';
 import { DocumentNumber } from './DocumentNumber';
 import { settlePeriod, UNDO_DURATION_MS, undoSettlement } from './paymentThunks';
 import { selectWillSendReceipt } from './selectors';
+import { buildSendAction } from './sendAction';
 
 /** Returns `settle(period)`: pays the balance, issues the receipt, then offers Undo and Send. */
 export function useSettlePeriod() {
@@ -39,12 +40,7 @@ export function useSettlePeriod() {
       durationMs: UNDO_DURATION_MS,
       actions: [
         { label: t('common:actions.undo'), onPress: () => undo(settlement) },
-        {
-          label: t('common:actions.send'),
-          icon: 'send',
-          primary: true,
-          onPress: () => sendDocument({ documentId: receiptId, groupId }),
-        },
+        buildSendAction(() => sendDocument({ documentId: receiptId, groupId })),
       ],
     });
   }

@@ -1,10 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { Notice, showErrorSnackbar, useConfirm } from '../../components';
-import { discardOperation, retryOperation, selectRecord } from '../../sync';
-import { getFixRoute } from './fixRoutes';
+import { discardOperation, retryOperation } from '../../sync';
+import { selectFixRoute } from './fixRoutes';
 import { getRejectionMessage } from './rejectionMessage';
 
 /**
@@ -14,12 +14,12 @@ import { getRejectionMessage } from './rejectionMessage';
 export function RejectionNotice({ operation, onFix }) {
   const { t } = useTranslation('sync');
   const dispatch = useDispatch();
+  const store = useStore();
   const navigation = useNavigation();
   const route = useRoute();
   const confirm = useConfirm();
   const { subject, rejection } = operation;
-  const subjectRecord = useSelector((state) => selectRecord(state, subject.collection, subject.id));
-  const fixRoute = getFixRoute(operation, subjectRecord);
+  const fixRouteName = useSelector((state) => selectFixRoute(state, operation)?.[0]);
 
   async function confirmDiscard() {
     const isConfirmed = await confirm({
@@ -38,16 +38,16 @@ export function RejectionNotice({ operation, onFix }) {
     },
     { label: t('discard.confirm'), onPress: confirmDiscard },
   ];
-  if (onFix || (fixRoute && fixRoute[0] !== route.name)) {
-    const onPress = onFix ?? (() => navigation.navigate(...fixRoute));
-    actions.unshift({ label: t('rejection.fix'), onPress });
+  if (onFix || (fixRouteName && fixRouteName !== route.name)) {
+    const openFixRoute = () => navigation.navigate(...selectFixRoute(store.getState(), operation));
+    actions.unshift({ label: t('rejection.fix'), onPress: onFix ?? openFixRoute });
   }
 
   return (
     <Notice
       tone="late"
       icon="alert-circle-outline"
-      title={t('rejection.title')}
+      title={t(operation.url.endsWith('/send') ? 'rejection.sendTitle' : 'rejection.title')}
       message={getRejectionMessage(rejection)}
       actions={actions}
     />

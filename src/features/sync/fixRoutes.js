@@ -1,3 +1,6 @@
+import { selectRecord } from '../../sync';
+import { selectTenantsToFix } from '../documents/selectors';
+
 const ROUTES_BY_REJECTION_CODE = {
   subscription_required: ['Paywall'],
   profile_incomplete: ['ProfileForm'],
@@ -13,9 +16,16 @@ const ROUTE_BUILDERS_BY_COLLECTION = {
   inspections: (inspectionId) => ['InspectionEditor', { inspectionId }],
 };
 
-/** Returns the `navigate` arguments of the screen that removes the cause of a rejection, if any. */
-export function getFixRoute({ subject, rejection }, subjectRecord) {
-  const subjectRoute =
-    subjectRecord && ROUTE_BUILDERS_BY_COLLECTION[subject.collection]?.(subject.id);
-  return ROUTES_BY_REJECTION_CODE[rejection.code] ?? subjectRoute;
+const RECIPIENT_REJECTION_CODES = ['tenant_email_missing', 'tenant_email_suspect'];
+
+/** Selects the `navigate` arguments of the screen that removes the cause of a rejection, if any. */
+export function selectFixRoute(state, { subject, rejection }) {
+  if (rejection.code in ROUTES_BY_REJECTION_CODE) return ROUTES_BY_REJECTION_CODE[rejection.code];
+  const record = selectRecord(state, subject.collection, subject.id);
+  if (!record) return undefined;
+  if (RECIPIENT_REJECTION_CODES.includes(rejection.code)) {
+    const [tenant] = selectTenantsToFix(state, record.tenantIds ?? []);
+    if (tenant) return ['TenantDetail', { tenantId: tenant.id }];
+  }
+  return ROUTE_BUILDERS_BY_COLLECTION[subject.collection]?.(subject.id);
 }

@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n';
 import { getErrorMessage, getFieldErrorMessage } from '../../i18n/errorMessages';
 
-/** Translates a rejection, whose code can belong to any feature, and names its invalid fields. */
+/** Names the invalid fields of a rejection, or else translates its code, from any namespace. */
 export function getRejectionMessage({ code, fields }) {
   const namespace = Object.keys(i18n.getDataByLanguage('en')).find((candidate) =>
     i18n.exists(`${candidate}:errors.${code}`),
@@ -14,5 +14,5 @@ export function getRejectionMessage({ code, fields }) {
         message: getFieldErrorMessage(fieldCode),
       }),
     );
-  return [getErrorMessage(code, namespace), ...fieldMessages].join('\n');
+  return fieldMessages.length > 0 ? fieldMessages.join('\n') : getErrorMessage(code, namespace);
 }

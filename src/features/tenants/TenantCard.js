@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 
 import { Avatar, Card, Icon, Row, Text } from '../../components';
 import { getTenantInitials, getTenantName } from '../../domain/tenants';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { RecordChip } from '../records/RecordChip';
 import { selectRentSummary } from '../records/selectors';
 import { selectRentedPropertyLabels } from './selectors';
@@ -13,6 +14,7 @@ import { selectRentedPropertyLabels } from './selectors';
 export const TenantCard = memo(function TenantCard({ record: tenant }) {
   const { t } = useTranslation('tenants');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const rentStatus = useSelector((state) => selectRentSummary(state, 'tenants', tenant.id).status);
   const propertyLabels = useSelector((state) => selectRentedPropertyLabels(state, tenant.id));
   const subtitle = (
@@ -38,10 +40,12 @@ export const TenantCard = memo(function TenantCard({ record: tenant }) {
     >
       <Row
         leading={
-          <Avatar
-            initials={getTenantInitials(tenant)}
-            tone={tenant.archived ? 'neutral' : 'accent'}
-          />
+          !isNarrow && (
+            <Avatar
+              initials={getTenantInitials(tenant)}
+              tone={tenant.archived ? 'neutral' : 'accent'}
+            />
+          )
         }
         title={getTenantName(tenant)}
         subtitle={subtitle}

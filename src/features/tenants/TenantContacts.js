@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Notice, Row, RowGroup, showErrorSnackbar, showSnackbar } from '../../components';
+import { Notice, Row, RowGroup, showErrorSnackbar, showSnackbar, Text } from '../../components';
 import { confirmTenantEmail } from './tenantThunks';
 
 /** "+33 (0)6 12" is dialled without the bracketed trunk prefix. */
@@ -55,7 +55,11 @@ export function TenantContacts({ tenant }) {
   const emailRow = tenant.email
     ? {
         title: t('contact.write'),
-        subtitle: tenant.email,
+        subtitle: (
+          <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {tenant.email}
+          </Text>
+        ),
         onPress: () => openUrl(`mailto:${tenant.email}`),
       }
     : { title: t('contact.addEmail'), subtitle: t('contact.addEmailHint'), onPress: openForm };

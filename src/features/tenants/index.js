@@ -1,3 +1,2 @@
 export { TenantFields } from './TenantFields';
-export { getTenantFormValues, tenantSchema } from './tenantSchema';
 export { saveTenant } from './tenantThunks';

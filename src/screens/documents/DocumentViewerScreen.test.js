@@ -6,6 +6,8 @@ import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { selectOperations } from '../../sync';
 
+jest.useFakeTimers();
+
 const VOIDED = { voidedAt: '2027-04-03T09:00:00Z' };
 
 async function renderViewer({ sendLog, records, ...overrides } = {}) {
@@ -27,7 +29,7 @@ test('a send made offline waits, and says why Send is disabled', async () => {
 
   await pressButton('Send');
 
-  expect(await screen.findByText('The email is waiting to leave this phone.')).toBeOnTheScreen();
+  expect(await screen.findByText('The email hasn’t left this phone yet.')).toBeOnTheScreen();
 });
 
 test('a failed send is retried as a resend', async () => {

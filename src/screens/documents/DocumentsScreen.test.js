@@ -4,6 +4,8 @@ import { buildReceiptedRental } from '../../../test/documentFactories';
 import { buildSendLog } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 
+jest.useFakeTimers();
+
 function renderHistory(params) {
   const lea = buildReceiptedRental();
   const hugo = buildReceiptedRental({

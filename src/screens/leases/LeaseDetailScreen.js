@@ -20,6 +20,7 @@ import { PeriodLedger } from '../../features/leases/detail/PeriodLedger';
 import { TermHistory } from '../../features/leases/detail/TermHistory';
 import { useLeaseActions } from '../../features/leases/detail/useLeaseActions';
 import { selectLease } from '../../features/leases/leaseSelectors';
+import { MissingReceiptsNotice } from '../../features/rent/MissingReceiptsNotice';
 import { RevisionSection } from '../../features/revision/RevisionSection';
 import { useToday } from '../../hooks/useToday';
 import { selectRecord, synchronize } from '../../sync';
@@ -60,6 +61,7 @@ function LeaseDetail({ lease }) {
     >
       <LeaseSummaryCard lease={lease} property={property} />
       <LeaseSyncStatus leaseId={lease.id} />
+      <MissingReceiptsNotice leaseId={lease.id} />
       <PeriodLedger leaseId={lease.id} onAddEarlierMonths={actions.addEarlierMonths?.onPress} />
       {isActive && <AutoSendSection lease={lease} />}
       <RevisionSection lease={lease} property={property} />

@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPayment, buildRental, buildSubscription } from '../../../test/factories';
+import { buildPayment, buildPeriod, buildRental, buildSubscription } from '../../../test/factories';
+import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
+import { listMonths } from '../../domain/dates';
+import { selectRecords } from '../../sync';
 
 // Sheet animations would otherwise update state after a test has ended.
 jest.useFakeTimers();
@@ -58,4 +61,44 @@ test('shows the missing record screen for a deleted lease', async () => {
   await renderLease(buildRental(), { leases: [] });
 
   expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
+});
+
+describe('with five earlier months added as paid', () => {
+  function renderEarlierMonths() {
+    const rental = buildRental({ lease: { startDate: '2026-11-01', createdOn: '2027-04-01' } });
+    const periods = listMonths('2026-11', '2027-03').map((month) =>
+      buildPeriod(rental.lease, month),
+    );
+    return renderLease(rental, {
+      rentPeriods: periods,
+      payments: periods.map((period) => buildPayment(period)),
+    });
+  }
+
+  const listReceiptMonths = (store) =>
+    selectRecords(store.getState(), 'documents').map(({ snapshot }) => snapshot.period.month);
+
+  test('generates the last three receipts in order', async () => {
+    const { store } = await renderEarlierMonths();
+
+    await pressButton('Generate 3 receipts');
+
+    expect(listReceiptMonths(store)).toEqual(['2027-01', '2027-02', '2027-03']);
+  });
+
+  test('stops offering receipts once the last three exist', async () => {
+    await renderEarlierMonths();
+
+    await pressButton('Generate 3 receipts');
+
+    expect(screen.queryByText(/no receipt/)).toBeNull();
+  });
+
+  test('generates the older receipts on request', async () => {
+    const { store } = await renderEarlierMonths();
+
+    await pressButton('Include older months (5)');
+
+    expect(listReceiptMonths(store)).toHaveLength(5);
+  });
 });

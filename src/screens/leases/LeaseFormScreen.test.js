@@ -5,6 +5,8 @@ import { fillField, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { selectOperations } from '../../sync';
 
+jest.useFakeTimers();
+
 async function pickDate(name, date) {
   await pressButton(name);
   fireEvent(screen.getByTestId('date-picker'), 'confirm', date);

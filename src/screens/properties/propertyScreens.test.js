@@ -5,6 +5,8 @@ import { fillField, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { selectOperations } from '../../sync';
 
+jest.useFakeTimers();
+
 const getBodies = (store) => selectOperations(store.getState()).map(({ body }) => body);
 
 function renderForm(overrides, options) {

@@ -11,6 +11,7 @@ import { HomeCards } from '../../features/rent/home/HomeCards';
 import { HomeEmptyState } from '../../features/rent/home/HomeEmptyState';
 import { HomeSectionHeader } from '../../features/rent/home/HomeSectionHeader';
 import { selectHomeItems } from '../../features/rent/home/homeSelectors';
+import { ListItemsContext, MovingCell } from '../../features/rent/home/MovingCell';
 import { RentRow } from '../../features/rent/home/RentRow';
 import { SwipeHint } from '../../features/rent/home/SwipeHint';
 import { selectCurrentMonth } from '../../features/rent/selectors';
@@ -56,25 +57,28 @@ export function HomeScreen() {
   );
 
   return (
-    <ListScreen
-      large
-      overlap
-      title={name ? t('home.greeting', { name }) : t('home.greetingAnonymous')}
-      actions={<HomeActions />}
-      onRefresh={() => dispatch(synchronize())}
-      header={
-        isReady ? (
-          <HomeCards month={month} onMonthChange={pickMonth} />
-        ) : (
-          <FirstLoadState hasFailed={loadState === 'failed'} />
-        )
-      }
-      empty={isReady ? <HomeEmptyState /> : null}
-      ListFooterComponent={items.length > 0 ? <ListFooter /> : null}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-    />
+    <ListItemsContext value={items}>
+      <ListScreen
+        large
+        overlap
+        title={name ? t('home.greeting', { name }) : t('home.greetingAnonymous')}
+        actions={<HomeActions />}
+        onRefresh={() => dispatch(synchronize())}
+        header={
+          isReady ? (
+            <HomeCards month={month} onMonthChange={pickMonth} />
+          ) : (
+            <FirstLoadState hasFailed={loadState === 'failed'} />
+          )
+        }
+        empty={isReady ? <HomeEmptyState /> : null}
+        ListFooterComponent={items.length > 0 ? <ListFooter /> : null}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        CellRendererComponent={MovingCell}
+      />
+    </ListItemsContext>
   );
 }

@@ -1,9 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildReceiptedRental } from '../../../test/documentFactories';
 import {
-  buildDocument,
   buildLandlord,
   buildPayment,
   buildPeriod,
@@ -11,13 +9,15 @@ import {
   buildSendLog,
   buildSubscription,
 } from '../../../test/factories';
-import { pressButton } from '../../../test/formActions';
-import { renderApp, renderWithStore } from '../../../test/renderApp';
+import { fillField, pressButton } from '../../../test/formActions';
+import { renderApp } from '../../../test/renderApp';
 import { listQueuedRequests, swipeRow } from '../../../test/rentActions';
 import { getPeriodNote } from '../../features/rent/home/periodNote';
 import { navigationRef } from '../../navigation/navigationRef';
 import { selectOperations } from '../../sync';
-import { HomeScreen } from './HomeScreen';
+
+// A gesture reaches the JavaScript thread through queueMicrotask.
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 
 // A row builds its note once for each render.
 jest.mock('../../features/rent/home/periodNote', () => ({
@@ -38,16 +38,6 @@ async function renderRental(overrides, otherRecords = {}) {
   const rental = buildRental(overrides);
   const app = await renderApp({ records: mergeRecords(rental.records, otherRecords) });
   return { ...rental, ...app };
-}
-
-function buildReceiptedRental(overrides) {
-  const { lease, rentPeriod, tenant, records } = buildRental(overrides);
-  const receipt = buildDocument(lease, {
-    rentPeriodId: rentPeriod.id,
-    snapshot: { tenantNames: [`${tenant.firstName} ${tenant.lastName}`] },
-  });
-  const payments = [buildPayment(rentPeriod)];
-  return { rentPeriod, receipt, records: { ...records, payments, documents: [receipt] } };
 }
 
 const getRow = (name) => screen.getByRole('button', { name });
@@ -120,14 +110,7 @@ describe('swipe', () => {
   test('after the trial opens the paywall and changes nothing', async () => {
     const subscriptions = [buildSubscription({ trialEndsAt: '2027-04-02T08:00:00Z' })];
     const { rentPeriod, records } = buildRental();
-    const Stack = createNativeStackNavigator();
-    const { store } = await renderWithStore(
-      <Stack.Navigator>
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Paywall" component={View} />
-      </Stack.Navigator>,
-      { records: { ...records, subscriptions } },
-    );
+    const { store } = await renderApp({ records: { ...records, subscriptions } });
 
     await swipeRow(rentPeriod);
 
@@ -186,6 +169,22 @@ describe('swipe', () => {
 });
 
 describe('sending the receipts of the month', () => {
+  test('continues with the others after an address is given', async () => {
+    const { tenant, records } = buildReceiptedRental({ tenant: { email: null } });
+    const parking = buildReceiptedRental({ lease: { tenantIds: [tenant.id] } });
+    const { store } = await renderApp({ records: mergeRecords(records, parking.records) });
+
+    await pressButton('Send 2 receipts');
+    fillField('Email of Léa Fontaine', 'lea@example.com');
+    await pressButton('Save and send');
+
+    await waitFor(() =>
+      expect(listQueuedRequests(store).filter((request) => request.endsWith('/send'))).toHaveLength(
+        2,
+      ),
+    );
+  });
+
   test('leaves out receipts that were sent and tenants without an email', async () => {
     const unsent = buildReceiptedRental();
     const sent = buildReceiptedRental({ tenant: HUGO });
@@ -229,6 +228,16 @@ describe('sections', () => {
 
     expect(screen.getByText('March 2027')).toBeOnTheScreen();
     expect(getRow(/Léa Fontaine.*Late, 29 days late/)).toBeOnTheScreen();
+  });
+
+  test('a month reduced to zero stays listed', async () => {
+    const { rentPeriod, records } = buildRental();
+    const adjustments = [{ label: 'Works', amountCents: -85_000 }];
+    await renderApp({
+      records: { ...records, rentPeriods: [{ ...rentPeriod, adjustments, totalCents: 0 }] },
+    });
+
+    expect(getRow(/Léa Fontaine.*nothing to pay/)).toBeOnTheScreen();
   });
 
   test('a lease that starts later is upcoming', async () => {

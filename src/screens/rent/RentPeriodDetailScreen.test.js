@@ -6,6 +6,8 @@ import { renderApp } from '../../../test/renderApp';
 import { listQueuedRequests } from '../../../test/rentActions';
 import { selectOperations, selectRecords } from '../../sync';
 
+jest.useFakeTimers();
+
 async function renderDetail({ lease, paidCents, hasReceipt = false } = {}) {
   const rental = buildRental({ lease });
   const { rentPeriod } = rental;

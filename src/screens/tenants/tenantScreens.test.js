@@ -7,6 +7,8 @@ import { renderApp } from '../../../test/renderApp';
 import { saveTenant } from '../../features/tenants';
 import { selectOperations, selectRecord } from '../../sync';
 
+jest.useFakeTimers();
+
 const getRequests = (store) =>
   selectOperations(store.getState()).map(({ method, url, body }) => ({ method, url, body }));
 

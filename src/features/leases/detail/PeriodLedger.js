@@ -15,6 +15,7 @@ import {
   ValueRow,
 } from '../../../components';
 import { buildLedger, summarizeLedger } from '../../../domain/leaseLedger';
+import { hasAmounts } from '../../../domain/rentPeriods';
 import { useToday } from '../../../hooks/useToday';
 import { selectLeasePeriods } from '../periodSelectors';
 import { useLeaseFormatters } from '../useLeaseFormatters';
@@ -76,7 +77,7 @@ export function PeriodLedger({ leaseId, onAddEarlierMonths }) {
   const { t } = useTranslation('leases');
   const [isExpanded, setIsExpanded] = useState(false);
   const periods = useSelector((state) => selectLeasePeriods(state, leaseId));
-  const entries = buildLedger(periods, useToday()).reverse();
+  const entries = buildLedger(periods.filter(hasAmounts), useToday()).reverse();
   const isCollapsible = entries.length > COLLAPSED_ROW_COUNT + 1;
   const visibleEntries =
     isCollapsible && !isExpanded ? entries.slice(0, COLLAPSED_ROW_COUNT) : entries;

@@ -57,6 +57,7 @@ export function PropertyField({ disabled = false }) {
           placeholder={t(options.length > 0 ? 'picker.chooseProperty' : 'picker.addFirstProperty')}
           icon={options.length > 0 ? 'chevron-down' : 'plus'}
           error={error}
+          hint={disabled && t('fields.propertyLocked')}
           disabled={disabled}
           onPress={openPicker}
         />

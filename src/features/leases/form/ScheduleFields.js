@@ -11,7 +11,7 @@ export function ScheduleFields() {
   const { t } = useTranslation('leases');
   const { formatDayOfMonth } = useFormatters();
   return (
-    <FieldRow>
+    <FieldRow hasWideFirstField>
       <DateField name="startDate" label={t('fields.startDate')} />
       <DayField
         name="dueDay"

@@ -13,12 +13,12 @@ import {
 
 const date = z.iso.date('required');
 
-export const amountFields = {
+const amountFields = {
   rentCents: buildAmountCents(),
   chargesCents: buildAmountCents({ allowZero: true }),
 };
 
-export const tenantIdsField = z
+const tenantIdsField = z
   .array(z.string())
   .min(1, 'leases:errors.tenant_required')
   .max(MAX_TENANT_COUNT, 'leases:errors.too_many_tenants');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { FormSheet, Notice, SegmentedField, SelectField, Text } from '../../../components';
+import { RECENT_RECEIPT_COUNT } from '../../../domain/leases';
 import { sumCents } from '../../../domain/money';
 import { buildRentPeriod } from '../../../domain/rentPeriods';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -11,9 +12,6 @@ import { useZodForm } from '../../../hooks/useZodForm';
 import { earlierMonthsSchema } from '../form/leaseSchema';
 import { selectMissingEarlierMonths } from '../leaseSelectors';
 import { addEarlierMonths } from '../leaseThunks';
-
-// A tenant who applies for a new home is asked for the last three receipts.
-const DEFAULT_MONTH_COUNT = 3;
 
 function EarlierMonthsPreview({ lease, months }) {
   const { t } = useTranslation('leases');
@@ -39,7 +37,7 @@ export function EarlierMonthsSheet({ lease, isOffer = false, onClosed }) {
   const dispatch = useDispatch();
   const months = useStateAtMount((state) => selectMissingEarlierMonths(state, lease.id));
   const form = useZodForm(earlierMonthsSchema, {
-    fromMonth: months.slice(-DEFAULT_MONTH_COUNT)[0],
+    fromMonth: months.slice(-RECENT_RECEIPT_COUNT)[0],
     paid: true,
   });
 

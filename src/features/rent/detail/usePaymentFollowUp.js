@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 import { showSnackbar, useConfirm } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectWillSendReceipt } from '../selectors';
+import { buildSendAction } from '../sendAction';
 import { useIssueDocument } from '../useIssueDocument';
 import { useSendReceipts } from '../useSendReceipts';
 
@@ -29,16 +30,10 @@ export function usePaymentFollowUp() {
   function announceReceipts(period, receiptIds) {
     const count = receiptIds.length;
     const willBeSent = selectWillSendReceipt(store.getState(), period);
-    const sendAction = {
-      label: t('common:actions.send'),
-      icon: 'send',
-      primary: true,
-      onPress: () => sendReceipts(receiptIds),
-    };
     showSnackbar({
       title: t('snackbar.paymentSaved'),
       message: t(willBeSent ? 'snackbar.receiptsWillBeSent' : 'snackbar.receipts', { count }),
-      actions: willBeSent ? [] : [sendAction],
+      actions: willBeSent ? [] : [buildSendAction(() => sendReceipts(receiptIds))],
     });
   }
 

@@ -9,6 +9,6 @@ export function useVoidWarning() {
     const names = documents.map(({ kind, number }) =>
       [t(`documents:shortKinds.${kind}`), number].filter(Boolean).join(' '),
     );
-    return t('voidWarning', { count: documents.length, names: names.join(', ') });
+    return t('voidWarning', { count: documents.length, names: names.join(',\n') });
   };
 }

@@ -1,28 +1,8 @@
 import { Pressable, View } from 'react-native';
 
-import { Avatar, RentStatusChip, Text } from '../../../components';
+import { Avatar, RentStatusChip, SeparatedTexts, Text } from '../../../components';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { shadows } from '../../../theme/tokens';
-
-/** When the note wraps, its separator falls in the clipped margin, so no line starts with one. */
-function Subtitle({ propertyLabel, note, noteColor }) {
-  return (
-    <View className="flex-1 overflow-hidden">
-      <View className="-ml-3 flex-row flex-wrap">
-        <Text variant="secondary" numberOfLines={1} className="max-w-full pl-3">
-          {propertyLabel}
-        </Text>
-        <View className="max-w-full flex-row">
-          <Text variant="secondary" className="w-3 text-center">
-            ·
-          </Text>
-          <Text variant="secondary" color={noteColor} className="shrink">
-            {note}
-          </Text>
-        </View>
-      </View>
-    </View>
-  );
-}
 
 /** Stays opaque while pressed, since it slides over the swipe action. */
 export function RentCard({
@@ -35,6 +15,7 @@ export function RentCard({
   noteColor,
   ...pressableProps
 }) {
+  const isNarrow = useIsNarrow();
   return (
     <Pressable
       role="button"
@@ -42,7 +23,7 @@ export function RentCard({
       style={shadows.card}
       {...pressableProps}
     >
-      <Avatar initials={initials} />
+      {!isNarrow && <Avatar initials={initials} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row gap-2">
           <Text variant="row" numberOfLines={2} className="min-w-0 flex-1">
@@ -53,7 +34,9 @@ export function RentCard({
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Subtitle propertyLabel={propertyLabel} note={note} noteColor={noteColor} />
+          <View className="flex-1">
+            <SeparatedTexts first={propertyLabel} second={note} secondColor={noteColor} />
+          </View>
           <View>
             <RentStatusChip status={status} />
           </View>

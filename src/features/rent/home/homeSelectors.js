@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getEarlier, getLater } from '../../../domain/dates';
 import { sumCents } from '../../../domain/money';
 import { summarizePeriods } from '../../../domain/payments';
+import { hasAmounts } from '../../../domain/rentPeriods';
 import { getTenantName } from '../../../domain/tenants';
 import { selectRecordsBy, selectRecordsById } from '../../../sync';
 import { selectLiveReceipt } from '../../documents/selectors';
@@ -10,9 +11,6 @@ import { selectMonthPeriods, selectRentPeriods } from '../../leases/periodSelect
 import { selectCurrentMonth, selectReceiptState } from '../selectors';
 
 const NO_PERIODS = [];
-
-/** A period that fell outside its lease has no amounts, and matters only while it holds money. */
-const hasAmounts = (period) => period.totalCents > 0 || period.paidCents > 0;
 
 const selectVisiblePeriods = createSelector([selectMonthPeriods], (periods) =>
   periods.filter(hasAmounts),

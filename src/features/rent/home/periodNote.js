@@ -15,6 +15,7 @@ function describeProgress({ period, receiptState, isRejected }, { t, language })
   if (period.excessCents > 0) {
     return t('row.toRefund', { amount: formatCents(period.excessCents, language) });
   }
+  if (period.totalCents === 0) return t('row.nothingDue');
   if (period.status === 'paid') return t(`row.receipt.${receiptState}`);
   if (period.paidCents === 0) return null;
   return t('row.left', { amount: formatCents(period.balanceCents, language) });
