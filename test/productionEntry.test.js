@@ -60,3 +60,13 @@ test.each(['Home', 'Properties', 'Tenants', 'Inspections', 'Documents'])(
     expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
   },
 );
+
+test('a keychain that cannot be read at first opens the app on Try again', async () => {
+  getItemAsync.mockRejectedValueOnce(new Error('The keychain is locked'));
+  render(<App />);
+  await screen.findByText('Quitus couldn’t open your data');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('button', { name: /email/i })).toBeOnTheScreen();
+});

@@ -16,6 +16,7 @@ Object.assign(
   require('./nativeNotificationModules').nativeNotificationModules,
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./modalMock'));
 jest.mock('expo-crypto', () => require('./expoCryptoMock'));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

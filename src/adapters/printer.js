@@ -9,6 +9,8 @@ const PAGE_LAYOUT = {
   width: 595,
   height: 842,
   margins: { top: 45, right: 48, bottom: 40, left: 48 },
+  // Android's web view otherwise scales the text by the phone's font size setting.
+  textZoom: 100,
 };
 
 export const printer = {

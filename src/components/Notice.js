@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { TONES } from '../theme/tones';
+import { announceText } from './announcements';
 import { LinkButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -24,6 +26,12 @@ export function Notice({
   const { color, background } = TONES[tone];
   const isAccent = tone === 'accent';
   const classes = `min-h-11 flex-row items-center gap-3 rounded-control px-3.5 py-3 ${background} ${className}`;
+  // An error with no control reports the action that just failed. The others describe a record.
+  const isFailure = tone === 'late' && !onPress && actions.length === 0;
+  useEffect(() => {
+    if (isFailure) announceText(title, message);
+  }, [isFailure, title, message]);
+
   const content = (
     <>
       <View className={actions.length > 0 ? 'self-start' : ''}>

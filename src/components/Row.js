@@ -88,7 +88,7 @@ export function SectionHeader({ title, actionLabel, onAction, className = '' }) 
 
 export function StatsCard({ stats }) {
   return (
-    <Card raised className="flex-row gap-2">
+    <Card raised className="flex-row flex-wrap gap-2">
       {stats.map(({ value, label, color }) => (
         <View key={label} accessible className="grow basis-auto items-center gap-0.5">
           <Text variant="heading" color={color}>

@@ -1,3 +1,4 @@
+export { announceText, useChangeAnnouncement } from './announcements';
 export { Button, IconButton, LinkButton } from './Button';
 export { Card, DividedList, Divider, GroupedItem, RowGroup } from './Card';
 export { Chip, RentStatusChip } from './Chip';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text } from '../components';
 
@@ -12,6 +12,11 @@ const TAB_ICONS = {
 };
 
 const NARROW_WIDTH = 360;
+// VoiceOver ignores the tab and tablist roles; it announces tabs inside an iOS-only tabbar.
+const TAB_LIST_ROLE = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 /** Each tab grows from its label's width, so that "États des lieux" fits at 320 points. */
 export function TabBar({ state, navigation, insets }) {
@@ -25,7 +30,7 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_ROLE}
       className="flex-row border-t border-border bg-surface px-1"
       style={{ paddingBottom: insets.bottom }}
     >

@@ -5,11 +5,13 @@ import { tabs } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
+// A visited tab stays mounted, and would render again on each write unless it is frozen.
+const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
 
 export function TabNavigator() {
   useNotificationTaps();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
       {Object.entries(tabs)
         .filter(([, component]) => component)
         .map(([name, component]) => (

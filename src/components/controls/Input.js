@@ -3,11 +3,13 @@ import { Keyboard, Pressable, TextInput, View } from 'react-native';
 
 import { useColors } from '../../theme/ThemeProvider';
 import { fontFamilies, maxFontScale, typeScale } from '../../theme/tokens';
+import { useChangeAnnouncement } from '../announcements';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 /** Puts the label above a control, and its error or hint below. */
 export function FieldFrame({ label, error, hint, className = '', children }) {
+  useChangeAnnouncement(error && [label, error].filter(Boolean).join(', '));
   return (
     <View className={`gap-1.5 ${className}`}>
       {Boolean(label) && (
@@ -17,7 +19,7 @@ export function FieldFrame({ label, error, hint, className = '', children }) {
       )}
       {children}
       {Boolean(error) && (
-        <View role="alert" aria-live="polite" className="flex-row gap-1">
+        <View role="alert" className="flex-row gap-1">
           <View className="pt-px">
             <Icon name="alert-circle" size={15} color="late" />
           </View>
@@ -74,7 +76,8 @@ export function Input({ label, error, hint, suffix, className, onFocus, onBlur, 
         <BareInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          accessibilityHint={error ?? hint}
+          // Android throws on a hint that is not a string, such as the false of `isShown && text`.
+          accessibilityHint={error || hint || undefined}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -111,6 +114,7 @@ export function PickerInput({
         <Pressable
           role="button"
           aria-label={[label, shownText].filter(Boolean).join(', ')}
+          accessibilityHint={error || hint || undefined}
           disabled={disabled}
           onPress={() => {
             Keyboard.dismiss();

@@ -40,7 +40,7 @@ export function SegmentedControl({ label, options, value, suggestedValue, disabl
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row rounded-control bg-inset px-[3px]"
+      className="flex-row flex-wrap rounded-control bg-inset px-[3px]"
     >
       {options.map((option) => (
         <Segment

@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { DividedList } from '../Card';
 import { Row } from '../Row';
@@ -8,6 +8,11 @@ import { BottomSheet } from './BottomSheet';
 /** The chosen action runs after the sheet has closed, so it can navigate or open a dialog. */
 export function ActionMenu({ visible, title, actions, onClose }) {
   const chosenAction = useRef(null);
+
+  // iOS would reopen the keyboard as the menu closes, over whatever the action shows.
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
 
   function runChosenAction() {
     const action = chosenAction.current;

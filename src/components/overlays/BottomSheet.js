@@ -1,14 +1,16 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../Text';
 import { ConfirmProvider } from './ConfirmProvider';
+import { SheetScrollView } from './SheetScrollView';
 import { ThemedModal } from './ThemedModal';
 
 const CLOSE_DRAG_DISTANCE = 40;
+const MIN_BOTTOM_PADDING = 16;
 
 /** Tapping the handle, or dragging the header down, closes the sheet. */
 function SheetHeader({ title, onClose }) {
@@ -43,6 +45,7 @@ function SheetHeader({ title, onClose }) {
 /** `onClose` asks the owner to hide the sheet. `onClosed` runs once it has left the screen. */
 export function BottomSheet({ visible, title, header, footer, onClose, onClosed, children }) {
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
   return (
     <ThemedModal
       visible={visible}
@@ -54,22 +57,15 @@ export function BottomSheet({ visible, title, header, footer, onClose, onClosed,
       <ConfirmProvider>
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the home indicator, so the padding that clears it can slide under.
+          keyboardVerticalOffset={MIN_BOTTOM_PADDING - paddingBottom}
           pointerEvents="box-none"
           style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
         >
-          <View
-            className="shrink rounded-t-sheet bg-surface"
-            style={{ paddingBottom: Math.max(insets.bottom, 16) }}
-          >
+          <View className="shrink rounded-t-sheet bg-surface" style={{ paddingBottom }}>
             <SheetHeader title={title} onClose={onClose} />
             {header && <View className="px-4 pb-2">{header}</View>}
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerClassName="gap-4 px-4"
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
             {footer && <View className="gap-2.5 px-4 pt-4">{footer}</View>}
           </View>
         </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
@@ -71,13 +71,19 @@ let nextRequestId = 0;
 export function ConfirmProvider({ children }) {
   const [request, setRequest] = useState(null);
 
+  const isDialogOpen = useRef(false);
+
   const confirm = useCallback((options) => {
+    // A double tap asks twice, and iOS would not present a dialog that replaces an open one.
+    if (isDialogOpen.current) return Promise.resolve(false);
+    isDialogOpen.current = true;
     Keyboard.dismiss();
     const id = nextRequestId++;
     return new Promise((resolve) => setRequest({ id, options, resolve }));
   }, []);
 
   function resolveRequest(isConfirmed) {
+    isDialogOpen.current = false;
     setRequest(null);
     request.resolve(isConfirmed);
   }

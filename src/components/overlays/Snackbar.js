@@ -1,9 +1,11 @@
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { shadows } from '../../theme/tokens';
+import { announceText } from '../announcements';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -19,7 +21,7 @@ const TONE_ICONS = {
 /** `message` is a string, or an element that renders a string and can subscribe to the store. */
 export function showSnackbar({ durationMs = 4000, onHide, ...content }) {
   Toast.show({ type: 'snackbar', visibilityTime: durationMs, onHide, props: content });
-  AccessibilityInfo.announceForAccessibility(content.title);
+  announceText(content.title, content.message);
 }
 
 export function hideSnackbar() {
@@ -34,6 +36,8 @@ function SnackbarAction({ label, icon, primary, onPress }) {
   return (
     <Pressable
       role="button"
+      // Toast would otherwise take over a tap as soon as the finger moves by 2 points.
+      cancelable={false}
       onPress={() => {
         hideSnackbar();
         onPress();
@@ -86,12 +90,14 @@ const TOAST_CONFIG = {
 
 export function SnackbarHost() {
   const insets = useSafeAreaInsets();
+  // Toast avoids the keyboard only on iOS, and without clearing the footer pinned above it.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
     <Toast
       config={TOAST_CONFIG}
       type="snackbar"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE}
     />
   );
 }

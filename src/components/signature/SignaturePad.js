@@ -26,6 +26,16 @@ const Stroke = memo(function Stroke({ points, color }) {
   );
 });
 
+function renderPngBase64(svg) {
+  return new Promise((resolve, reject) => {
+    // Without a size, iOS exports the area that it last drew, and gives nothing if it drew none.
+    svg.toDataURL(
+      (base64) => (base64 ? resolve(base64) : reject(new Error('toDataURL returned no PNG data'))),
+      EXPORT_SIZE,
+    );
+  });
+}
+
 /** An invisible copy, cropped to the strokes and in dark ink whatever the theme. */
 function ExportCanvas({ ref, strokes }) {
   const colors = useColors();
@@ -60,7 +70,7 @@ export function SignaturePad({ ref, caption, height = 240, onChange, onDrawingCh
 
   useImperativeHandle(ref, () => ({
     clear: () => replaceStrokes([]),
-    exportPng: () => new Promise((resolve) => exportRef.current.toDataURL(resolve)),
+    exportPng: () => renderPngBase64(exportRef.current),
   }));
 
   // Android's locationX and locationY jump when the finger leaves the pad; page coordinates do not.

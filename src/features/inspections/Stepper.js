@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Text } from '../../components';
+import { IconButton, Text, useChangeAnnouncement } from '../../components';
 
 /** Calls `onStep(1)` or `onStep(-1)`, so that quick taps add up even before the next render. */
 export function Stepper({ label, value, maximum, onStep }) {
   const { t } = useTranslation('inspections');
+  useChangeAnnouncement(String(value));
   return (
     <View className="flex-row items-center rounded-control bg-inset">
       <IconButton
@@ -15,7 +16,7 @@ export function Stepper({ label, value, maximum, onStep }) {
         disabled={value <= 0}
         onPress={() => onStep(-1)}
       />
-      <Text variant="row" className="min-w-7 text-center" aria-live="polite">
+      <Text variant="row" className="min-w-7 text-center">
         {value}
       </Text>
       <IconButton

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
-import { Notice } from '../../components';
+import { announceText, Notice } from '../../components';
 import { getErrorMessage } from '../../i18n/errorMessages';
 
 const NOTICES_BY_OUTCOME = {
@@ -20,9 +19,10 @@ export function OutcomeNotice({ outcome }) {
   const message =
     outcome && (noticeProps ? t(`outcomes.${outcome}`) : getErrorMessage(outcome, 'account'));
 
+  // Notice announces an error itself.
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (noticeProps) announceText(message);
+  }, [message, noticeProps]);
 
   return message ? <Notice tone="late" {...noticeProps} message={message} /> : null;
 }

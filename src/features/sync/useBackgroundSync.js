@@ -78,7 +78,4 @@ export function useBackgroundSync() {
   }, [dispatch, isSignedIn, isForeground]);
 
   useLiveUpdates(canSync);
-
-  // The error boundary shows this failure and offers a restart.
-  if (sessionStatus === 'failed') throw new Error('The stored session or queue could not be read');
 }

@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../../test/formActions';
+import { renderWithStore } from '../../../test/renderApp';
+import { Button } from '../Button';
+import { useConfirm } from './ConfirmProvider';
+
+function DoubleRequestButton({ onSecondAnswer }) {
+  const confirm = useConfirm();
+
+  function askTwice() {
+    confirm({ title: 'First question' });
+    confirm({ title: 'Second question' }).then(onSecondAnswer);
+  }
+
+  return <Button label="Ask" onPress={askTwice} />;
+}
+
+test('a request made while a dialog is open is declined and leaves that dialog', async () => {
+  const onSecondAnswer = jest.fn();
+  await renderWithStore(<DoubleRequestButton onSecondAnswer={onSecondAnswer} />);
+
+  await pressButton('Ask');
+
+  expect(onSecondAnswer).toHaveBeenCalledWith(false);
+  expect(screen.getByText('First question')).toBeOnTheScreen();
+});
