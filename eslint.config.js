@@ -71,6 +71,18 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**', 'dev/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportExpression[source.type!="Literal"]',
+          message: 'Metro leaves this import() in the bundle, and Hermes cannot parse it.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**'],
     ignores: TEST_FILES,
     rules: {

@@ -22,9 +22,22 @@ async function renderPage(page) {
   return canvas;
 }
 
+// PDF.js is served as it is published, which spares Metro three megabytes on every build. It loads
+// through a script element: a phone's dev bundle holds this file, and Hermes cannot parse import().
+function loadPdfjs() {
+  return new Promise((resolve, reject) => {
+    const script = Object.assign(document.createElement('script'), {
+      type: 'module',
+      src: PDFJS_URL,
+      onload: () => resolve(window.pdfjsLib),
+      onerror: () => reject(new Error(`The script at ${PDFJS_URL} could not be loaded.`)),
+    });
+    document.head.append(script);
+  });
+}
+
 async function renderPages(path) {
-  // PDF.js is served as it is published, which spares Metro three megabytes on every build.
-  const pdfjs = await import(/* @metro-ignore */ PDFJS_URL);
+  const pdfjs = window.pdfjsLib ?? (await loadPdfjs());
   pdfjs.GlobalWorkerOptions.workerSrc = PDFJS_WORKER_URL;
 
   const blob = await readBlob(path);
