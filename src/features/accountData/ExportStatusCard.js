@@ -8,6 +8,7 @@ import {
   ProgressBar,
   Skeleton,
   Text,
+  useChangeAnnouncement,
   ValueRow,
 } from '../../components';
 import { formatTime, toDateString } from '../../domain/dates';
@@ -61,14 +62,15 @@ function LoadingCard() {
 export function ExportStatusCard({ phase, latestExport, progress }) {
   const { t } = useTranslation('accountData');
   const { formatDate } = useFormatters();
+  const title = phase === 'loading' ? null : t(`export.${phase}.title`);
+  useChangeAnnouncement(title);
   if (phase === 'loading') return <LoadingCard />;
 
-  const title = t(`export.${phase}.title`);
   const expiresAt = latestExport?.expiresAt;
   const expiryDate = expiresAt && formatDate(toDateString(new Date(expiresAt)), 'dayMonth');
   return (
     <Card raised className="gap-4">
-      <View aria-live="polite" className="items-center gap-1.5 pb-1">
+      <View className="items-center gap-1.5 pb-1">
         <Illustration name={ILLUSTRATIONS[phase]} width={160} />
         <Text role="heading" variant="heading" className="mt-1.5 text-center">
           {title}
