@@ -109,7 +109,7 @@ test('a bounce’s notification leads to the fix and the resend', async ({ page,
   await expect(getReceiptStatus(page, 'Sent$')).toBeVisible();
   expect((await landlord.getSentEmails()).at(-1).to).toContain('noe@example.com');
   await pressButton(page, 'Back');
-  await expect(page.getByText('Sent since')).toBeVisible();
+  await expect(page.getByText('Now sent')).toBeVisible();
   await pressButton(page, 'Back');
   await expect(page.getByText('Check Noé Perrin’s email')).toHaveCount(0);
 });

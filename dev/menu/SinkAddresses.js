@@ -15,7 +15,7 @@ export function SinkAddresses() {
       <View className="gap-2 rounded-control bg-inset p-3">
         {Object.entries(BEHAVIORS_BY_ADDRESS).map(([address, behavior]) => (
           <View key={address}>
-            <Text variant="section" selectable>
+            <Text variant="section" color="text" selectable>
               {address}
             </Text>
             <Text variant="secondary">{behavior}</Text>

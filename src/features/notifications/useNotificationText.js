@@ -6,14 +6,15 @@ import { useFormatters } from '../../hooks/useFormatters';
 export function useNotificationText({ kind, documentId, data }) {
   const { t } = useTranslation('notifications');
   const { formatCents, formatDate } = useFormatters();
+  const formatDay = (date) => formatDate(date, 'dayMonth').replace(' ', '\u00a0');
   const values = {
     names: data.tenantNames.join(', '),
     document: data.documentKind && t(`documents:kinds.${data.documentKind}`),
     number: data.number,
     email: data.email,
     amount: data.balanceCents && formatCents(data.balanceCents),
-    dueDate: data.dueDate && formatDate(data.dueDate, 'dayMonth'),
-    date: data.revisionDate && formatDate(data.revisionDate, 'dayMonth'),
+    dueDate: data.dueDate && formatDay(data.dueDate),
+    date: data.revisionDate && formatDay(data.revisionDate),
   };
   if (kind !== 'sendBlocked') {
     return {

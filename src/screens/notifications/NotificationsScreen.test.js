@@ -100,7 +100,7 @@ describe('the list', () => {
 
     await renderList([notification], { payments: [buildPayment(rentPeriod)] });
 
-    expect(screen.getByText('Paid since')).toBeOnTheScreen();
+    expect(screen.getByText('Now paid')).toBeOnTheScreen();
     expect(screen.queryByText('Record a payment')).toBeNull();
   });
 
