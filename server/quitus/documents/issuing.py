@@ -3,6 +3,8 @@
 from typing import Any
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam, select
+
 from quitus.database import db
 from quitus.documents.models import IS_LIVE_RECEIPT, Document, DocumentKind, RentDocumentKind
 from quitus.documents.numbering import allocate_document_number
@@ -11,9 +13,13 @@ from quitus.errors import ConflictError
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
 from quitus.payments.models import Payment
-from quitus.records import add_record, find_record, get_record, list_records, select_records
+from quitus.records import add_record, find_record, get_record, list_records
 from quitus.rent_periods.models import RentPeriod
 from quitus.subscriptions.service import has_active_subscription, require_active_subscription
+
+SELECT_LIVE_RECEIPT = select(Document).where(
+    Document.rent_period_id == bindparam("period_id"), IS_LIVE_RECEIPT
+)
 
 
 def issue_document(
@@ -54,7 +60,7 @@ def issue_rent_document(
     """Issue a document of `period`, or return the one with `document_id` or the live receipt."""
     existing_document = find_record(landlord, Document, document_id) if document_id else None
     if existing_document is None and kind == "receipt":
-        existing_document = find_live_receipt(landlord, period)
+        existing_document = find_live_receipt(period)
     if existing_document is not None:
         return existing_document
 
@@ -74,9 +80,8 @@ def issue_rent_document(
     )
 
 
-def find_live_receipt(landlord: Landlord, period: RentPeriod) -> Document | None:
-    statement = select_records(landlord, Document)
-    return db.session.scalar(statement.where(Document.rent_period_id == period.id, IS_LIVE_RECEIPT))
+def find_live_receipt(period: RentPeriod) -> Document | None:
+    return db.session.scalar(SELECT_LIVE_RECEIPT, {"period_id": period.id})
 
 
 def can_issue_documents(landlord: Landlord) -> bool:

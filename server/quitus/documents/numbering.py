@@ -1,6 +1,6 @@
 from datetime import date
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from quitus.database import db
 from quitus.documents.models import Document, DocumentKind
@@ -15,6 +15,11 @@ NUMBER_PREFIXES: dict[DocumentKind, str] = {
     "depositStatement": "DG",
     "overdueReminder": "RL",
 }
+COUNT_DOCUMENTS = select(func.count()).where(
+    Document.landlord_id == bindparam("landlord_id"),
+    Document.kind == bindparam("kind"),
+    Document.issued_on.between(bindparam("first_day"), bindparam("last_day")),
+)
 
 
 def allocate_document_number(landlord: Landlord, kind: DocumentKind, year: int) -> str:
@@ -23,13 +28,13 @@ def allocate_document_number(landlord: Landlord, kind: DocumentKind, year: int) 
     Documents are never deleted, so their count is the last number. Unlike a database sequence,
     it leaves no gap after a rollback.
     """
-    document_count = db.session.execute(
-        select(func.count()).where(
-            Document.landlord_id == landlord.id,
-            Document.kind == kind,
-            Document.issued_on.between(date(year, 1, 1), date(year, 12, 31)),
-        )
-    ).scalar_one()
+    parameters = {
+        "landlord_id": landlord.id,
+        "kind": kind,
+        "first_day": date(year, 1, 1),
+        "last_day": date(year, 12, 31),
+    }
+    document_count = db.session.execute(COUNT_DOCUMENTS, parameters).scalar_one()
     return format_document_number(kind, year, document_count + 1)
 
 

@@ -3,6 +3,8 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam, exists, select
+
 from quitus.database import db
 from quitus.documents.models import Document
 from quitus.errors import ConflictError, InvalidFieldError
@@ -20,16 +22,19 @@ from quitus.records import (
     delete_record,
     find_record,
     get_record,
-    has_records,
     list_records,
     update_record,
 )
 from quitus.rent_periods.corrections import recompute_lease_periods
-from quitus.rent_periods.creation import create_scheduled_periods
+from quitus.rent_periods.creation import add_periods, create_scheduled_periods
 from quitus.rent_periods.models import RentPeriod
 
 PERIOD_DEFINING_FIELDS = {"start_date", "end_date", "due_day", *TERM_FIELDS}
 NON_COLUMN_FIELDS = {"effective_date", "void_document_ids", *TERM_FIELDS}
+HAS_DOCUMENTS = select(
+    exists().where(Document.lease_id == bindparam("lease_id"))
+    | exists().where(Inspection.lease_id == bindparam("lease_id"))
+)
 
 
 def create_lease(landlord: Landlord, fields: LeaseCreate) -> Lease:
@@ -44,7 +49,9 @@ def create_lease(landlord: Landlord, fields: LeaseCreate) -> Lease:
     lease.first_month = lease.schedule.get_first_month()
     check_end_date(lease.start_date, lease.end_date)
     link_parties(landlord, lease, fields.tenant_ids)
-    advance_lease(landlord, add_record(lease))
+    update_status(landlord, lease)
+    add_record(lease)
+    add_periods(lease, lease.schedule.list_scheduled_months(landlord.get_today()))
     return lease
 
 
@@ -53,7 +60,7 @@ def update_lease(landlord: Landlord, lease: Lease, patch: LeasePatch) -> Lease:
     check_end_date(patch.start_date or lease.start_date, changes.get("end_date", lease.end_date))
     if patch.property_id not in (None, lease.property_id):
         get_record(landlord, Property, patch.property_id)
-        reject_lease_with_documents(landlord, lease)
+        reject_lease_with_documents(lease)
 
     update_record(lease, select_column_fields(changes))
     lease.terms = build_updated_terms(lease, patch)
@@ -68,12 +75,16 @@ def update_lease(landlord: Landlord, lease: Lease, patch: LeasePatch) -> Lease:
 
 def advance_lease(landlord: Landlord, lease: Lease) -> None:
     """Create the periods owed by today and set the status. Running it again changes nothing."""
-    lease.status = "ended" if lease.schedule.has_ended(landlord.get_today()) else "active"
+    update_status(landlord, lease)
     create_scheduled_periods(landlord, lease)
 
 
+def update_status(landlord: Landlord, lease: Lease) -> None:
+    lease.status = "ended" if lease.schedule.has_ended(landlord.get_today()) else "active"
+
+
 def delete_lease(landlord: Landlord, lease: Lease) -> None:
-    reject_lease_with_documents(landlord, lease)
+    reject_lease_with_documents(lease)
     periods = list_records(landlord, RentPeriod, RentPeriod.lease_id == lease.id)
     if any(period.paid_cents for period in periods):
         raise ConflictError("lease_in_use", f"Lease {lease.id} has payments")
@@ -126,11 +137,9 @@ def check_end_date(start_date: date, end_date: date | None) -> None:
         raise InvalidFieldError("endDate", "end_before_start", message)
 
 
-def reject_lease_with_documents(landlord: Landlord, lease: Lease) -> None:
-    if has_records(landlord, Document, Document.lease_id == lease.id):
-        raise ConflictError("lease_in_use", f"Lease {lease.id} has documents")
-    if has_records(landlord, Inspection, Inspection.lease_id == lease.id):
-        raise ConflictError("lease_in_use", f"Lease {lease.id} has inspections")
+def reject_lease_with_documents(lease: Lease) -> None:
+    if db.session.scalar(HAS_DOCUMENTS, {"lease_id": lease.id}):
+        raise ConflictError("lease_in_use", f"Lease {lease.id} has documents or inspections")
 
 
 def select_term_fields(values: Mapping[str, Any]) -> dict[str, Any]:

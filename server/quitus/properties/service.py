@@ -3,7 +3,7 @@ from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
 from quitus.properties.models import Property
 from quitus.properties.schemas import PropertyCreate, PropertyPatch
-from quitus.records import add_record, delete_record, find_record, has_records, update_record
+from quitus.records import add_record, delete_record, find_record, list_records, update_record
 
 
 def create_property(landlord: Landlord, fields: PropertyCreate) -> Property:
@@ -13,20 +13,25 @@ def create_property(landlord: Landlord, fields: PropertyCreate) -> Property:
 
 def update_property(landlord: Landlord, rental: Property, patch: PropertyPatch) -> Property:
     if patch.archived:
-        reject_active_lease(landlord, rental)
+        reject_active_lease(landlord, list_property_leases(landlord, rental))
     return update_record(rental, patch.get_changes())
 
 
 def delete_or_archive_property(landlord: Landlord, rental: Property) -> Property | None:
     """Return the property if past leases, and so any documents, require archiving it."""
-    reject_active_lease(landlord, rental)
-    if has_records(landlord, Lease, Lease.property_id == rental.id):
+    leases = list_property_leases(landlord, rental)
+    reject_active_lease(landlord, leases)
+    if leases:
         return update_record(rental, {"archived": True})
     delete_record(rental)
     return None
 
 
-def reject_active_lease(landlord: Landlord, rental: Property) -> None:
-    has_not_ended = Lease.end_date.is_(None) | (Lease.end_date >= landlord.get_today())
-    if has_records(landlord, Lease, Lease.property_id == rental.id, has_not_ended):
-        raise ConflictError("property_has_active_lease", f"Property {rental.id} is rented")
+def list_property_leases(landlord: Landlord, rental: Property) -> list[Lease]:
+    return list_records(landlord, Lease, Lease.property_id == rental.id)
+
+
+def reject_active_lease(landlord: Landlord, leases: list[Lease]) -> None:
+    for lease in leases:
+        if not lease.schedule.has_ended(landlord.get_today()):
+            raise ConflictError("property_has_active_lease", f"Lease {lease.id} is active")

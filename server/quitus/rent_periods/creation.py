@@ -60,7 +60,11 @@ def create_missing_periods(lease: Lease, months: Iterable[str]) -> list[RentPeri
     stored_months = set(
         db.session.scalars(select(RentPeriod.month).where(RentPeriod.lease_id == lease.id))
     )
-    periods = [build_period(lease, month) for month in months if month not in stored_months]
+    return add_periods(lease, [month for month in months if month not in stored_months])
+
+
+def add_periods(lease: Lease, months: Iterable[str]) -> list[RentPeriod]:
+    periods = [build_period(lease, month) for month in months]
     db.session.add_all(periods)
     db.session.flush()
     return periods

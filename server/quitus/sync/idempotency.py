@@ -1,4 +1,7 @@
+from typing import Any
+
 from flask import Response, request
+from sqlalchemy import bindparam, insert, select
 
 from quitus.database import db
 from quitus.errors import ApiError
@@ -6,6 +9,12 @@ from quitus.landlords.models import Landlord
 from quitus.sync.models import IdempotentReply
 
 MAX_KEY_LENGTH = 200
+
+# Every write runs these statements, so they are built once and bypass the ORM.
+SELECT_REPLY = select(IdempotentReply).where(
+    IdempotentReply.landlord_id == bindparam("landlord_id"), IdempotentReply.key == bindparam("key")
+)
+INSERT_REPLY = insert(IdempotentReply)
 
 
 def get_idempotency_key() -> str | None:
@@ -21,7 +30,8 @@ def get_request_line() -> str:
 
 
 def find_stored_response(landlord: Landlord, key: str) -> Response | None:
-    reply = db.session.get(IdempotentReply, (landlord.id, key))
+    parameters = {"landlord_id": landlord.id, "key": key}
+    reply: Any = db.session.connection().execute(SELECT_REPLY, parameters).one_or_none()
     if reply is None:
         return None
     if reply.request_line != get_request_line():
@@ -31,12 +41,11 @@ def find_stored_response(landlord: Landlord, key: str) -> Response | None:
 
 
 def store_response(landlord: Landlord, key: str, response: Response) -> None:
-    db.session.add(
-        IdempotentReply(
-            landlord_id=landlord.id,
-            key=key,
-            request_line=get_request_line(),
-            status_code=response.status_code,
-            body=response.get_data(),
-        )
-    )
+    values = {
+        "landlord_id": landlord.id,
+        "key": key,
+        "request_line": get_request_line(),
+        "status_code": response.status_code,
+        "body": response.get_data(),
+    }
+    db.session.connection().execute(INSERT_REPLY, values)

@@ -7,8 +7,9 @@ would not see their effect: change synced records through the session.
 from typing import Any, cast
 from uuid import UUID
 
-from sqlalchemy import event, update
+from sqlalchemy import bindparam, event, update
 from sqlalchemy.orm import Session, SessionTransaction
+from sqlalchemy.orm.attributes import set_committed_value
 
 from quitus.context import get_adapters
 from quitus.database import SyncedRecord, db
@@ -16,6 +17,14 @@ from quitus.errors import NotFoundError
 from quitus.landlords.models import Landlord
 from quitus.sync.collections import get_collection_name
 from quitus.sync.models import Tombstone
+
+# Every write runs this statement, so it is built once and bypasses the ORM.
+INCREMENT_VERSION = (
+    update(Landlord)
+    .where(Landlord.id == bindparam("landlord_id"))
+    .values(sync_version=Landlord.sync_version + 1)
+    .returning(Landlord.sync_version)
+)
 
 
 def lock_landlord(landlord_id: UUID) -> Landlord:
@@ -38,12 +47,10 @@ def get_allocated_versions(session: Session) -> dict[UUID, int]:
 def allocate_version(session: Session, landlord_id: UUID) -> int:
     versions = get_allocated_versions(session)
     if landlord_id not in versions:
-        versions[landlord_id] = session.execute(
-            update(Landlord)
-            .where(Landlord.id == landlord_id)
-            .values(sync_version=Landlord.sync_version + 1)
-            .returning(Landlord.sync_version)
-        ).scalar_one()
+        result = session.connection().execute(INCREMENT_VERSION, {"landlord_id": landlord_id})
+        versions[landlord_id] = result.scalar_one()
+        if landlord := session.identity_map.get(session.identity_key(Landlord, landlord_id)):
+            set_committed_value(landlord, "sync_version", versions[landlord_id])
     return versions[landlord_id]
 
 

@@ -22,7 +22,7 @@ def create_tenant(landlord: Landlord, fields: TenantCreate) -> Tenant:
 
 def update_tenant(landlord: Landlord, tenant: Tenant, patch: TenantPatch) -> Tenant:
     if patch.archived:
-        reject_active_lease(landlord, tenant)
+        reject_active_lease(landlord, tenant, list_tenant_leases(landlord, tenant))
     changes = patch.get_changes()
     if changes.get("email", tenant.email) != tenant.email:
         changes["email_suspect"] = False
@@ -31,27 +31,30 @@ def update_tenant(landlord: Landlord, tenant: Tenant, patch: TenantPatch) -> Ten
 
 def delete_or_archive_tenant(landlord: Landlord, tenant: Tenant) -> Tenant | None:
     """Return the tenant if a past lease or a document requires archiving it."""
-    reject_active_lease(landlord, tenant)
-    if is_tenant_referenced(landlord, tenant):
+    leases = list_tenant_leases(landlord, tenant)
+    reject_active_lease(landlord, tenant, leases)
+    if leases or has_documents(landlord, tenant):
         return update_record(tenant, {"archived": True})
     delete_record(tenant)
     return None
 
 
-def is_tenant_referenced(landlord: Landlord, tenant: Tenant) -> bool:
-    if has_records(landlord, Lease, contains_id(Lease.terms, tenant.id)):
-        return True
+def list_tenant_leases(landlord: Landlord, tenant: Tenant) -> list[Lease]:
+    return list_records(landlord, Lease, contains_id(Lease.terms, tenant.id))
+
+
+def has_documents(landlord: Landlord, tenant: Tenant) -> bool:
     # A document outlives a corrected term. The date bound lets an index skip the older ones.
     is_later = Document.created_at >= tenant.created_at
     return has_records(landlord, Document, is_later, contains_id(Document.tenant_ids, tenant.id))
 
 
-def reject_active_lease(landlord: Landlord, tenant: Tenant) -> None:
+def reject_active_lease(landlord: Landlord, tenant: Tenant, leases: list[Lease]) -> None:
     """Refuse if the tenant is in the current or a future term of a lease that has not ended."""
     today = landlord.get_today()
-    for lease in list_records(landlord, Lease, contains_id(Lease.terms, tenant.id)):
+    for lease in leases:
         started_count = sum(term.effective_date <= today for term in lease.terms)
         remaining_terms = lease.terms[max(started_count - 1, 0) :]
-        has_ended = lease.end_date is not None and lease.end_date < today
-        if not has_ended and any(tenant.id in term.tenant_ids for term in remaining_terms):
+        is_tenant = any(tenant.id in term.tenant_ids for term in remaining_terms)
+        if is_tenant and not lease.schedule.has_ended(today):
             raise ConflictError("tenant_has_active_lease", f"Lease {lease.id} is active")
