@@ -3,7 +3,7 @@ from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
 from quitus.records import get_record
 from quitus.rent_periods.models import RentPeriod
-from quitus.sends.service import queue_send
+from quitus.sends.service import queue_automatic_send
 
 
 def send_automatic_receipt(landlord: Landlord, period: RentPeriod) -> None:
@@ -17,4 +17,4 @@ def send_automatic_receipt(landlord: Landlord, period: RentPeriod) -> None:
     lease = get_record(landlord, Lease, period.lease_id)
     if not lease.auto_send_receipt or not can_issue_documents(landlord):
         return
-    queue_send(issue_rent_document(landlord, period, "receipt"), automatic=True)
+    queue_automatic_send(landlord, issue_rent_document(landlord, period, "receipt"))

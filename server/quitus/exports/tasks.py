@@ -7,7 +7,7 @@ from quitus.jobs.runner import Job
 
 
 def advance_next_export() -> bool:
-    return process_next_due_row(Export.due_at, advance_export, attempts=Export.attempts + 1)
+    return process_next_due_row(Export.due_at, advance_export, Export.attempts)
 
 
 JOBS = [Job("build_exports", timedelta(seconds=2), advance_next_export)]

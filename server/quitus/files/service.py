@@ -13,20 +13,20 @@ CHUNK_BYTE_COUNT = 256 * 1024
 
 
 def store_file(
-    landlord: Landlord, file_id: UUID, extension: FileExtension, source: IO[bytes]
+    landlord: Landlord, file_id: UUID | None, extension: FileExtension, source: IO[bytes]
 ) -> StoredFile:
     """Store `source` unchanged. Storing the same content again under `file_id` is harmless."""
     digest = hashlib.sha256()
     source.seek(0)
     while chunk := source.read(CHUNK_BYTE_COUNT):
         digest.update(chunk)
-    existing_file = find_record(landlord, StoredFile, file_id)
+    existing_file = find_record(landlord, StoredFile, file_id) if file_id else None
     if existing_file is not None:
         if existing_file.sha256 != digest.hexdigest():
             raise ConflictError("file_id_in_use", f"File {file_id} has different content")
         return existing_file
     stored_file = StoredFile(
-        id=file_id,
+        id=file_id or uuid4(),
         landlord_id=landlord.id,
         extension=extension,
         sha256=digest.hexdigest(),
@@ -41,9 +41,11 @@ def store_document_pdf(
     landlord: Landlord, document: Document, source: IO[bytes], file_id: UUID | None = None
 ) -> StoredFile:
     """Return the document's final PDF: the first one stored. The caller holds the lock."""
-    if document.pdf_url is None:
-        document.pdf_url = store_file(landlord, file_id or uuid4(), "pdf", source).url
-    return get_file(landlord, document.pdf_url)
+    if document.pdf_url is not None:
+        return get_file(landlord, document.pdf_url)
+    stored_file = store_file(landlord, file_id, "pdf", source)
+    document.pdf_url = stored_file.url
+    return stored_file
 
 
 def find_file(landlord: Landlord, url: str) -> StoredFile | None:

@@ -1,14 +1,24 @@
 from email.header import Header
-from email.headerregistry import Address
+from email.headerregistry import Address, BaseHeader, HeaderRegistry
 from email.message import EmailMessage
 from email.policy import SMTP
 from email.utils import format_datetime
+from functools import cache
 from uuid import UUID
 
 from quitus.context import get_now, get_settings
 
+
+class CachingHeaderRegistry(HeaderRegistry):
+    """The base class creates a new class for each header, a third of the cost of a message."""
+
+    @cache  # noqa: B019  # The only instance lives as long as the process.
+    def __getitem__(self, name: str) -> type[BaseHeader]:
+        return super().__getitem__(name)
+
+
 # 7-bit bodies pass through relays that lack the 8BITMIME extension.
-MESSAGE_POLICY = SMTP.clone(cte_type="7bit")
+MESSAGE_POLICY = SMTP.clone(cte_type="7bit", header_factory=CachingHeaderRegistry())
 ADDRESS_DELIMITERS = set('"(),:;<>@[\\]')
 
 

@@ -33,7 +33,7 @@ def notify_about_document(
             lease_id=document.lease_id,
             tenant_id=tenant_id,
             data={
-                "tenantNames": list_tenant_names(document.tenant_ids),
+                "tenantNames": document.snapshot["tenantNames"],
                 "documentKind": document.kind,
                 "number": document.number,
                 **data,

@@ -9,7 +9,6 @@ from sqlalchemy import func, select
 from quitus.database import db
 from quitus.documents.models import Document
 from quitus.landlords.models import Landlord
-from quitus.records import get_record
 from quitus.rent_periods.models import RentPeriod
 from quitus.sends.models import SendLog
 from quitus.subscriptions.service import get_subscription
@@ -28,14 +27,10 @@ class Blocker:
     tenant_id: UUID | None = None
 
 
-def find_document_blocker(landlord: Landlord, document: Document) -> Blocker | None:
+def find_document_blocker(document: Document, period: RentPeriod | None) -> Blocker | None:
     if document.voided_at is not None:
         return Blocker("document_void", f"Document {document.number} is void")
-    if (
-        document.kind in PAYMENT_REQUEST_KINDS
-        and document.rent_period_id is not None
-        and get_record(landlord, RentPeriod, document.rent_period_id).is_paid
-    ):
+    if document.kind in PAYMENT_REQUEST_KINDS and period is not None and period.is_paid:
         return Blocker("period_already_paid", f"The period of {document.number} is paid")
     return None
 
@@ -49,7 +44,14 @@ def find_recipient_blocker(tenants: Sequence[Tenant]) -> Blocker | None:
     return None
 
 
-def find_limit_blocker(landlord: Landlord) -> Blocker | None:
+def find_limit_blocker(remaining_send_count: int) -> Blocker | None:
+    if remaining_send_count <= 0:
+        return Blocker("daily_email_limit", "The account has reached its daily email limit")
+    return None
+
+
+def count_remaining_sends(landlord: Landlord) -> int:
+    """Return how many more sends the account may queue before its local midnight."""
     subscription = get_subscription(landlord)
     has_plan = subscription.active and subscription.plan in ("monthly", "yearly")
     daily_limit = DAILY_LIMIT_WITH_PLAN if has_plan else DAILY_LIMIT_WITHOUT_PLAN
@@ -57,6 +59,4 @@ def find_limit_blocker(landlord: Landlord) -> Blocker | None:
     statement = select(func.count()).where(
         SendLog.landlord_id == landlord.id, SendLog.created_at >= midnight
     )
-    if db.session.execute(statement).scalar_one() >= daily_limit:
-        return Blocker("daily_email_limit", f"The account sends {daily_limit} emails a day")
-    return None
+    return daily_limit - db.session.execute(statement).scalar_one()

@@ -9,7 +9,8 @@ from quitus.context import get_adapters
 from quitus.database import db
 from quitus.sends.bounce_address import find_bounce_token
 from quitus.sends.models import SendLog
-from quitus.sends.outcomes import lock_send, record_late_bounce
+from quitus.sends.outcomes import record_late_bounce
+from quitus.sends.records import lock_send
 
 ENVELOPE_HEADERS = ("To", "Delivered-To", "X-Original-To", "Envelope-To")
 STATUS_CONTENT_TYPE = "message/delivery-status"
@@ -36,7 +37,7 @@ def handle_returned_message(raw_message: bytes) -> bool:
     send = db.session.scalar(select(SendLog).where(SendLog.bounce_token == token))
     if send is not None:
         for email, status in list_failed_recipients(message).items():
-            record_late_bounce(lock_send(send), email, status)
+            record_late_bounce(*lock_send(send.landlord_id, send.id), email, status)
     db.session.commit()
     return True
 

@@ -1,70 +1,90 @@
 """One attempt at a claimed send. The landlord is never locked during rendering or SMTP."""
 
 import logging
+from io import BytesIO
 from uuid import UUID
 
 from quitus.context import get_adapters
 from quitus.database import db
-from quitus.documents.models import Document
-from quitus.documents.pdf import load_document_pdf
-from quitus.landlords.models import Landlord
+from quitus.documents.pdf import build_document_content, render_document_pdf
+from quitus.files.service import read_file, store_document_pdf
 from quitus.mail.mailer import MailTransportError
 from quitus.sends.blockers import find_document_blocker
 from quitus.sends.bounce_address import build_envelope_sender
-from quitus.sends.message import build_document_message
-from quitus.sends.models import SendLog
-from quitus.sends.outcomes import MAX_ATTEMPTS, Attempt, fail_send, lock_send, record_attempt
+from quitus.sends.message import DocumentEmail, build_document_message
+from quitus.sends.outcomes import MAX_ATTEMPTS, Attempt, fail_send, record_attempt
 from quitus.sends.recipients import list_tenants, list_usable_emails
+from quitus.sends.records import SendRecords, load_send_records, lock_send
 from quitus.sends.service import cancel_send
-from quitus.subscriptions.service import has_active_subscription
+from quitus.sync.versions import lock_landlord_for_write
 
 logger = logging.getLogger(__name__)
 
 
 def deliver_send(send_id: UUID) -> None:
-    send = db.session.get_one(SendLog, send_id)
-    landlord = db.session.get_one(Landlord, send.landlord_id)
-    document = db.session.get_one(Document, send.document_id)
-    if send.attempts > MAX_ATTEMPTS:
+    records = load_send_records(send_id)
+    landlord_id = records.landlord.id
+    if records.send.attempts > MAX_ATTEMPTS:
         # Only an attempt that crashed leaves the send due after its last one.
-        fail_send(lock_send(send), "The server could not prepare the email")
+        fail_send(*lock_send(landlord_id, send_id), "The server could not prepare the email")
         return
-    pdf = load_document_pdf(landlord, document)
-    if is_obsolete(landlord, document, send):
-        cancel_send(lock_send(send))
+    is_pdf_stored = records.document.pdf_url is not None
+    rendered_pdf = b"" if is_pdf_stored else render_document_pdf(records.landlord, records.document)
+
+    # The records may have changed during the rendering.
+    lock_landlord_for_write(landlord_id)
+    email = prepare_email(load_send_records(send_id), rendered_pdf)
+    if email is None:
         return
-    to_emails = list_usable_emails(list_tenants(document.tenant_ids))
-    if not to_emails:
-        fail_send(lock_send(send), "No tenant has a usable email address")
-        return
-    attempt = transmit_message(landlord, document, send, to_emails, pdf)
-    record_attempt(lock_send(send), attempt)
+    # A connection held over SMTP could be lost, and the accepted email would go unrecorded.
+    db.session.commit()
+    attempt = transmit_email(email)
+
+    send, document = lock_send(landlord_id, send_id)
+    record_attempt(send, document, attempt)
     logger.info(
         "Send attempted", extra={"send_id": send_id, "state": send.state, "attempts": send.attempts}
     )
 
 
-def is_obsolete(landlord: Landlord, document: Document, send: SendLog) -> bool:
-    is_paused = send.automatic and not has_active_subscription(landlord)
-    return is_paused or find_document_blocker(landlord, document) is not None
+def prepare_email(records: SendRecords, rendered_pdf: bytes) -> DocumentEmail | None:
+    """Return the email, or cancel or fail the send and return None. The caller holds the lock.
+
+    `rendered_pdf` becomes the document's final PDF unless one is already stored.
+    """
+    send, document, landlord, subscription, period = records
+    is_paused = send.automatic and not subscription.active
+    if is_paused or find_document_blocker(document, period) is not None:
+        cancel_send(send)
+        return None
+    to_emails = list_usable_emails(list_tenants(document.tenant_ids))
+    if not to_emails:
+        fail_send(send, document, "No tenant has a usable email address")
+        return None
+    addresses = dict.fromkeys([*to_emails, landlord.email])
+    return DocumentEmail(
+        send_id=send.id,
+        automatic=send.automatic,
+        landlord_name=landlord.full_name,
+        landlord_email=landlord.email,
+        to_emails=to_emails,
+        envelope_sender=build_envelope_sender(send.bounce_token),
+        recipients=[address for address in addresses if address not in send.accepted_emails],
+        content=build_document_content(document),
+        pdf=read_file(store_document_pdf(landlord, document, BytesIO(rendered_pdf))),
+    )
 
 
-def transmit_message(
-    landlord: Landlord, document: Document, send: SendLog, to_emails: list[str], pdf: bytes
-) -> Attempt:
-    message = build_document_message(landlord, document, send, to_emails, pdf)
-    envelope_sender = build_envelope_sender(send.bounce_token)
-    recipients = [
-        email
-        for email in dict.fromkeys([*to_emails, landlord.email])
-        if email not in send.accepted_emails
-    ]
-    if not recipients:
-        return Attempt(to_emails, recipients)
-    # A connection held over SMTP may be lost, and the email then sent again for want of a record.
-    db.session.commit()
+def transmit_email(email: DocumentEmail) -> Attempt:
+    if not email.recipients:
+        return Attempt(email.to_emails, email.recipients)
+    message = build_document_message(email)
     try:
-        refusals = get_adapters().mailer.send_message(message, envelope_sender, recipients)
+        mailer = get_adapters().mailer
+        refusals = mailer.send_message(message, email.envelope_sender, email.recipients)
     except MailTransportError as error:
-        return Attempt(to_emails, recipients, transport_error=str(error))
-    return Attempt(to_emails, recipients, refusals)
+        # Only the type is logged: the error's text can hold addresses and the bounce token.
+        cause_name = type(error.__cause__).__name__
+        logger.error("SMTP session failed with %s", cause_name, extra={"send_id": email.send_id})
+        return Attempt(email.to_emails, email.recipients, transport_error=str(error))
+    return Attempt(email.to_emails, email.recipients, refusals)

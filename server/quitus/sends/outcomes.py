@@ -1,17 +1,15 @@
-"""The state changes of a send. Call `lock_send` first."""
+"""The state changes of a send. Every caller holds the landlord's lock."""
 
 from dataclasses import dataclass, field
 from datetime import timedelta
 
 from quitus.context import get_now
-from quitus.database import db
 from quitus.documents.models import Document
 from quitus.mail.mailer import Refusal
 from quitus.mail.messages import build_message_id
 from quitus.notifications.service import notify_about_document
 from quitus.sends.models import SendLog, SendState
 from quitus.sends.recipients import list_tenants
-from quitus.sync.versions import lock_landlord
 
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=10), timedelta(hours=1))
 MAX_ATTEMPTS = len(RETRY_DELAYS) + 1
@@ -45,13 +43,7 @@ class Attempt:
         return self.transport_error or "; ".join(dict.fromkeys(replies)) or None
 
 
-def lock_send(send: SendLog) -> SendLog:
-    lock_landlord(send.landlord_id)
-    db.session.refresh(send)
-    return send
-
-
-def record_attempt(send: SendLog, attempt: Attempt) -> None:
+def record_attempt(send: SendLog, document: Document, attempt: Attempt) -> None:
     was_cancelled = send.next_attempt_at is None
     send.to_emails = list(dict.fromkeys([*attempt.to_emails, *send.bounced_emails]))
     send.accepted_emails = [*send.accepted_emails, *attempt.accepted_emails]
@@ -62,7 +54,7 @@ def record_attempt(send: SendLog, attempt: Attempt) -> None:
         send.provider_message_id = build_message_id(send.id)
     for email, refusal in attempt.refusals.items():
         if refusal.is_permanent:
-            record_bounce(send, email)
+            record_bounce(send, document, email)
 
     can_retry = send.attempts < MAX_ATTEMPTS and not was_cancelled
     send.next_attempt_at = None
@@ -70,32 +62,31 @@ def record_attempt(send: SendLog, attempt: Attempt) -> None:
         send.next_attempt_at = get_now() + RETRY_DELAYS[send.attempts - 1]
     # The state describes the tenants: the landlord's copy is retried without affecting it.
     if not set(attempt.deferred_emails) & set(attempt.to_emails):
-        change_state(send, "bounced" if send.bounced_emails else "sent")
+        change_state(send, document, "bounced" if send.bounced_emails else "sent")
     elif not can_retry and not was_cancelled:
-        change_state(send, "failed")
+        change_state(send, document, "failed")
 
 
-def record_late_bounce(send: SendLog, email: str, status: str) -> None:
-    if record_bounce(send, email):
+def record_late_bounce(send: SendLog, document: Document, email: str, status: str) -> None:
+    if record_bounce(send, document, email):
         send.last_error = clean_error(status)
         if send.state == "sent":
             send.state = "bounced"
 
 
-def fail_send(send: SendLog, error: str) -> None:
+def fail_send(send: SendLog, document: Document, error: str) -> None:
     send.next_attempt_at = None
     send.attempts = min(send.attempts, MAX_ATTEMPTS)
     if send.state == "queued":
         send.last_error = error
-        change_state(send, "failed")
+        change_state(send, document, "failed")
 
 
-def record_bounce(send: SendLog, email: str) -> bool:
+def record_bounce(send: SendLog, document: Document, email: str) -> bool:
     """Flag the tenants who still have `email`. Return False if it is known or not a tenant's."""
     if email not in send.to_emails or email in send.bounced_emails:
         return False
     send.bounced_emails = [*send.bounced_emails, email]
-    document = db.session.get_one(Document, send.document_id)
     tenants = [tenant for tenant in list_tenants(document.tenant_ids) if tenant.email == email]
     for tenant in tenants:
         tenant.email_suspect = True
@@ -103,11 +94,10 @@ def record_bounce(send: SendLog, email: str) -> bool:
     return True
 
 
-def change_state(send: SendLog, state: SendState) -> None:
+def change_state(send: SendLog, document: Document, state: SendState) -> None:
     if send.state == state:
         return
     send.state = state
-    document = db.session.get_one(Document, send.document_id)
     if state == "failed":
         notify_about_document("sendFailed", document)
     elif state == "sent" and send.automatic:

@@ -11,8 +11,14 @@ from quitus.documents.models import Document
 from quitus.errors import ConflictError
 from quitus.landlords.models import Landlord
 from quitus.notifications.service import notify_about_document
-from quitus.records import add_record, find_record, list_records
-from quitus.sends.blockers import find_document_blocker, find_limit_blocker, find_recipient_blocker
+from quitus.records import add_record, find_record, get_record, list_records
+from quitus.rent_periods.models import RentPeriod
+from quitus.sends.blockers import (
+    count_remaining_sends,
+    find_document_blocker,
+    find_limit_blocker,
+    find_recipient_blocker,
+)
 from quitus.sends.models import SendLog
 from quitus.sends.recipients import list_tenants, list_usable_emails
 from quitus.sends.schemas import SendRequest
@@ -24,14 +30,16 @@ def request_send(landlord: Landlord, document: Document, request: SendRequest) -
     repeated_send = find_record(landlord, SendLog, request.id) if request.id else None
     if repeated_send is not None:
         return repeated_send
-    tenants = list_tenants(document.tenant_ids)
     last_send = find_last_send(landlord, document)
     if last_send is not None and not request.resend and document.voided_at is None:
         return last_send
+    tenants = list_tenants(document.tenant_ids)
+    period_id = document.rent_period_id
+    period = get_record(landlord, RentPeriod, period_id) if period_id else None
     blocker = (
-        find_document_blocker(landlord, document)
+        find_document_blocker(document, period)
         or find_recipient_blocker(tenants)
-        or find_limit_blocker(landlord)
+        or find_limit_blocker(count_remaining_sends(landlord))
     )
     if blocker is not None:
         raise ConflictError(blocker.code, blocker.message)
@@ -41,15 +49,14 @@ def request_send(landlord: Landlord, document: Document, request: SendRequest) -
     return add_record(send)
 
 
-def queue_send(document: Document, *, automatic: bool) -> SendLog | None:
-    """Queue a send, or notify the landlord of what blocks it and return None."""
-    landlord = db.session.get_one(Landlord, document.landlord_id)
+def queue_automatic_send(landlord: Landlord, document: Document) -> None:
+    """Queue a send, or notify the landlord of what blocks it."""
     tenants = list_tenants(document.tenant_ids)
-    blocker = find_recipient_blocker(tenants) or find_limit_blocker(landlord)
+    blocker = find_recipient_blocker(tenants) or find_limit_blocker(count_remaining_sends(landlord))
     if blocker is not None:
         notify_about_document("sendBlocked", document, blocker.tenant_id, reason=blocker.code)
-        return None
-    return add_record(build_send(document, tenants, uuid4(), automatic=automatic))
+        return
+    add_record(build_send(document, tenants, uuid4(), automatic=True))
 
 
 def cancel_queued_sends(document_ids: Collection[UUID]) -> None:

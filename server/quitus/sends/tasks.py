@@ -8,10 +8,7 @@ from quitus.sends.models import SendLog
 
 
 def deliver_next_send() -> bool:
-    # The claim counts the attempt, so that a send which crashes its worker eventually fails.
-    return process_next_due_row(
-        SendLog.next_attempt_at, deliver_send, attempts=SendLog.attempts + 1
-    )
+    return process_next_due_row(SendLog.next_attempt_at, deliver_send, SendLog.attempts)
 
 
 JOBS = [

@@ -40,6 +40,11 @@ def lock_landlord(landlord_id: UUID) -> Landlord:
     return landlord
 
 
+def lock_landlord_for_write(landlord_id: UUID) -> None:
+    """Take the same lock as `lock_landlord` by allocating the version, which saves a statement."""
+    allocate_version(db.session(), landlord_id)
+
+
 def get_allocated_versions(session: Session) -> dict[UUID, int]:
     return cast(dict[UUID, int], session.info.setdefault("allocated_versions", {}))
 

@@ -129,7 +129,7 @@ def test_send_survives_a_mail_server_outage(
 
 def test_abandoned_claim_is_taken_over_after_its_timeout(api: RentApi, clock: FrozenClock) -> None:
     send = post_send(api, create_receipt(api)).json
-    claim_due_row(SendLog.next_attempt_at, {})
+    claim_due_row(SendLog.next_attempt_at, SendLog.attempts)
 
     run_jobs_at(clock, "2027-04-02T08:09Z")
     state_before_timeout = reload_send(api, send)["state"]
