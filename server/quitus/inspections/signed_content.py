@@ -202,7 +202,6 @@ class SignedContent(SignedSchema):
         expected_flags = (self.kind == "exit", self.format == "paper", self.format == "addendum")
         if (self.is_exit, self.is_paper, self.is_addendum) != expected_flags:
             raise ValueError("isExit, isPaper and isAddendum must follow from kind and format")
-        check_presence_flag(self.is_exit or self.is_addendum, self.entry)
         if self.tenant_names != [tenant.full_name for tenant in self.tenants]:
             raise ValueError("tenantNames must be the fullName of each of tenants")
         return self
