@@ -88,7 +88,12 @@ function getPeriodTenantIds(lease, month) {
   return [...new Set(splitPeriod(lease, month, 'tenantIds').flatMap((run) => run.value))];
 }
 
-/** Returns the record that the server creates for a saved lease and month, or null outside it. */
+/**
+ * Returns the record that the server creates for a saved lease and month, or null outside it.
+ *
+ * @param {import('../api/types').Lease} lease
+ * @param {string} month
+ */
 export function buildRentPeriodRecord(lease, month) {
   const period = buildRentPeriod(lease, month);
   if (!period) return null;
@@ -117,7 +122,13 @@ export function hasAmounts({ totalCents, paidCents, adjustments }) {
   return totalCents > 0 || paidCents > 0 || adjustments.length > 0;
 }
 
-/** Adds paidCents, balanceCents (left to pay), excessCents (to refund) and status to period. */
+/**
+ * Adds paidCents, balanceCents (left to pay), excessCents (to refund) and status to period.
+ *
+ * @param {import('../api/types').RentPeriod} period
+ * @param {import('../api/types').Payment[]} payments
+ * @param {string} today
+ */
 export function applyPayments(period, payments, today) {
   const paidCents = sumCents(payments, 'amountCents');
   const paidPeriod = {

@@ -27,7 +27,11 @@ function escapeStrings(value) {
   return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, escapeStrings(item)]));
 }
 
-/** Renders a document record to HTML, with images still referenced by file URL. */
+/**
+ * Renders a document record to HTML, with images still referenced by file URL.
+ *
+ * @param {import('../api/types').Document} document
+ */
 export function renderHtml({ kind, number, issuedOn, voidedAt, snapshot }) {
   const engine = getEngine(snapshot.language);
   // The two Liquid engines auto-escape `capture` differently, so the data is escaped up front.

@@ -3,6 +3,7 @@ import { ApiError, NETWORK_UNREACHABLE } from '../api/ApiError';
 import { getAccountRuntime } from './runtime';
 import { pullApplied } from './syncSlice';
 
+/** @returns {Promise<import('../api/types').SyncPage[]>} */
 async function fetchPages(api, since, signal) {
   const pages = [];
   do {

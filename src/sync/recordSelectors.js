@@ -137,10 +137,12 @@ export function selectRecordsBy(state, collection, field, value) {
   return indexSelectors[field](state, value);
 }
 
+/** @returns {import('../api/types').Landlord | undefined} */
 export function selectLandlord(state) {
   return selectRecord(state, 'landlords', state.sync.landlordId);
 }
 
+/** @returns {import('../api/types').Subscription | undefined} */
 export function selectSubscription(state) {
   return selectRecord(state, 'subscriptions', state.sync.landlordId);
 }
