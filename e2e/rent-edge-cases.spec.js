@@ -52,13 +52,13 @@ test('an offline swipe on a lease deleted elsewhere can be discarded', async ({
   app,
   landlord,
 }) => {
-  const { lease } = await landlord.createRental();
+  const { lease } = await landlord.createRental({ lease: { dueDay: 1, noticeLeadDays: 15 } });
   await app.open(landlord);
   await app.goOffline();
   await landlord.api.delete(`/leases/${lease.id}`);
   // May's period exists only on the phone, so the swipe creates it.
-  await app.setClock('2027-05-02T10:00:00Z');
-  await dragRight(getRentRow(page, /Léa Fontaine.*Due/));
+  await app.setClock('2027-04-16T10:00:00Z');
+  await dragRight(getRentRow(page, /Léa Fontaine.*Upcoming/));
 
   await app.goOnline();
   await pressButton(page, '1 change needs your attention');

@@ -11,5 +11,4 @@ export { sendDocument } from './sending';
 export { SendStateChip } from './SendStateChip';
 export { useDocumentGate } from './useDocumentGate';
 export { useSendDocument } from './useSendDocument';
-export { useShareDocument } from './useShareDocument';
 export { buildVoidChanges, voidDocument } from './voiding';

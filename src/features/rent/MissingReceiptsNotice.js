@@ -56,10 +56,11 @@ export function MissingReceiptsNotice({ leaseId }) {
   if (recentPeriods.length === 0) return null;
 
   const count = recentPeriods.length;
+  const hasOlderPeriods = allPeriods.length > count;
   const months = recentPeriods.map(({ month }) => formatMonth(month)).join(', ');
   const actions = [
     { label: t('missingReceipts.action', { count }), onPress: () => issueReceipts(recentPeriods) },
-    allPeriods.length > count && {
+    hasOlderPeriods && {
       label: t('missingReceipts.allAction', { monthCount: allPeriods.length }),
       onPress: () => issueReceipts(allPeriods),
     },
@@ -67,8 +68,10 @@ export function MissingReceiptsNotice({ leaseId }) {
   return (
     <Notice
       icon="receipt-text-check-outline"
-      title={t('missingReceipts.title', { count })}
-      message={t('missingReceipts.message', { months })}
+      title={t('missingReceipts.title', { count: allPeriods.length })}
+      message={t(hasOlderPeriods ? 'missingReceipts.latest' : 'missingReceipts.message', {
+        months,
+      })}
       actions={actions.filter(Boolean)}
     />
   );

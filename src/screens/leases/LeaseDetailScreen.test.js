@@ -97,7 +97,7 @@ describe('with five earlier months added as paid', () => {
   test('generates the older receipts on request', async () => {
     const { store } = await renderEarlierMonths();
 
-    await pressButton('Include older months (5)');
+    await pressButton('Generate all 5');
 
     expect(listReceiptMonths(store)).toHaveLength(5);
   });

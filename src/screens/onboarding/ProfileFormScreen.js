@@ -7,6 +7,7 @@ import { ProfileFields } from '../../features/profile/ProfileFields';
 import { SignatureField } from '../../features/profile/SignatureField';
 import { useProfileForm } from '../../features/profile/useProfileForm';
 import { LoadFallback } from '../../features/records/LoadFallback';
+import { RejectedNotice } from '../../features/sync/RejectedNotice';
 import { selectLandlord } from '../../sync';
 
 function ProfileForm({ landlord }) {
@@ -25,6 +26,7 @@ function ProfileForm({ landlord }) {
       <FormCard raised>
         <ProfileFields />
       </FormCard>
+      <RejectedNotice recordId={landlord.id} />
       <SignatureField />
       <FormCard>
         <TextField

@@ -5,6 +5,7 @@ import { FormCard, FormScreen, MissingRecordScreen, Text } from '../../component
 import { PropertyFields } from '../../features/properties';
 import { PropertyExtraFields } from '../../features/properties/PropertyExtraFields';
 import { usePropertyForm } from '../../features/properties/usePropertyForm';
+import { RejectedNotice } from '../../features/sync/RejectedNotice';
 import { selectRecord } from '../../sync';
 
 export function PropertyFormScreen({ navigation, route }) {
@@ -30,6 +31,7 @@ export function PropertyFormScreen({ navigation, route }) {
       <FormCard raised>
         <PropertyFields />
       </FormCard>
+      <RejectedNotice recordId={propertyId} />
       <PropertyExtraFields />
       {property && (
         <Text variant="secondary" className="px-4 pt-1 text-center">

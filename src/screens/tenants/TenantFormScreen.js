@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { FormCard, FormScreen, MissingRecordScreen, Text } from '../../components';
+import { RejectedNotice } from '../../features/sync/RejectedNotice';
 import { TenantFields } from '../../features/tenants';
 import { useTenantForm } from '../../features/tenants/useTenantForm';
 import { selectRecord } from '../../sync';
@@ -29,6 +30,7 @@ export function TenantFormScreen({ navigation, route }) {
       <FormCard raised>
         <TenantFields />
       </FormCard>
+      <RejectedNotice recordId={tenantId} />
       {tenant && (
         <Text variant="secondary" className="px-4 pt-1 text-center">
           {t('records:editNote')}
