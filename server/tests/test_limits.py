@@ -140,6 +140,19 @@ def test_sixth_code_of_an_hour_is_refused(api: RentApi) -> None:
     assert statuses == [204, 204, 204, 204, 204, 429]
 
 
+def test_sixth_guess_of_a_code_is_refused(api: RentApi) -> None:
+    body = {"email": "guesses@example.com"}
+    api.client.post("/auth/code/request", json=body)
+    emails = get_json(api.client.get("/dev/emails"))["items"]
+    [code] = [email["subject"][:6] for email in emails if body["email"] in email["to"]]
+    for _ in range(5):
+        api.client.post("/auth/code/verify", json=body | {"code": "wrong"})
+
+    response = api.client.post("/auth/code/verify", json=body | {"code": code})
+
+    assert get_error(response) == (400, "invalid_code")
+
+
 def test_list_of_invalid_items_gives_one_error(api: RentApi) -> None:
     response = api.patch_lease({"id": generate_id()}, voidDocumentIds=[0] * 600_000)
 

@@ -1,7 +1,12 @@
+from uuid import UUID, uuid4
+
 import pytest
 
+from quitus.database import db
+from quitus.documents.models import Document
 from quitus.jobs.runner import run_due_jobs
 from quitus.landlords.models import Landlord
+from quitus.sends.service import build_send
 from tests.factories import subscribe_landlord
 from tests.rent_api import RentApi, extract_pdf_text, get_error
 from tests.sending.helpers import (
@@ -163,3 +168,14 @@ def test_plan_lifts_the_trial_limit(
     subscribe_landlord(landlord)
 
     assert post_send(api, create_receipt(api)).status_code == 200
+
+
+def test_plan_raises_the_daily_limit_to_1000(api: RentApi, landlord: Landlord) -> None:
+    subscribe_landlord(landlord)
+    receipt = create_receipt(api)
+    document = db.session.get_one(Document, UUID(receipt["id"]))
+    db.session.add_all(build_send(document, [], uuid4(), automatic=False) for _ in range(999))
+
+    statuses = [post_send(api, receipt, resend=True).status_code for _ in range(2)]
+
+    assert statuses == [200, 409]
