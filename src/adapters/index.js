@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { billing } from './billing';
 import { camera } from './camera';
 import { crypto } from './crypto';
@@ -16,13 +14,14 @@ import { push } from './push';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { signInBrowser } from './signInBrowser';
+import { createStorage } from './storage';
 
 /** Builds the adapters of an iOS or Android device. */
 export function createDeviceAdapters({ apiUrl }) {
   return {
     config: { apiUrl },
     clock: { now: () => new Date() },
-    storage: AsyncStorage,
+    storage: createStorage(),
     billing,
     camera,
     crypto,
