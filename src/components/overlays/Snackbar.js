@@ -7,10 +7,11 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import { shadows } from '../../theme/tokens';
 import { announceText } from '../announcements';
 import { Icon } from '../Icon';
+import { useFocusedFooterHeight } from '../scaffold/footerHeight';
 import { Text } from '../Text';
 
-// Clears the tab bar and a pinned footer.
-const BOTTOM_CLEARANCE = 72;
+const TAB_BAR_HEIGHT = 58;
+const BOTTOM_MARGIN = 14;
 
 const TONE_ICONS = {
   success: { name: 'check-circle', color: 'inverse-success' },
@@ -92,12 +93,13 @@ export function SnackbarHost() {
   const insets = useSafeAreaInsets();
   // Toast avoids the keyboard only on iOS, and without clearing the footer pinned above it.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const barHeight = Math.max(useFocusedFooterHeight(), TAB_BAR_HEIGHT);
   return (
     <Toast
       config={TOAST_CONFIG}
       type="snackbar"
       position="bottom"
-      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + barHeight + BOTTOM_MARGIN}
     />
   );
 }

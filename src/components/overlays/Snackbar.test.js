@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast from 'react-native-toast-message';
 
-import { renderWithStore } from '../../../test/renderApp';
+import { renderApp, renderWithStore } from '../../../test/renderApp';
 import { showSnackbar } from './Snackbar';
 
 test('an action keeps the touch when the finger moves during the tap', async () => {
@@ -12,6 +12,14 @@ test('an action keeps the touch when the finger moves during the tap', async () 
   const { onResponderTerminationRequest } = screen.getByRole('button', { name: 'Undo' }).props;
 
   expect(onResponderTerminationRequest()).toBe(false);
+});
+
+test('the snackbar clears the footer of the focused screen', async () => {
+  await renderApp({ route: ['TenantForm'] });
+
+  fireEvent(screen.getByTestId('footer'), 'layout', { nativeEvent: { layout: { height: 130 } } });
+
+  expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBe(144);
 });
 
 test('the snackbar clears an open keyboard and the footer above it', async () => {
