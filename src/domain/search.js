@@ -2,7 +2,7 @@
 export const MIN_SEARCHABLE_COUNT = 8;
 
 /** Removes case, accents and ligatures, and turns apostrophes and dashes into spaces. */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -21,9 +21,9 @@ export function matchesSearch(query, texts) {
   return normalizedQuery.split(' ').every((word) => searchedText.includes(word));
 }
 
-const collator = new Intl.Collator('fr', { sensitivity: 'base' });
+const collator = new Intl.Collator('fr', { sensitivity: 'base', numeric: true });
 
-/** Returns a copy of records in alphabetical order of getText(record). */
+/** Returns a copy of records in alphabetical order of getText(record), with 2 before 10. */
 export function sortByText(records, getText) {
   return [...records].sort((first, second) => collator.compare(getText(first), getText(second)));
 }

@@ -32,3 +32,7 @@ test('sorting ignores case and accents', () => {
     'Zoé',
   ]);
 });
+
+test('sorting compares numbers by value', () => {
+  expect(sortByText(['Lot 10', 'Lot 2'], (label) => label)).toEqual(['Lot 2', 'Lot 10']);
+});

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { FormSheet, PickerInput, useField } from '../../../components';
-import { selectRecords } from '../../../sync';
 import { formatAddressLine, getPropertyIcon, PropertyFields } from '../../properties';
+import { selectSortedProperties } from '../../properties/selectors';
 import { usePropertyForm } from '../../properties/usePropertyForm';
 import { RecordPicker } from './RecordPicker';
 
@@ -35,11 +35,8 @@ function toOption({ id, label, address, type }) {
 export function PropertyField({ disabled = false }) {
   const { t } = useTranslation('leases');
   const { value: propertyId, error, onChange } = useField('propertyId');
-  const properties = useSelector((state) => selectRecords(state, 'properties'));
-  const options = properties
-    .filter((property) => !property.archived)
-    .map(toOption)
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const properties = useSelector(selectSortedProperties);
+  const options = properties.filter((property) => !property.archived).map(toOption);
 
   return (
     <RecordPicker

@@ -14,9 +14,8 @@ import {
 } from '../../../components';
 import { MAX_TENANT_COUNT } from '../../../domain/leases';
 import { getTenantInitials, getTenantName } from '../../../domain/tenants';
-import { selectRecords } from '../../../sync';
 import { TenantFields } from '../../tenants';
-import { selectTenants } from '../../tenants/selectors';
+import { selectSortedTenants, selectTenants } from '../../tenants/selectors';
 import { useTenantForm } from '../../tenants/useTenantForm';
 import { RecordPicker } from './RecordPicker';
 
@@ -57,15 +56,14 @@ export function TenantsField() {
   const selectedTenants = useSelector((state) => selectTenants(state, value), shallowEqual);
   // Leaves out a tenant whom another phone deleted, so that the next edit drops that id.
   const tenantIds = selectedTenants.map((tenant) => tenant.id);
-  const options = useSelector((state) => selectRecords(state, 'tenants'))
+  const options = useSelector(selectSortedTenants)
     .filter((tenant) => !tenant.archived && !tenantIds.includes(tenant.id))
     .map((tenant) => ({
       value: tenant.id,
       label: getTenantName(tenant),
       description: tenant.email,
       icon: 'account-outline',
-    }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    }));
   const isFull = tenantIds.length >= MAX_TENANT_COUNT;
 
   return (
