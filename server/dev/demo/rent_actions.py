@@ -39,7 +39,8 @@ def send_notice(landlord: Landlord, period: RentPeriod) -> SendLog:
 
 def send_bouncing_notice(landlord: Landlord, period: RentPeriod) -> None:
     send = send_notice(landlord, period)
-    record_late_bounce(send, send.to_emails[0], "5.1.1 Mailbox unavailable")
+    notice = get_record(landlord, Document, send.document_id)
+    record_late_bounce(send, notice, send.to_emails[0], "5.1.1 Mailbox unavailable")
 
 
 def record_transfer(landlord: Landlord, period: RentPeriod, amount_cents: int) -> Payment:
