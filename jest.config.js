@@ -54,7 +54,7 @@ module.exports = {
       ...nativeConfig,
       displayName: 'android',
       preset: 'jest-expo/android',
-      testMatch: ['<rootDir>/src/adapters/**/*.test.js', '<rootDir>/test/productionEntry.test.js'],
+      testMatch: ['<rootDir>/src/adapters/**/*.test.js', '<rootDir>/test/*.test.js'],
       testPathIgnorePatterns: ['\\.ios\\.test\\.js$'],
     },
   ],
