@@ -51,6 +51,12 @@ test.describe('a signing rejected for a missing tenant', () => {
       effectiveDate: lease.startDate,
     });
 
+  test('still names only the tenant who signed', async ({ app, flow }) => {
+    await app.synchronize();
+
+    await expect(flow.getText(/^Léa Fontaine · 3/)).toBeVisible();
+  });
+
   test('is accepted once the lease is corrected', async ({ landlord, flow }) => {
     await restoreTenants(landlord);
 

@@ -7,6 +7,8 @@ import { useTypedText } from './useTypedText';
 
 // The input cuts pasted text at `maxLength`, so the count appears from this fraction of it.
 const COUNTER_THRESHOLD = 0.9;
+// A longer text scrolls, so that the caret stays above the keyboard.
+const INPUT_STYLE = { maxHeight: 180 };
 
 /** A multi-line input that calls `onSave` on each keystroke. */
 export function DraftInput({
@@ -25,5 +27,5 @@ export function DraftInput({
       ? t('characterCount', { length: formatNumber(length), maxLength: formatNumber(maxLength) })
       : hint;
 
-  return <Input multiline maxLength={maxLength} hint={shownHint} {...textProps} {...inputProps} />;
+  return <Input multiline maxLength={maxLength} hint={shownHint} style={INPUT_STYLE} {...textProps} {...inputProps} />;
 }

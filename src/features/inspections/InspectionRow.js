@@ -11,6 +11,7 @@ import { joinDetails } from '../../domain/text';
 import { ICON_BY_REPORT_TYPE } from './appearance';
 import { isSigned, selectTenantSummary } from './selectors';
 import { StatusChip } from './StatusChip';
+import { useHasWideRows } from './useHasWideRows';
 import { useInlineDate } from './useInlineDate';
 
 function DraftProgress({ inspection }) {
@@ -37,6 +38,8 @@ export const InspectionRow = memo(function InspectionRow({ inspection }) {
   const formatDate = useInlineDate();
   const tenantSummary = useSelector((state) => selectTenantSummary(state, inspection));
   const reportType = getReportType(inspection);
+  const isChipTrailing = useHasWideRows();
+  const chip = <StatusChip inspection={inspection} />;
 
   return (
     <Row
@@ -48,9 +51,10 @@ export const InspectionRow = memo(function InspectionRow({ inspection }) {
             {joinDetails([tenantSummary, formatDate(inspection.date, 'medium')])}
           </Text>
           {!isSigned(inspection) && <DraftProgress inspection={inspection} />}
+          {!isChipTrailing && <View className="mt-1 items-start">{chip}</View>}
         </View>
       }
-      trailing={<StatusChip inspection={inspection} />}
+      trailing={isChipTrailing && chip}
       onPress={() => navigation.navigate('InspectionEditor', { inspectionId: inspection.id })}
     />
   );

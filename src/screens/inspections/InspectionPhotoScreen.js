@@ -8,6 +8,31 @@ import { removePhoto } from '../../domain/inspections/photos';
 import { ZoomablePhoto } from '../../features/inspections/photos/ZoomablePhoto';
 import { useDraftEdit } from '../../features/inspections/useDraftEdit';
 
+function Pager({ index, count, onStep }) {
+  const { t } = useTranslation('inspections');
+  return (
+      <View className="flex-row items-center justify-center gap-6 p-2">
+        <IconButton
+          icon="chevron-left"
+          color="white"
+          label={t('photos.previous')}
+          disabled={index === 0}
+          onPress={() => onStep(-1)}
+        />
+        <Text color="white">
+          {t('photos.position', { number: index + 1, total: count })}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          color="white"
+          label={t('photos.next')}
+          disabled={index === count - 1}
+          onPress={() => onStep(1)}
+        />
+      </View>
+);
+}
+
 /** Shows `photoUrls` full screen. With an `inspectionId` and a `target`, they can be deleted. */
 export function InspectionPhotoScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('inspections');
@@ -63,25 +88,7 @@ export function InspectionPhotoScreen({ navigation, route: { params } }) {
         label={t('photos.open', { title, number: index + 1 })}
         onSwipe={stepPhoto}
       />
-      <View className="flex-row items-center justify-center gap-6 p-2">
-        <IconButton
-          icon="chevron-left"
-          color="white"
-          label={t('photos.previous')}
-          disabled={index === 0}
-          onPress={() => stepPhoto(-1)}
-        />
-        <Text color="white">
-          {t('photos.position', { number: index + 1, total: photoUrls.length })}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          color="white"
-          label={t('photos.next')}
-          disabled={index === lastIndex}
-          onPress={() => stepPhoto(1)}
-        />
-      </View>
+{photoUrls.length > 1 && <Pager index={index} count={photoUrls.length} onStep={stepPhoto} />}
     </View>
   );
 }

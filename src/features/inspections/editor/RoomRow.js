@@ -1,14 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip, IconButton, Row, Text } from '../../../components';
 import { getRoomProgress } from '../../../domain/inspections/progress';
 import { joinDetails } from '../../../domain/text';
 import { ICON_BY_ROOM_TYPE } from '../appearance';
-
-// Below this width, in points of text, the chip goes under the name instead of squeezing it.
-const MIN_WIDTH_FOR_TRAILING_CHIP = 360;
+import { useHasWideRows } from '../useHasWideRows';
 
 function RoomChip({ isDone, worseCount }) {
   const { t } = useTranslation('inspections');
@@ -22,8 +20,7 @@ export const RoomRow = memo(function RoomRow({ room, onOpen, onOpenMenu }) {
   const { t } = useTranslation('inspections');
   const { itemCount, checkedCount, worseCount, photoCount } = getRoomProgress(room);
   const isComplete = checkedCount === itemCount;
-  const { width, fontScale } = useWindowDimensions();
-  const isChipTrailing = width / fontScale >= MIN_WIDTH_FOR_TRAILING_CHIP;
+  const isChipTrailing = useHasWideRows();
   const chip = <RoomChip isDone={isComplete && itemCount > 0} worseCount={worseCount} />;
 
   return (

@@ -64,7 +64,7 @@ export function RoomsSection({ rooms, editDraft, onOpenRoom }) {
       <ActionMenu
         visible={typeSheet.visible}
         title={t('room.add')}
-        actions={['other', ...presetTypes].map(buildTypeAction)}
+        actions={[...presetTypes, 'other'].map(buildTypeAction)}
         onClose={typeSheet.close}
       />
       <RoomMenu sheet={menuSheet} nameSheet={nameSheet} rooms={rooms} editDraft={editDraft} />

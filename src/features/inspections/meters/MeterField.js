@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Input, Text } from '../../../components';
+import { FieldFrame, Input } from '../../../components';
 import { setMeterReading } from '../../../domain/inspections/edits';
 import { getPhotoUrls } from '../../../domain/inspections/photos';
 import {
@@ -30,18 +30,18 @@ export function MeterField({ inspection, kind, entryReading, autoFocus, editDraf
     textProps.value.trim() !== '' && parseMeterReading(textProps.value, unit) === null;
 
   return (
-    <View className="gap-1.5">
-      <View className="flex-row items-end gap-2.5">
-        <View className="flex-1">
-          <Input
-            {...textProps}
-            label={label}
-            suffix={unit}
-            inputMode="decimal"
-            maxLength={20}
-            autoFocus={autoFocus}
-          />
-        </View>
+    <FieldFrame label={label}>
+      <View className="flex-row items-start gap-2.5">
+        <Input
+          {...textProps}
+          className="flex-1"
+          aria-label={label}
+          error={isInvalid ? t('meters.invalid') : undefined}
+          suffix={unit}
+          inputMode="decimal"
+          maxLength={20}
+          autoFocus={autoFocus}
+        />
         <EditablePhotoStrip
           inspectionId={inspection.id}
           target={target}
@@ -52,12 +52,7 @@ export function MeterField({ inspection, kind, entryReading, autoFocus, editDraf
           onAdd={photoImport.chooseSource}
         />
       </View>
-      {isInvalid && (
-        <Text variant="secondary" color="late" role="alert">
-          {t('meters.invalid')}
-        </Text>
-      )}
       <MeterComparison reading={reading} entryReading={entryReading} unit={unit} />
-    </View>
+    </FieldFrame>
   );
 }

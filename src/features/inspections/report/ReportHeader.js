@@ -41,6 +41,7 @@ export function ReportHeader({ content }) {
   const { t } = useTranslation('inspections');
   const { formatDate } = useFormatters();
   const { landlord, property, entry, meters, keys, changes, forwardingAddress } = content;
+  const roomPhotos = content.rooms.flatMap((room) => room.photos);
 
   return (
     <>
@@ -51,7 +52,7 @@ export function ReportHeader({ content }) {
             {changes.map((change, index) => (
               <ReportItem
                 key={index}
-                item={change}
+                item={change} photos={roomPhotos}
                 title={joinDetails([change.roomName, change.name])}
               />
             ))}

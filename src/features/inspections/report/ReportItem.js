@@ -14,8 +14,8 @@ function ConditionChip({ condition, isWorse }) {
   return <Chip tone={TONE_BY_CONDITION[condition]} icon="circle-medium" label={label} />;
 }
 
-/** One item of the signed content. `photos` are those of its room. */
-export function ReportItem({ item, title = item.name, photos = [] }) {
+/** One item of the signed content. `photos` must include those of the item. */
+export function ReportItem({ item, title = item.name, photos }) {
   const itemPhotos = photos.filter((photo) => item.photoNumbers.includes(photo.number));
   const entryUrls = itemPhotos.filter((photo) => photo.isEntry).map((photo) => photo.url);
   const ownUrls = itemPhotos.filter((photo) => !photo.isEntry).map((photo) => photo.url);

@@ -21,8 +21,8 @@ import { joinDetails } from '../../../domain/text';
 import { useSheet } from '../useSheet';
 import { RepresentativeSheet } from './RepresentativeSheet';
 
-// The pad captures drags, so on a short phone it shrinks to keep the checkbox in view.
-const MIN_HEIGHT_FOR_TALL_PAD = 780;
+// The pad captures drags, so on a short phone the form shrinks to keep the checkbox in view.
+const MIN_REGULAR_HEIGHT = 780;
 
 function ReadReportCard({ inspection }) {
   const { t } = useTranslation('inspections');
@@ -58,7 +58,7 @@ function getHintKey({ hasSignature, isApproved, isLast }) {
 /** Collects one signature. Mount it with a key per signer, so that its state is reset. */
 export function SignatureForm({ inspection, signer, greetingName, isLast, steps, onSign }) {
   const { t } = useTranslation('inspections');
-  const { height: windowHeight } = useWindowDimensions();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const padRef = useRef(null);
   const representativeSheet = useSheet();
   const [representative, setRepresentative] = useState(null);
@@ -105,16 +105,16 @@ export function SignatureForm({ inspection, signer, greetingName, isLast, steps,
     >
       {steps}
       <View>
-        <Text variant="title" role="heading">
+        <Text variant={isCompact ? 'heading' : 'title'} role="heading">
           {t('signature.turn', { name: representative?.name ?? greetingName })}
         </Text>
-        <Text color="muted">{t('signature.instruction')}</Text>
+        {!isCompact && <Text color="muted">{t('signature.instruction')}</Text>}
       </View>
       <ReadReportCard inspection={inspection} />
       <SignaturePad
         ref={padRef}
         caption={caption}
-        height={windowHeight < MIN_HEIGHT_FOR_TALL_PAD ? 185 : 240}
+        height={isCompact ? 185 : 240}
         onChange={setHasSignature}
         onDrawingChange={setIsDrawing}
       />

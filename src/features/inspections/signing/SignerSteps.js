@@ -40,7 +40,7 @@ function SignerProgress({ signers, currentSigner, onSelect }) {
   const label = t('signature.progress', { count, total: signers.length });
 
   return (
-    <View className="-mt-2">
+    <View className="-mt-2 mb-1">
       <View className="min-h-11 flex-row items-center justify-between gap-3">
         <Text variant="secondary" className="shrink">
           {label}
