@@ -27,5 +27,14 @@ export function DraftInput({
       ? t('characterCount', { length: formatNumber(length), maxLength: formatNumber(maxLength) })
       : hint;
 
-  return <Input multiline maxLength={maxLength} hint={shownHint} style={INPUT_STYLE} {...textProps} {...inputProps} />;
+  return (
+    <Input
+      multiline
+      maxLength={maxLength}
+      hint={shownHint}
+      style={INPUT_STYLE}
+      {...textProps}
+      {...inputProps}
+    />
+  );
 }

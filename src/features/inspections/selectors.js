@@ -87,7 +87,9 @@ function selectTenantsOn(state, leaseId, date) {
 /** Names the tenants who signed the report or, for a draft, those of the lease on its date. */
 export function selectTenantSummary(state, { id, leaseId, date }) {
   const document = selectInspectionDocument(state, id);
-  return summarizeTenantNames(document ? selectTenants(state, document.tenantIds) : selectTenantsOn(state, leaseId, date));
+  return summarizeTenantNames(
+    document ? selectTenants(state, document.tenantIds) : selectTenantsOn(state, leaseId, date),
+  );
 }
 
 /** Gathers the records that `buildContent` and `listBlockers` read. */

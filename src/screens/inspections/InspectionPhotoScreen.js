@@ -11,26 +11,24 @@ import { useDraftEdit } from '../../features/inspections/useDraftEdit';
 function Pager({ index, count, onStep }) {
   const { t } = useTranslation('inspections');
   return (
-      <View className="flex-row items-center justify-center gap-6 p-2">
-        <IconButton
-          icon="chevron-left"
-          color="white"
-          label={t('photos.previous')}
-          disabled={index === 0}
-          onPress={() => onStep(-1)}
-        />
-        <Text color="white">
-          {t('photos.position', { number: index + 1, total: count })}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          color="white"
-          label={t('photos.next')}
-          disabled={index === count - 1}
-          onPress={() => onStep(1)}
-        />
-      </View>
-);
+    <View className="flex-row items-center justify-center gap-6 p-2">
+      <IconButton
+        icon="chevron-left"
+        color="white"
+        label={t('photos.previous')}
+        disabled={index === 0}
+        onPress={() => onStep(-1)}
+      />
+      <Text color="white">{t('photos.position', { number: index + 1, total: count })}</Text>
+      <IconButton
+        icon="chevron-right"
+        color="white"
+        label={t('photos.next')}
+        disabled={index === count - 1}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
 }
 
 /** Shows `photoUrls` full screen. With an `inspectionId` and a `target`, they can be deleted. */
@@ -88,7 +86,7 @@ export function InspectionPhotoScreen({ navigation, route: { params } }) {
         label={t('photos.open', { title, number: index + 1 })}
         onSwipe={stepPhoto}
       />
-{photoUrls.length > 1 && <Pager index={index} count={photoUrls.length} onStep={stepPhoto} />}
+      {photoUrls.length > 1 && <Pager index={index} count={photoUrls.length} onStep={stepPhoto} />}
     </View>
   );
 }

@@ -52,7 +52,8 @@ export function ReportHeader({ content }) {
             {changes.map((change, index) => (
               <ReportItem
                 key={index}
-                item={change} photos={roomPhotos}
+                item={change}
+                photos={roomPhotos}
                 title={joinDetails([change.roomName, change.name])}
               />
             ))}
