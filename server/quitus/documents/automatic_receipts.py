@@ -1,9 +1,11 @@
-from quitus.documents.issuing import can_issue_documents, issue_rent_document
+from quitus.documents.issuing import has_complete_profile, issue_rent_document
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
+from quitus.notifications.service import notify_once_about_period
 from quitus.records import get_record
 from quitus.rent_periods.models import RentPeriod
 from quitus.sends.service import queue_automatic_send
+from quitus.subscriptions.service import has_active_subscription
 
 
 def send_automatic_receipt(landlord: Landlord, period: RentPeriod) -> None:
@@ -15,6 +17,11 @@ def send_automatic_receipt(landlord: Landlord, period: RentPeriod) -> None:
     if period.backfilled or not period.is_receiptable:
         return
     lease = get_record(landlord, Lease, period.lease_id)
-    if not lease.auto_send_receipt or not can_issue_documents(landlord):
+    if not lease.auto_send_receipt or not has_active_subscription(landlord):
+        return
+    if not has_complete_profile(landlord):
+        notify_once_about_period(
+            "sendBlocked", period, documentKind="receipt", reason="profile_incomplete"
+        )
         return
     queue_automatic_send(landlord, issue_rent_document(landlord, period, "receipt"))

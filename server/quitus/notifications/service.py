@@ -45,8 +45,9 @@ def notify_about_document(
 def notify_once_about_period(
     kind: NotificationKind, period: RentPeriod, tenant_id: UUID | None = None, **data: Any
 ) -> None:
-    """Do nothing if `period` already has a notification of this kind and due date."""
-    notification_id = uuid5(period.id, f"{kind}:{period.due_date}")
+    """Do nothing if `period` already has one with this kind, due date, `tenant_id` and `data`."""
+    key_parts = [kind, period.due_date, tenant_id, *data.values()]
+    notification_id = uuid5(period.id, ":".join(map(str, key_parts)))
     if db.session.get(Notification, notification_id) is not None:
         return
     add_notification(

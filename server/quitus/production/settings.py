@@ -2,7 +2,7 @@ import re
 from pathlib import Path
 from typing import Self
 
-from pydantic import SecretStr, ValidationError, model_validator
+from pydantic import SecretStr, ValidationError, field_validator, model_validator
 
 from quitus.api.fields import Email
 from quitus.mail.mailer import SmtpSecurity
@@ -27,6 +27,14 @@ class ProductionSettings(Settings):
     imap_port: int = 993
     imap_username: str = ""
     imap_password: SecretStr = SecretStr("")
+
+    @field_validator("smtp_username", "smtp_password", "imap_username", "imap_password")
+    @classmethod
+    def check_credential_is_ascii(cls, value: str | SecretStr | None) -> str | SecretStr | None:
+        text = value.get_secret_value() if isinstance(value, SecretStr) else value or ""
+        if not text.isascii():
+            raise ValueError("smtplib and imaplib accept only ASCII credentials")
+        return value
 
     @model_validator(mode="after")
     def check_google_client(self) -> Self:

@@ -2,7 +2,7 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import delete, select, update
 
 from quitus.context import get_adapters
 from quitus.database import db
@@ -10,10 +10,9 @@ from quitus.jobs.claims import process_next_due_row
 from quitus.jobs.runner import Job
 from quitus.landlords.models import Landlord
 from quitus.notifications.models import Notification
-from quitus.push.interface import Push, PushMessage, UnregisteredTokenError
+from quitus.push.interface import Platform, Push, PushMessage, UnregisteredTokenError
 from quitus.push.messages import build_push_message
 from quitus.push.models import Device
-from quitus.records import list_records
 from quitus.sync.versions import lock_landlord
 
 logger = logging.getLogger(__name__)
@@ -31,15 +30,18 @@ def push_notification_group(notification_id: UUID) -> None:
     claimed = db.session.get_one(Notification, notification_id)
     landlord = lock_landlord(claimed.landlord_id)
     notifications = take_pending_notifications(landlord, claimed)
-    devices = list_records(landlord, Device)
+    # Columns, because a record would reload after the commit and may be deleted by then.
+    devices = db.session.execute(
+        select(Device.push_token, Device.platform).where(Device.landlord_id == landlord.id)
+    ).all()
     push = get_adapters().push
     if push is None or not notifications or not devices:
         return
     message = build_push_message(notifications, landlord.app_language)
     # Release the lock before calling the push service.
     db.session.commit()
-    for device in devices:
-        push_to_device(push, device, message)
+    for push_token, platform in devices:
+        push_to_device(push, push_token, platform, message)
 
 
 def take_pending_notifications(landlord: Landlord, claimed: Notification) -> list[Notification]:
@@ -57,14 +59,15 @@ def take_pending_notifications(landlord: Landlord, claimed: Notification) -> lis
     return list(db.session.scalars(statement))
 
 
-def push_to_device(push: Push, device: Device, message: PushMessage) -> None:
+def push_to_device(push: Push, push_token: str, platform: Platform, message: PushMessage) -> None:
     try:
-        push.send_push(device.push_token, device.platform, message)
+        push.send_push(push_token, platform, message)
     except UnregisteredTokenError:
-        db.session.delete(device)
+        db.session.execute(delete(Device).where(Device.push_token == push_token))
+        db.session.commit()
     except Exception:
         # The landlord's other devices must still receive it.
-        logger.exception("Failed to send a push", extra={"landlord_id": device.landlord_id})
+        logger.exception("Failed to send a push to an %s device", platform)
 
 
 JOBS = [Job("send_pushes", timedelta(seconds=10), push_next_notifications)]

@@ -63,6 +63,8 @@ def test_short_secret_key_is_refused_without_being_printed(monkeypatch: pytest.M
         ({"BOUNCE_ADDRESS": "bounces@example.com"}, "IMAP_HOST"),
         ({"SMTP_USERNAME": "quitus"}, "SMTP_PASSWORD"),
         ({"SMTP_USERNAME": "a", "SMTP_PASSWORD": "b", "SMTP_SECURITY": "none"}, "unencrypted"),
+        ({"SMTP_USERNAME": "quitus", "SMTP_PASSWORD": "été"}, "SMTP_PASSWORD.*ASCII"),
+        ({"IMAP_PASSWORD": "été"}, "IMAP_PASSWORD.*ASCII"),
     ],
 )
 def test_inconsistent_mail_settings_are_refused(

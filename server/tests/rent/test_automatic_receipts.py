@@ -50,6 +50,16 @@ def test_incomplete_profile_keeps_the_payment(api: RentApi, landlord: Landlord) 
     assert (api.reload_period(period)["status"], api.list_records("/documents")) == ("paid", [])
 
 
+def test_incomplete_profile_notifies_the_landlord(api: RentApi, landlord: Landlord) -> None:
+    commit_record(landlord, {"full_name": ""})
+
+    api.create_paid_period(autoSendReceipt=True)
+
+    [notification] = api.list_records("/notifications")
+    assert notification["kind"] == "sendBlocked"
+    assert notification["data"]["reason"] == "profile_incomplete"
+
+
 def test_paying_an_earlier_month_sends_nothing(api: RentApi) -> None:
     lease = api.create_lease(startDate="2026-01-01", autoSendReceipt=True)
 

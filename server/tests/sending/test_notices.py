@@ -165,6 +165,39 @@ def test_missing_email_notifies_once_and_takes_no_number(api: RentApi, clock: Fr
     assert (list_notification_kinds(api), pull_records(api, "documents")) == (["sendBlocked"], [])
 
 
+def test_co_tenant_without_an_email_blocks_the_notice_and_notifies_once(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
+) -> None:
+    tenant_ids = [api.create_tenant()["id"], api.create_tenant(email=None)["id"]]
+    api.create_lease(tenantIds=tenant_ids, **DUE_ON_DAY_10)
+
+    counts = count_emails_at(clock, smtp_sink, *(f"2027-04-0{day}T07:00Z" for day in [5, 6, 7]))
+
+    [notification] = api.list_records("/notifications")
+    assert (counts, notification["tenantId"]) == ([0, 0, 0], tenant_ids[1])
+
+
+def test_next_cause_of_a_blocked_notice_is_notified(api: RentApi, clock: FrozenClock) -> None:
+    tenant_ids = [api.create_tenant(email=None)["id"], api.create_tenant(email=None)["id"]]
+    api.create_lease(tenantIds=tenant_ids, **DUE_ON_DAY_10)
+    run_jobs_at(clock, "2027-04-05T07:00Z")
+
+    api.client.patch(f"/tenants/{tenant_ids[0]}", json={"email": "lea@example.com"})
+    run_jobs_at(clock, "2027-04-06T07:00Z")
+
+    assert {item["tenantId"] for item in api.list_records("/notifications")} == set(tenant_ids)
+
+
+def test_notices_beyond_the_daily_limit_leave_the_next_day(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr("quitus.sends.blockers.DAILY_LIMIT_WITHOUT_PLAN", 2)
+    for _ in range(3):
+        api.create_lease(**DUE_ON_DAY_10)
+
+    assert count_emails_at(clock, smtp_sink, "2027-04-05T07:00Z", "2027-04-06T07:00Z") == [2, 3]
+
+
 def test_notices_pause_without_a_plan_and_resume_with_one(
     api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink, landlord: Landlord
 ) -> None:

@@ -6,9 +6,10 @@ from apiflask import APIFlask
 
 from dev.fake_push import FakePush
 from quitus.adapters import Adapters
+from quitus.landlords.models import Landlord
 from tests.rent_api import RentApi, get_error
 from tests.sending.helpers import list_notification_kinds, register_device, run_jobs_at
-from tests.support import ApiClient, FrozenClock
+from tests.support import ApiClient, FrozenClock, create_client
 
 DAY_BEFORE_DUE = "2027-04-04T09:00+02:00"
 
@@ -133,6 +134,30 @@ def test_device_is_kept_until_the_push_service_rejects_it(
     run_jobs_at(clock, DAY_BEFORE_DUE)
 
     assert api.client.delete(f"/devices/{device['id']}").status_code == expected_status
+
+
+def test_push_reaches_the_other_phones_when_one_signs_out_during_the_run(
+    app: APIFlask,
+    api: RentApi,
+    landlord: Landlord,
+    clock: FrozenClock,
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    phones = {token: RentApi(create_client(app, landlord)) for token in ["a", "b", "c"]}
+    for push_token, phone in phones.items():
+        register_device(phone, push_token)
+        clock.advance(seconds=1)
+    api.create_lease(dueDay=5)
+    pushed_tokens: list[str] = []
+
+    def push_and_sign_out(_push: FakePush, push_token: str, *_: object) -> None:
+        pushed_tokens.append(push_token)
+        phones["b"].client.post("/auth/sign-out")
+
+    monkeypatch.setattr(FakePush, "send_push", push_and_sign_out)
+    run_jobs_at(clock, DAY_BEFORE_DUE)
+
+    assert {"a", "c"} <= set(pushed_tokens)
 
 
 def test_server_without_a_push_adapter_refuses_devices(
