@@ -25,6 +25,7 @@ class CapturedEmail:
     envelope_sender: str
     recipients: list[str]
     message: EmailMessage
+    client_port: int
 
     @property
     def subject(self) -> str:
@@ -101,7 +102,8 @@ class SmtpSink:
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
         sender = envelope.mail_from or ""
-        self.emails.append(CapturedEmail(sender, envelope.rcpt_tos, message))
+        _, client_port = session.peer  # type: ignore[misc]  # A pair for an IPv4 socket.
+        self.emails.append(CapturedEmail(sender, envelope.rcpt_tos, message, client_port))
         for address in envelope.rcpt_tos:
             if get_behaviour(address) == "bounce":
                 self.bounce_mailbox.messages.append(build_delivery_report(sender, address))

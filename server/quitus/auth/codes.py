@@ -3,6 +3,7 @@
 import hmac
 import logging
 import secrets
+from contextlib import closing
 from datetime import timedelta
 
 from sqlalchemy import func, select, update
@@ -85,9 +86,8 @@ def send_code(email: str, code: str, language: Language) -> None:
     message = build_code_email(email, code, language)
     unavailable_error = ApiError(503, "email_unavailable", "The mail server did not take the code")
     try:
-        refusals = get_adapters().mailer.send_message(
-            message, get_settings().mail_from_address, [email]
-        )
+        with closing(get_adapters().mailer.create_session()) as mail_session:
+            refusals = mail_session.send_message(message, get_settings().mail_from_address, [email])
     except MailTransportError as error:
         logger.error("Failed to send a sign-in code: %s", error)
         raise unavailable_error from error

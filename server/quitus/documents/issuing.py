@@ -67,7 +67,8 @@ def issue_rent_document(
     require_issuing_allowed(landlord)
     check_period_allows_kind(period, kind)
     lease = get_record(landlord, Lease, period.lease_id)
-    payments = list_records(landlord, Payment, Payment.rent_period_id == period.id)
+    is_of_period = Payment.rent_period_id == period.id
+    payments = list_records(landlord, Payment, is_of_period) if period.paid_cents else []
     return issue_document(
         landlord,
         lease,

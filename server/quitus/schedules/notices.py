@@ -9,7 +9,6 @@ from quitus.documents.issuing import has_complete_profile, issue_rent_document
 from quitus.documents.models import Document
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
-from quitus.leases.tenants import load_tenants
 from quitus.notifications.service import notify_once_about_period
 from quitus.rent_periods.models import RentPeriod
 from quitus.schedules.times import NOTICE_TIME, get_instant
@@ -20,18 +19,20 @@ from quitus.sends.blockers import (
     find_recipient_blocker,
 )
 from quitus.sends.models import SendLog
+from quitus.sends.recipients import list_tenants
 from quitus.sends.service import build_send
 from quitus.subscriptions.service import get_subscription
 
 
 def issue_due_notices(landlord: Landlord, notice_day: date) -> None:
     """Queue the notices owed at 09:00 on `notice_day`. A blocked one is tried again next day."""
+    # The session finds the subscription and tenants without a query while these names hold them.
     subscription = get_subscription(landlord)
     periods = list_periods_owed_a_notice(landlord, notice_day) if subscription.active else []
     if not periods:
         return
     tenant_ids = [tenant_id for period in periods for tenant_id in period.tenant_ids]
-    tenants_by_id = {tenant.id: tenant for tenant in load_tenants(landlord, tenant_ids)}
+    tenants_by_id = {tenant.id: tenant for tenant in list_tenants(tenant_ids)}
     remaining_send_count = count_remaining_sends(landlord)
     sends: list[SendLog] = []
     for period in periods:

@@ -4,11 +4,10 @@ import logging
 from io import BytesIO
 from uuid import UUID
 
-from quitus.context import get_adapters
 from quitus.database import db
 from quitus.documents.pdf import build_document_content, render_document_pdf
 from quitus.files.service import read_file, store_document_pdf
-from quitus.mail.mailer import MailTransportError
+from quitus.mail.mailer import MailSession, MailTransportError
 from quitus.sends.blockers import find_document_blocker
 from quitus.sends.bounce_address import build_envelope_sender
 from quitus.sends.message import DocumentEmail, build_document_message
@@ -21,7 +20,7 @@ from quitus.sync.versions import lock_landlord_for_write
 logger = logging.getLogger(__name__)
 
 
-def deliver_send(send_id: UUID) -> None:
+def deliver_send(mail_session: MailSession, send_id: UUID) -> None:
     records = load_send_records(send_id)
     landlord_id = records.landlord.id
     if records.send.attempts > MAX_ATTEMPTS:
@@ -38,7 +37,7 @@ def deliver_send(send_id: UUID) -> None:
         return
     # A connection held over SMTP could be lost, and the accepted email would go unrecorded.
     db.session.commit()
-    attempt = transmit_email(email)
+    attempt = transmit_email(mail_session, email)
 
     send, document = lock_send(landlord_id, send_id)
     record_attempt(send, document, attempt)
@@ -75,13 +74,12 @@ def prepare_email(records: SendRecords, rendered_pdf: bytes) -> DocumentEmail | 
     )
 
 
-def transmit_email(email: DocumentEmail) -> Attempt:
+def transmit_email(mail_session: MailSession, email: DocumentEmail) -> Attempt:
     if not email.recipients:
         return Attempt(email.to_emails, email.recipients)
     message = build_document_message(email)
     try:
-        mailer = get_adapters().mailer
-        refusals = mailer.send_message(message, email.envelope_sender, email.recipients)
+        refusals = mail_session.send_message(message, email.envelope_sender, email.recipients)
     except MailTransportError as error:
         # Only the type is logged: the error's text can hold addresses and the bounce token.
         cause_name = type(error.__cause__).__name__

@@ -3,18 +3,15 @@
 import time
 from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor
-from dataclasses import replace
 from threading import Event
 from typing import Any
 
 import pytest
-from apiflask import APIFlask
 from sqlalchemy import event
 
-from quitus.adapters import Adapters
 from quitus.database import db
 from quitus.jobs.runner import run_due_jobs
-from quitus.mail.mailer import Mailer, Refusal
+from quitus.mail.mailer import Refusal, SmtpSession
 from quitus.migrations import migrate_database
 from quitus.settings import Settings
 from tests.production.deployment import wait_until
@@ -112,25 +109,20 @@ def test_crash_before_the_commit_is_reported_as_an_outage(
     assert api.list_records("/tenants") == []
 
 
-class CrashingMailer:
-    def __init__(self, mailer: Mailer, cluster: PostgresCluster) -> None:
-        self.mailer = mailer
-        self.cluster = cluster
-
-    def send_message(self, *arguments: Any, **options: Any) -> dict[str, Refusal]:
-        self.cluster.crash_and_recover()
-        return self.mailer.send_message(*arguments, **options)
-
-
 def test_crash_during_the_smtp_exchange_does_not_double_the_email(
-    app: APIFlask,
-    adapters: Adapters,
     api: RentApi,
     clock: FrozenClock,
     cluster: PostgresCluster,
     smtp_sink: SmtpSink,
+    monkeypatch: pytest.MonkeyPatch,
 ) -> None:
-    app.extensions["adapters"] = replace(adapters, mailer=CrashingMailer(adapters.mailer, cluster))
+    send_message = SmtpSession.send_message
+
+    def crash_then_send(*arguments: Any) -> dict[str, Refusal]:
+        cluster.crash_and_recover()
+        return send_message(*arguments)
+
+    monkeypatch.setattr(SmtpSession, "send_message", crash_then_send)
     post_send(api, create_receipt(api))
 
     run_due_jobs()
