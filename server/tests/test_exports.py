@@ -166,8 +166,11 @@ def test_export_holds_nothing_of_another_landlord(api: RentApi, other_client: Ap
     assert list_paths(archive, ".pdf") == []
 
 
-def test_progress_rises_with_each_step(api: RentApi, monkeypatch: pytest.MonkeyPatch) -> None:
-    monkeypatch.setattr(building, "RENDER_BATCH_SIZE", 1)
+@pytest.mark.parametrize("step_limit", [("RENDER_BATCH_SIZE", 1), ("RENDER_STEP_SECONDS", 0)])
+def test_progress_rises_with_each_step(
+    api: RentApi, monkeypatch: pytest.MonkeyPatch, step_limit: tuple[str, int]
+) -> None:
+    monkeypatch.setattr(building, *step_limit)
     api.create_document(api.create_paid_period())
     api.create_document(api.create_paid_period())
     api.client.post("/export")

@@ -2,6 +2,7 @@
 
 import logging
 import tempfile
+import time
 from datetime import timedelta
 from uuid import UUID
 from zipfile import ZipFile
@@ -24,6 +25,8 @@ RETENTION = timedelta(days=7)
 MAX_ATTEMPTS = 3
 # A step renders this many PDFs, so that a large account does not delay other jobs.
 RENDER_BATCH_SIZE = 20
+# A step ends early after this long: a batch of reports with photos could exceed the worker's limit.
+RENDER_STEP_SECONDS = 10
 PROGRESS_COMMIT_INTERVAL = 20
 
 NEEDS_RENDERING = Document.pdf_url.is_(None) & Document.voided_at.is_(None)
@@ -65,10 +68,13 @@ def run_build_step(export: Export) -> None:
     if not documents:
         build_archive(landlord, export)
         return
+    deadline = time.monotonic() + RENDER_STEP_SECONDS
     for document in documents:
         load_document_pdf(landlord, document)
         export.completed_work_count += 1
         db.session.commit()
+        if time.monotonic() >= deadline:
+            break
     export.due_at = get_now()
     export.attempts = 0
 
