@@ -66,3 +66,14 @@ test('a deletion whose reply was lost ends at the second try', async ({ page, ap
 
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
 });
+
+test('a phone erases an account that another phone deleted', async ({ page, app, landlord }) => {
+  await landlord.createRental();
+  await app.open(landlord);
+
+  await landlord.api.delete('/landlord');
+  await app.synchronize();
+
+  await expect(page.getByText('Its data was erased from this phone.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
+});

@@ -9,6 +9,7 @@ const {
 } = require('./support/leaseActions');
 const {
   applyRevision,
+  applyRevisionTooLate,
   createArrears,
   ENDED_LEASE,
   fillIndexes,
@@ -74,6 +75,23 @@ test.describe('rent revision', () => {
 
     await pollPeriods(landlord, 'rentCents').toEqual({ '2027-04': 80_461 });
     expect((await landlord.api.get(`/documents/${receipt.id}`)).voidedAt).not.toBeNull();
+  });
+
+  test.describe('refused after its start date', () => {
+    test.use({ now: '2027-04-28T10:00:00Z' });
+
+    test('is fixed without retyping its indexes', async ({ page, app, landlord }) => {
+      const lease = await applyRevisionTooLate(page, app, landlord);
+
+      await getButton(page, 'Fix').click();
+      await getButton(page, 'Apply and create the letter').click();
+
+      await pollDocuments(landlord).toMatchObject([
+        { number: 'RV-2027-0001', snapshot: { newRentCents: 80_922, effectiveDate: '2027-06-01' } },
+      ]);
+      await pollLease(landlord, lease).toMatchObject({ revisionDate: '2028-05-01' });
+      await expect(getText(page, 'RV-2027-0001').first()).toBeVisible();
+    });
   });
 
   test('can be undone', async ({ page, app, landlord }) => {

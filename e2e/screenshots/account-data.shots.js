@@ -52,6 +52,16 @@ for (const status of ['building', 'failed']) {
   });
 }
 
+test('export with missing photos', async ({ page, app, server, landlord, capture }) => {
+  await landlord.api.post('/export');
+  await server.runJobs();
+  const json = { ...(await landlord.api.get('/export')), photoCount: 18, missingPhotoCount: 3 };
+  await app.open(landlord);
+  await page.route(`${server.url}/export`, (route) => route.fulfill({ json }));
+  await app.navigate('Export');
+  await capture('account-data/export-missing-photos', ['fr-narrow']);
+});
+
 test('export loading, then offline', async ({ page, app, server, landlord, capture }) => {
   await app.open(landlord);
   await page.route(`${server.url}/export`, () => {}, { times: 1 });
@@ -90,6 +100,14 @@ test('deletion', async ({ page, app, server, capture }) => {
   await confirmDeletion(page);
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await capture('account-data/delete-done');
+});
+
+test('deletion from another phone', async ({ page, app, landlord, capture }) => {
+  await app.open(landlord);
+  await landlord.api.delete('/landlord');
+  await app.synchronize();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await capture('account-data/delete-elsewhere');
 });
 
 test('deletion offline, on trial', async ({ app, landlord, capture }) => {

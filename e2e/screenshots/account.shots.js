@@ -75,6 +75,20 @@ test('paywall', async ({ page, app, landlord, storeAccount, capture }) => {
   await capture('account/paywall-purchased', ['fr-narrow']);
 });
 
+test('purchase not confirmed', async ({ page, app, server, landlord, capture }) => {
+  await openPaywallAfterTrial(app, landlord);
+  await page.route(`${server.url}/subscription/purchases`, (route) => route.abort());
+  await pressButton(page, 'Subscribe yearly');
+  await capture('account/paywall-unconfirmed', ['fr-narrow']);
+});
+
+test('purchase refused', async ({ page, app, server, landlord, storeAccount, capture }) => {
+  await storeAccount.addPurchase({ landlord: await server.createLandlord() });
+  await openPaywallAfterTrial(app, landlord);
+  await pressButton(page, 'Restore purchases');
+  await capture('account/paywall-refused', ['fr-narrow']);
+});
+
 test('paywall without a store', async ({ page, app, landlord, storeAccount, capture }) => {
   await storeAccount.update({ outcome: 'unavailable' });
   await openPaywallAfterTrial(app, landlord);

@@ -2,6 +2,7 @@ const { LONG_NAMES, MAIN_VARIANTS, test } = require('../support');
 const { getButton, openLease } = require('../support/leaseActions');
 const {
   applyRevision,
+  applyRevisionTooLate,
   createArrears,
   ENDED_LEASE,
   fillIndexes,
@@ -37,6 +38,19 @@ test('revision', async ({ page, app, landlord, capture }) => {
   await capture('letters/lease-revised', ['tall', 'fr-tall']);
   await app.navigate('RentRevision', { leaseId: lease.id });
   await capture('letters/revision-scheduled', ['fr']);
+});
+
+test.describe('refused letter', () => {
+  test.use({ now: '2027-04-28T10:00:00Z' });
+
+  test('and its fix', async ({ page, app, landlord, capture }) => {
+    const lease = await applyRevisionTooLate(page, app, landlord);
+    await capture('letters/revision-refused', ['fr-narrow']);
+    await app.navigate('LeaseDetail', { leaseId: lease.id });
+    await capture('letters/lease-revision-refused');
+    await getButton(page, 'Fix').click();
+    await capture('letters/revision-fix', ['fr']);
+  });
 });
 
 test('frozen rent', async ({ app, landlord, capture }) => {
@@ -85,6 +99,13 @@ test('late deposit with long names', async ({ page, app, landlord, capture }) =>
   await capture('letters/lease-settled', ['tall', 'fr-tall']);
   await app.navigate('DepositReturn', { leaseId: lease.id });
   await capture('letters/deposit-settled', ['fr']);
+
+  const [statement] = await landlord.getRecords('documents');
+  await landlord.api.post(`/documents/${statement.id}/void`);
+  await app.restart();
+  await app.synchronize();
+  await app.navigate('DepositReturn', { leaseId: lease.id });
+  await capture('letters/deposit-after-void', ['fr-narrow']);
 });
 
 test('overdue reminder', async ({ page, app, landlord, capture }) => {

@@ -22,6 +22,19 @@ async function applyRevision(page) {
   await page.getByTestId('pdf-page').first().waitFor();
 }
 
+/** Applies the revision of 1 May offline, then reconnects on 10 May. Ends in the letter's viewer. */
+async function applyRevisionTooLate(page, app, landlord) {
+  const { lease } = await landlord.createRental({ lease: REVISABLE_LEASE });
+  await app.open(landlord);
+  await app.goOffline();
+  await app.navigate('RentRevision', { leaseId: lease.id });
+  await applyRevision(page);
+  await app.setClock('2027-05-10T10:00:00Z');
+  await app.goOnline();
+  await getText(page, /can’t be backdated/).waitFor();
+  return lease;
+}
+
 /** Creates a rental whose February (400.00 paid) and March are late. Resolves to March. */
 async function createArrears(landlord, overrides = {}) {
   const { lease } = await landlord.createRental({
@@ -45,6 +58,7 @@ async function createArrears(landlord, overrides = {}) {
 
 module.exports = {
   applyRevision,
+  applyRevisionTooLate,
   createArrears,
   ENDED_LEASE,
   fillIndexes,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ErrorState } from '../components';
+import { useDeletedAccountErasure } from '../features/accountData/useDeletedAccountErasure';
 import { useEntryPhotoDownload } from '../features/inspections/photos/useEntryPhotoDownload';
 import { ReminderScheduler } from '../features/notifications/ReminderScheduler';
 import { restoreSession, selectSessionStatus } from '../features/session';
@@ -30,6 +31,7 @@ function RestoreFailure() {
 function SessionGate() {
   const status = useSelector(selectSessionStatus);
   useBackgroundSync();
+  useDeletedAccountErasure();
   useEntryPhotoDownload();
   useSubscriptionSync();
   if (status === 'restoring') return null;

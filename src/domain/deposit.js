@@ -1,4 +1,6 @@
 // The deposit (loi 89-462, art. 22). contract/letter-rules.json binds the server.
+import { v5 as createUuidV5 } from 'uuid';
+
 import { addMonthsToDate } from './dates';
 import { getTerms } from './leaseTerms';
 import { sumCents } from './money';
@@ -31,16 +33,32 @@ export function settleDeposit(depositCents, deductions) {
   };
 }
 
-/** Lists the { month, amountCents } of deducted rent that the deposit covers, oldest first. */
-export function allocateDepositToRent(depositCents, deductions) {
-  let remainingCents = depositCents;
+/** Returns the id of the payment that a statement records for the rent of month. */
+export function getDepositPaymentId(statementId, month) {
+  return createUuidV5(month, statementId);
+}
+
+/**
+ * Lists the { month, amountCents } of deducted rent that the deposit covers, oldest first.
+ * `earlierAllocations` are those that a void statement recorded, and are not repeated.
+ */
+export function allocateDepositToRent(depositCents, deductions, earlierAllocations = []) {
+  let remainingCents = depositCents - sumCents(earlierAllocations, 'amountCents');
   return deductions
     .filter((deduction) => deduction.month)
     .sort((first, second) => first.month.localeCompare(second.month))
     .map(({ month, amountCents }) => {
-      const coveredCents = Math.min(amountCents, remainingCents);
+      const unpaidCents = amountCents - sumAllocatedCents(earlierAllocations, month);
+      const coveredCents = Math.min(unpaidCents, remainingCents);
       remainingCents -= coveredCents;
       return { month, amountCents: coveredCents };
     })
     .filter(({ amountCents }) => amountCents > 0);
+}
+
+export function sumAllocatedCents(allocations, month) {
+  return sumCents(
+    allocations.filter((allocation) => allocation.month === month),
+    'amountCents',
+  );
 }

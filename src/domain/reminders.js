@@ -6,7 +6,7 @@ const LATE_REMINDER_DAY = 3;
 const HORIZON_MONTH_COUNT = 12;
 
 /** iOS keeps 64 scheduled notifications for an app and drops the rest. */
-export const MAX_REMINDER_DAY_COUNT = 60;
+const MAX_REMINDER_DAY_COUNT = 60;
 
 /** The kinds of reminder, the most pressing first. */
 export const REMINDER_KINDS = ['rentLate', 'rentDueToday', 'rentDueTomorrow', 'revisionDue'];

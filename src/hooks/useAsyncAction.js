@@ -6,12 +6,12 @@ export function useAsyncAction(action) {
   // A second tap can arrive before the render that disables the button.
   const isRunningRef = useRef(false);
 
-  async function run() {
+  async function run(...actionArguments) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setState({ isRunning: true, error: null });
     try {
-      await action();
+      await action(...actionArguments);
       setState({ isRunning: false, error: null });
     } catch (error) {
       setState({ isRunning: false, error });

@@ -23,6 +23,7 @@ export {
   cancelGroup,
   discardOperation,
   enqueueOperations,
+  omitRejectedOperation,
   releaseAllGroups,
   releaseGroup,
   retryOperation,

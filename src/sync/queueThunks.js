@@ -17,6 +17,16 @@ function prepareOperation(state, operation) {
   return { ...resolved, changes, state: 'queued' };
 }
 
+/** Returns the state that discarding the rejected operation `operationId` would give. */
+export function omitRejectedOperation(state, operationId) {
+  const { operations } = state.sync;
+  if (operations.find(({ id }) => id === operationId)?.state !== 'rejected') return state;
+  return {
+    ...state,
+    sync: { ...state.sync, operations: removeWithDependants(operations, operationId) },
+  };
+}
+
 export const releaseGroup = (groupId) => (dispatch) => {
   const { holdTimersByGroupId } = dispatch(getAccountRuntime());
   clearTimeout(holdTimersByGroupId.get(groupId));
@@ -42,14 +52,16 @@ const holdGroup = (groupId, holdMs) => (dispatch) => {
  * Queues one user action, and resolves to its group id once it is on disk.
  *
  * `request` is `{subject, operations, groupId?, holdMs?}`, or a function of the state that returns
- * that or null. The function runs after every earlier write has been applied.
+ * that or null. The function runs after every earlier write has been applied. The rejected operation
+ * `replacedOperationId` is discarded in the same write, and the function does not see its changes.
  */
 export const enqueueOperations =
-  (request) =>
+  (request, { replacedOperationId } = {}) =>
   async (dispatch, getState, { adapters }) => {
     let groupId = null;
     await dispatch(
-      commitQueue((state) => {
+      commitQueue((currentState) => {
+        const state = omitRejectedOperation(currentState, replacedOperationId);
         const action = typeof request === 'function' ? request(state) : request;
         if (!action) return null;
         const operationIds = action.operations.map(() => adapters.crypto.createUuid());
@@ -107,11 +119,9 @@ export const retryRejectedOperations = (code) =>
 /** Drops a rejected operation and the operations that wait on it. */
 export const discardOperation = (operationId) => async (dispatch) => {
   await dispatch(
-    commitQueue(({ sync }) => {
-      const isRejected = sync.operations.some(
-        ({ id, state }) => id === operationId && state === 'rejected',
-      );
-      return isRejected ? { operations: removeWithDependants(sync.operations, operationId) } : null;
+    commitQueue((state) => {
+      const nextState = omitRejectedOperation(state, operationId);
+      return nextState === state ? null : { operations: nextState.sync.operations };
     }),
   );
   dispatch(requestSync());

@@ -1,5 +1,7 @@
 import { signOut } from '../session';
 
+export const ACCOUNT_DELETED = 'account_deleted';
+
 /** Deletes the account on the server, then everything of it on the phone. */
 export const deleteAccount =
   () =>
@@ -8,7 +10,7 @@ export const deleteAccount =
       await api.delete('/landlord');
     } catch (error) {
       // The reply to an earlier attempt was lost, or another phone deleted the account.
-      if (error.code !== 'account_deleted') throw error;
+      if (error.code !== ACCOUNT_DELETED) throw error;
     }
     await dispatch(signOut());
   };

@@ -23,12 +23,13 @@ function RentLine({ name, line, isLimitReached }) {
   const { formatCents, formatMonth } = useFormatters();
   const { value: isSelected, onChange } = useField(`${name}.isSelected`);
   const amount = formatCents(parseAmountCents(line.amountCents));
+  const selectedKey = line.isLocked ? 'form.rentLocked' : 'form.rentSelected';
   return (
     <Checkbox
       label={t('form.unpaidRent', { month: formatMonth(line.month) })}
-      description={isSelected ? t('form.rentSelected', { amount }) : amount}
+      description={isSelected ? t(selectedKey, { amount }) : amount}
       checked={isSelected}
-      disabled={isLimitReached && !isSelected}
+      disabled={line.isLocked || (isLimitReached && !isSelected)}
       onChange={onChange}
     />
   );

@@ -3,27 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import {
-  ActionMenu,
-  Button,
-  Row,
-  RowGroup,
-  SectionHeader,
-  showErrorSnackbar,
-  useConfirm,
-} from '../../components';
+import { ActionMenu, Button, Row, RowGroup, SectionHeader } from '../../components';
 import { getDepositDeadline } from '../../domain/deposit';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DocumentRow } from '../documents';
 import { getKindIcon } from '../documents/kinds';
-import { useLeaseFieldsSave } from '../letters/useLeaseFieldsSave';
 import { CapWarning } from './CapWarning';
 import { DepositSheet } from './DepositSheet';
 import { KeysSheet } from './KeysSheet';
 import { selectDepositStatement } from './selectors';
-
-const NO_KEYS = { keysReturnedOn: null, exitMatchesEntry: null };
-const NO_DEPOSIT = { ...NO_KEYS, depositCents: null, depositReceivedOn: null };
+import { useDepositMenuActions } from './useDepositMenuActions';
 
 function AmountRow({ lease: { depositCents, depositReceivedOn } }) {
   const { t } = useTranslation('deposit');
@@ -60,47 +49,6 @@ function OutcomeRow({ lease, statement }) {
   );
 }
 
-function useMenuActions(lease, openSheet) {
-  const { t } = useTranslation('deposit');
-  const confirm = useConfirm();
-  const saveFields = useLeaseFieldsSave(lease);
-  const saveOrShowError = (fields) => saveFields(fields).catch(showErrorSnackbar);
-
-  async function confirmAndRemove() {
-    const isConfirmed = await confirm({
-      title: t('remove.title'),
-      message: t('remove.message'),
-      confirmLabel: t('remove.confirm'),
-      destructive: true,
-    });
-    if (isConfirmed) await saveOrShowError(NO_DEPOSIT);
-  }
-
-  return [
-    {
-      label: t('section.editDeposit'),
-      icon: 'pencil-outline',
-      onPress: () => openSheet('deposit'),
-    },
-    {
-      label: t(lease.keysReturnedOn ? 'keys.edit' : 'keys.record'),
-      icon: 'key-outline',
-      onPress: () => openSheet('keys'),
-    },
-    lease.keysReturnedOn && {
-      label: t('keys.clear'),
-      icon: 'undo',
-      onPress: () => saveOrShowError(NO_KEYS),
-    },
-    {
-      label: t('remove.action'),
-      icon: 'trash-can-outline',
-      destructive: true,
-      onPress: confirmAndRemove,
-    },
-  ];
-}
-
 /** Lease Detail's card: the deposit, then its deadline, then its statement. */
 export function DepositSection({ lease, property }) {
   const { t } = useTranslation('deposit');
@@ -108,7 +56,7 @@ export function DepositSection({ lease, property }) {
   const statement = useSelector((state) => selectDepositStatement(state, lease.id));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [openSheet, setOpenSheet] = useState(null);
-  const menuActions = useMenuActions(lease, setOpenSheet);
+  const menuActions = useDepositMenuActions(lease, setOpenSheet);
   const closeSheet = () => setOpenSheet(null);
   const hasDeposit = lease.depositCents > 0;
   const isHeld = hasDeposit && !statement;

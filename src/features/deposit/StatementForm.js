@@ -7,17 +7,16 @@ import { FormCard, FormScreen, Notice, TextField, ValueRow } from '../../compone
 import { getDepositDeadline, settleDeposit } from '../../domain/deposit';
 import { isHousing } from '../../domain/properties';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useStateAtMount } from '../../hooks/useStateAtMount';
 import { useToday } from '../../hooks/useToday';
 import { useZodForm } from '../../hooks/useZodForm';
 import { selectRecord } from '../../sync';
-import { AmountSummaryCard } from '../letters/AmountSummaryCard';
-import { useStateAtMount } from '../../hooks/useStateAtMount';
 import { useDocumentGate } from '../documents';
+import { AmountSummaryCard } from '../letters/AmountSummaryCard';
 import { DeductionFields } from './DeductionFields';
-import { previewDeductions, selectSuggestedLines } from './deductionLines';
+import { previewDeductions, selectStatementFormValues } from './deductionLines';
 import { issueDepositStatement } from './depositThunks';
 import { statementSchema } from './schemas';
-import { selectExitReport } from './selectors';
 
 function useSettlement(lease, control) {
   const lines = useWatch({ control, name: 'lines' });
@@ -52,10 +51,7 @@ export function StatementForm({ lease, onEditKeys }) {
   const dispatch = useDispatch();
   const { formatCents } = useFormatters();
   const ensureCanIssue = useDocumentGate();
-  const defaultValues = useStateAtMount((state) => ({
-    lines: selectSuggestedLines(state, lease.id),
-    forwardingAddress: selectExitReport(state, lease.id)?.forwardingAddress ?? '',
-  }));
+  const defaultValues = useStateAtMount((state) => selectStatementFormValues(state, lease.id));
   const form = useZodForm(statementSchema, defaultValues);
   const { deductedCents, refundCents, owedCents } = useSettlement(lease, form.control);
   const caption = t(owedCents > 0 ? 'form.owed' : 'form.refund');

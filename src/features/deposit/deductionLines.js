@@ -2,12 +2,14 @@
  * The form's lines. Each has a `source` (rent, report or custom), `isSelected`, and the fields of a
  * deduction with amountCents as text. No suggestion starts selected: normal wear is not chargeable.
  */
-import { formatAmountInput, parseAmountCents } from '../../domain/money';
+import { sumAllocatedCents } from '../../domain/deposit';
 import { MAX_NAME_LENGTH } from '../../domain/fields';
+import { formatAmountInput, parseAmountCents } from '../../domain/money';
 import { i18n } from '../../i18n';
 import { selectLandlord } from '../../sync';
 import { selectLeasePeriods } from '../leases/periodSelectors';
-import { selectExitReport } from './selectors';
+import { selectLetters } from '../letters/selectors';
+import { selectDepositAllocations, selectExitReport } from './selectors';
 
 const BLANK_LINE = { isSelected: false, label: '', month: null, amountCents: '' };
 
@@ -25,19 +27,44 @@ function buildReportLines(report, language) {
   return lines.map((line) => ({ ...BLANK_LINE, ...line, source: 'report' }));
 }
 
-export function selectSuggestedLines(state, leaseId) {
-  const language = selectLandlord(state).documentLanguage;
+/** Rent that a void statement paid from the deposit must be deducted again, so its line is locked. */
+function selectRentLines(state, leaseId) {
+  const allocations = selectDepositAllocations(state, leaseId);
+  return selectLeasePeriods(state, leaseId).flatMap(({ month, balanceCents }) => {
+    const allocatedCents = sumAllocatedCents(allocations, month);
+    if (balanceCents + allocatedCents === 0) return [];
+    const isLocked = allocatedCents > 0;
+    const amountCents = formatAmountInput(balanceCents + allocatedCents, i18n.language);
+    return { source: 'rent', isSelected: isLocked, isLocked, label: null, month, amountCents };
+  });
+}
+
+/** Selects each labelled deduction in its report line, or else adds it as a custom line. */
+function restoreDeductions(reportLines, deductions) {
+  const lines = [...reportLines];
+  for (const { label, amountCents } of deductions.filter(({ month }) => !month)) {
+    const fields = { isSelected: true, amountCents: formatAmountInput(amountCents, i18n.language) };
+    const index = lines.findIndex((line) => line.label === label && !line.isSelected);
+    if (index >= 0) lines[index] = { ...lines[index], ...fields };
+    else lines.push({ ...NEW_CUSTOM_LINE, label, ...fields });
+  }
+  return lines;
+}
+
+/** Selects the form's initial values, starting from the lease's last void statement if it has one. */
+export function selectStatementFormValues(state, leaseId) {
   const report = selectExitReport(state, leaseId);
-  const rentLines = selectLeasePeriods(state, leaseId)
-    .filter((period) => period.balanceCents > 0)
-    .map(({ month, balanceCents }) => ({
-      ...BLANK_LINE,
-      source: 'rent',
-      label: null,
-      month,
-      amountCents: formatAmountInput(balanceCents, language),
-    }));
-  return [...rentLines, ...(report ? buildReportLines(report, language) : [])];
+  const voidStatement = selectLetters(state, leaseId, 'depositStatement')[0]?.snapshot;
+  const reportLines = report
+    ? buildReportLines(report, selectLandlord(state).documentLanguage)
+    : [];
+  return {
+    lines: [
+      ...selectRentLines(state, leaseId),
+      ...restoreDeductions(reportLines, voidStatement?.deductions ?? []),
+    ],
+    forwardingAddress: (voidStatement ?? report)?.forwardingAddress ?? '',
+  };
 }
 
 /** Reads the selected lines while they are typed, counting an invalid amount as 0. */

@@ -1,5 +1,5 @@
 import { getEarlier } from '../../domain/dates';
-import { allocateDepositToRent } from '../../domain/deposit';
+import { allocateDepositToRent, getDepositPaymentId } from '../../domain/deposit';
 import { getTermOn } from '../../domain/leaseTerms';
 import { buildDepositSnapshot } from '../../domain/snapshots/letters';
 import { i18n } from '../../i18n';
@@ -9,15 +9,18 @@ import { selectLease } from '../leases/leaseSelectors';
 import { selectLeasePeriods } from '../leases/periodSelectors';
 import { enqueueLetter } from '../letters/issuing';
 import { buildPaymentOperations } from '../rent/paymentOperations';
+import { selectDepositAllocations } from './selectors';
 
 /** Records the deducted rent as paid, so that the tenant is not asked for it a second time. */
-function buildRentPaymentOperations(state, { lease, deductions, now, createUuid }) {
+function buildRentPaymentOperations(state, { lease, deductions, statementId, now }) {
   const periods = selectLeasePeriods(state, lease.id);
   const payerName = i18n.t('deposit:payerName', { lng: selectLandlord(state).documentLanguage });
-  return allocateDepositToRent(lease.depositCents, deductions).flatMap(({ month, amountCents }) => {
+  const earlierAllocations = selectDepositAllocations(state, lease.id);
+  const allocations = allocateDepositToRent(lease.depositCents, deductions, earlierAllocations);
+  return allocations.flatMap(({ month, amountCents }) => {
     const period = periods.find((candidate) => candidate.month === month);
     const body = {
-      id: createUuid(),
+      id: getDepositPaymentId(statementId, month),
       rentPeriodId: period.id,
       amountCents,
       paidOn: selectToday(state),
@@ -30,22 +33,17 @@ function buildRentPaymentOperations(state, { lease, deductions, now, createUuid 
 }
 
 /** Resolves to the statement's id. Each deduction is { label, month, amountCents }. */
-export const issueDepositStatement =
-  ({ leaseId, deductions, forwardingAddress }) =>
-  (dispatch, _getState, { adapters: { crypto } }) =>
-    dispatch(
-      enqueueLetter((state, now) => {
-        const lease = selectLease(state, leaseId);
-        const lastDay = getEarlier(lease.keysReturnedOn, lease.endDate ?? lease.keysReturnedOn);
-        const { tenantIds } = getTermOn(lease, lastDay);
-        const parties = selectSnapshotParties(state, leaseId, tenantIds);
-        const snapshot = buildDepositSnapshot({ ...parties, lease, deductions, forwardingAddress });
-        const createUuid = () => crypto.createUuid();
-        return {
-          url: '/deposit-statements',
-          body: { leaseId, deductions, forwardingAddress },
-          letter: { kind: 'depositStatement', leaseId, tenantIds, snapshot },
-          followUps: buildRentPaymentOperations(state, { lease, deductions, now, createUuid }),
-        };
-      }),
-    );
+export const issueDepositStatement = ({ leaseId, deductions, forwardingAddress }) =>
+  enqueueLetter((state, { id: statementId, now }) => {
+    const lease = selectLease(state, leaseId);
+    const lastDay = getEarlier(lease.keysReturnedOn, lease.endDate ?? lease.keysReturnedOn);
+    const { tenantIds } = getTermOn(lease, lastDay);
+    const parties = selectSnapshotParties(state, leaseId, tenantIds);
+    const snapshot = buildDepositSnapshot({ ...parties, lease, deductions, forwardingAddress });
+    return {
+      url: '/deposit-statements',
+      body: { leaseId, deductions, forwardingAddress },
+      letter: { kind: 'depositStatement', leaseId, tenantIds, snapshot },
+      followUps: buildRentPaymentOperations(state, { lease, deductions, statementId, now }),
+    };
+  });

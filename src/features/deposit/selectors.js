@@ -1,12 +1,22 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { isDepositReturnable } from '../../domain/deposit';
-import { selectRecords, selectToday } from '../../sync';
+import { getDepositPaymentId, isDepositReturnable } from '../../domain/deposit';
+import { selectRecord, selectRecords, selectToday } from '../../sync';
 import { selectInspectionDocument, selectLatestInspection } from '../inspections/selectors';
-import { selectLatestLetter } from '../letters/issuing';
+import { selectLatestLetter, selectLetters } from '../letters/selectors';
 
 export function selectDepositStatement(state, leaseId) {
   return selectLatestLetter(state, leaseId, 'depositStatement');
+}
+
+/** Selects the { month, amountCents } of each payment that a statement of the lease recorded. */
+export function selectDepositAllocations(state, leaseId) {
+  return selectLetters(state, leaseId, 'depositStatement').flatMap(({ id, snapshot }) =>
+    snapshot.deductions.flatMap(({ month }) => {
+      const payment = month && selectRecord(state, 'payments', getDepositPaymentId(id, month));
+      return payment ? [{ month, amountCents: payment.amountCents }] : [];
+    }),
+  );
 }
 
 /** Selects the snapshot of the lease's signed exit report, if it has one. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
 import { useConfirm } from '../../components';
+import { omitRejectedOperation } from '../../sync';
 import { CorrectionSummary } from './CorrectionSummary';
 import { selectRejectedUpdate } from './leaseSelectors';
 import { updateLease } from './leaseThunks';
@@ -24,15 +25,17 @@ function buildConfirmation(plan, t) {
 /**
  * Returns approveCorrections(changes, confirm?), which asks when changes correct a period that has
  * a payment or a document. It resolves to the ids of the documents to void, or to null if the
- * landlord declines. A sheet passes its own confirm.
+ * landlord declines. A sheet passes its own confirm. The changes of the rejected operation
+ * `replacedOperationId` are left out of the comparison.
  */
-export function useCorrectionApproval(leaseId) {
+export function useCorrectionApproval(leaseId, replacedOperationId) {
   const { t } = useTranslation('leases');
   const store = useStore();
   const screenConfirm = useConfirm();
 
   return async function approveCorrections(changes, confirm = screenConfirm) {
-    const plan = planLeaseUpdate(store.getState(), leaseId, changes);
+    const state = omitRejectedOperation(store.getState(), replacedOperationId);
+    const plan = planLeaseUpdate(state, leaseId, changes);
     const isApproved =
       plan.correctedPeriods.length === 0 || (await confirm(buildConfirmation(plan, t)));
     return isApproved ? plan.documentsToVoid.map((document) => document.id) : null;

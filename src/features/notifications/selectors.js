@@ -36,14 +36,21 @@ function selectIsBlockLifted(state, { tenantId, data }) {
   return Boolean(tenant?.email) && !tenant.emailSuspect;
 }
 
-/** Selects what has since settled the cause of a notification: `paid`, `sent`, `fixed` or null. */
+/** Applying or skipping a revision moves the lease's revisionDate on. */
+function selectIsRevisionHandled(state, { leaseId, data }) {
+  return selectRecord(state, 'leases', leaseId)?.revisionDate > data.revisionDate;
+}
+
+/** Selects what has since settled the cause of a notification: a key of `resolutions`, or null. */
 export function selectResolution(state, notification) {
   const { kind, rentPeriodId, documentId } = notification;
   if (RENT_KINDS.includes(kind)) {
     const period = selectRentPeriod(state, rentPeriodId);
     return period?.status === 'paid' && period.totalCents > 0 ? 'paid' : null;
   }
-  if (kind === 'documentSent' || kind === 'revisionDue') return null;
+  if (kind === 'revisionDue')
+    return selectIsRevisionHandled(state, notification) ? 'handled' : null;
+  if (kind === 'documentSent') return null;
   if (documentId) return selectDocumentSendState(state, documentId) === 'sent' ? 'sent' : null;
   return selectIsBlockLifted(state, notification) ? 'fixed' : null;
 }

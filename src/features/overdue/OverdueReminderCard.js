@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, Card, Row, showErrorSnackbar } from '../../components';
 import { sumCents } from '../../domain/money';
 import { listReminderPeriods } from '../../domain/overdueReminder';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useToday } from '../../hooks/useToday';
 import {
   selectDocumentSendState,
@@ -16,7 +16,7 @@ import {
 import { getKindIcon } from '../documents/kinds';
 import { selectLeasePeriods } from '../leases/periodSelectors';
 import { useLeaseFormatters } from '../leases/useLeaseFormatters';
-import { selectLatestLetter } from '../letters/issuing';
+import { selectLatestLetter } from '../letters/selectors';
 import { issueOverdueReminder } from './reminderThunks';
 
 /** Returns `sendReminder()`, which issues a reminder unless documentId is given, and emails it. */
@@ -24,12 +24,8 @@ function useReminderSend(rentPeriodId, documentId) {
   const dispatch = useDispatch();
   const ensureCanIssue = useDocumentGate();
   const sendDocument = useSendDocument();
-  const isPending = useRef(false);
 
-  return async function sendReminder() {
-    // A second tap can arrive before the render that shows the first reminder.
-    if (isPending.current) return;
-    isPending.current = true;
+  const { run } = useAsyncAction(async () => {
     try {
       if (!documentId && !(await ensureCanIssue())) return;
       await sendDocument({
@@ -37,10 +33,9 @@ function useReminderSend(rentPeriodId, documentId) {
       });
     } catch (error) {
       showErrorSnackbar(error, 'rent');
-    } finally {
-      isPending.current = false;
     }
-  };
+  });
+  return run;
 }
 
 /** Offers a late period's reminder in one tap, once a day for the same amount. */

@@ -2,67 +2,53 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { Button, DateField, FormCard, FormScreen } from '../../components';
+import { Button, DateField, FormCard, FormScreen, Notice } from '../../components';
 import { listIndexYears } from '../../domain/rentRevision';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useStateAtMount } from '../../hooks/useStateAtMount';
 import { useToday } from '../../hooks/useToday';
 import { useZodForm } from '../../hooks/useZodForm';
-import { selectLease, selectNextChangeDate } from '../leases/leaseSelectors';
-import { useCorrectionApproval } from '../leases/useLeaseUpdate';
-import { selectLatestLetter } from '../letters/issuing';
-import { useStateAtMount } from '../../hooks/useStateAtMount';
+import { omitRejectedOperation } from '../../sync';
 import { useDocumentGate } from '../documents';
+import { selectLease } from '../leases/leaseSelectors';
+import { useCorrectionApproval } from '../leases/useLeaseUpdate';
+import { selectRevisionFormValues } from './formValues';
 import { IndexFields } from './IndexFields';
 import { RevisionPreview } from './RevisionPreview';
 import { applyRevision, buildRevisionChanges } from './revisionThunks';
 import { buildRevisionSchema } from './schemas';
 import { useRevisionActions } from './useRevisionActions';
 
-function useDefaultValues(lease, { revisionDate, earliestDate }, indexYear) {
-  const { formatAmountInput } = useFormatters();
-  return useStateAtMount((state) => {
-    const lastRevision = selectLatestLetter(state, lease.id, 'rentRevision')?.snapshot;
-    const knowsPreviousIndex =
-      lastRevision?.indexYear === indexYear - 1 &&
-      lastRevision.indexQuarter === lease.revisionQuarter;
-    return {
-      indexYear,
-      previousIndexHundredths: knowsPreviousIndex
-        ? formatAmountInput(lastRevision.newIndexHundredths)
-        : '',
-      newIndexHundredths: '',
-      effectiveDate:
-        earliestDate === revisionDate ? revisionDate : selectNextChangeDate(state, lease),
-    };
-  });
-}
-
-export function RevisionForm({ lease, revision, onSkipped }) {
+/** With `rejectedOperation`, the form corrects that revision and replaces it in the queue. */
+export function RevisionForm({ lease, revision, rejectedOperation, onSkipped }) {
   const { t } = useTranslation('revision');
   const navigation = useNavigation();
   const store = useStore();
   const ensureCanIssue = useDocumentGate();
-  const approveCorrections = useCorrectionApproval(lease.id);
+  const replacedOperationId = rejectedOperation?.id;
+  const approveCorrections = useCorrectionApproval(lease.id, replacedOperationId);
   const { skipRevision } = useRevisionActions(lease.id);
   const { revisionDate } = revision;
   const today = useToday();
   const isLate = revisionDate < today;
   const earliestDate = isLate ? today : revisionDate;
   const indexYears = listIndexYears(revisionDate, lease.revisionQuarter);
-  const defaultValues = useDefaultValues(lease, revision, indexYears[0]);
+  const defaultValues = useStateAtMount((state) =>
+    selectRevisionFormValues(state, { lease, revision, rejectedOperation }),
+  );
   const form = useZodForm(buildRevisionSchema(lease, earliestDate), defaultValues);
 
   async function applyAndOpenLetter(values) {
     if (!(await ensureCanIssue())) return;
     const fields = { ...values, revisionDate, indexQuarter: lease.revisionQuarter };
-    const changes = buildRevisionChanges(selectLease(store.getState(), lease.id), fields);
+    const state = omitRejectedOperation(store.getState(), replacedOperationId);
+    const changes = buildRevisionChanges(selectLease(state, lease.id), fields);
     const voidDocumentIds = await approveCorrections(changes);
     if (!voidDocumentIds) return;
 
-    const request = { leaseId: lease.id, revision: fields, voidDocumentIds };
-    navigation.replace('DocumentViewer', {
-      documentId: await store.dispatch(applyRevision(request)),
-    });
+    const request = { leaseId: lease.id, revision: fields, voidDocumentIds, replacedOperationId };
+    const documentId = await store.dispatch(applyRevision(request));
+    // A correction can start from the viewer of the rejected letter, which no longer exists.
+    navigation.popTo('DocumentViewer', { documentId });
   }
 
   async function confirmAndSkip() {
@@ -79,6 +65,7 @@ export function RevisionForm({ lease, revision, onSkipped }) {
       onSubmit={applyAndOpenLetter}
     >
       <RevisionPreview lease={lease} />
+      {rejectedOperation && <Notice tone="partial" message={t('form.correction')} />}
       <IndexFields lease={lease} indexYears={indexYears} />
       <FormCard>
         <DateField
@@ -89,7 +76,9 @@ export function RevisionForm({ lease, revision, onSkipped }) {
           maximumDate={lease.endDate ?? undefined}
         />
       </FormCard>
-      <Button variant="text" size="small" label={t('skip.action')} onPress={confirmAndSkip} />
+      {!rejectedOperation && (
+        <Button variant="text" size="small" label={t('skip.action')} onPress={confirmAndSkip} />
+      )}
     </FormScreen>
   );
 }

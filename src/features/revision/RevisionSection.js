@@ -9,7 +9,7 @@ import { addYearsToDate } from '../../domain/rentRevision';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { DocumentRow } from '../documents';
-import { selectLatestLetter } from '../letters/issuing';
+import { selectLatestLetter } from '../letters/selectors';
 import { RevisionSettingsSheet } from './RevisionSettingsSheet';
 import { selectRevision } from './selectors';
 import { useRevisionActions } from './useRevisionActions';

@@ -16,19 +16,24 @@ export function buildRevisionChanges(lease, revision) {
   };
 }
 
+function buildRevisionRequest(state, { leaseId, revision, voidDocumentIds, now }) {
+  const lease = selectLease(state, leaseId);
+  const term = getTermOn(lease, revision.effectiveDate);
+  const { tenantIds } = term;
+  const parties = selectSnapshotParties(state, leaseId, tenantIds);
+  const snapshot = buildRevisionSnapshot({ ...parties, term, revision });
+  const changes = buildRevisionChanges(lease, revision);
+  return {
+    url: '/rent-revisions',
+    body: { ...revision, leaseId, voidDocumentIds },
+    letter: { kind: 'rentRevision', leaseId, tenantIds, snapshot },
+    changes: buildLeaseUpdateOperation(state, { leaseId, changes, voidDocumentIds, now }).changes,
+  };
+}
+
 /** Changes the rent and issues the letter in one request. Resolves to the letter's id. */
-export const applyRevision = ({ leaseId, revision, voidDocumentIds }) =>
-  enqueueLetter((state, now) => {
-    const lease = selectLease(state, leaseId);
-    const term = getTermOn(lease, revision.effectiveDate);
-    const { tenantIds } = term;
-    const parties = selectSnapshotParties(state, leaseId, tenantIds);
-    const snapshot = buildRevisionSnapshot({ ...parties, term, revision });
-    const changes = buildRevisionChanges(lease, revision);
-    return {
-      url: '/rent-revisions',
-      body: { ...revision, leaseId, voidDocumentIds },
-      letter: { kind: 'rentRevision', leaseId, tenantIds, snapshot },
-      changes: buildLeaseUpdateOperation(state, { leaseId, changes, voidDocumentIds, now }).changes,
-    };
+export function applyRevision({ replacedOperationId, ...request }) {
+  return enqueueLetter((state, { now }) => buildRevisionRequest(state, { ...request, now }), {
+    replacedOperationId,
   });
+}

@@ -15,13 +15,13 @@ export function useRevisionActions(leaseId) {
   const { formatCents, formatDate } = useFormatters();
   const saveLeaseChanges = useLeaseUpdate(leaseId);
 
-  async function confirmAndRun(name, values, runAction) {
+  async function confirmAndRun(actionName, values, runAction) {
     const isConfirmed = await confirm({
-      title: t(`${name}.title`),
-      message: t(`${name}.message`, values),
-      confirmLabel: t(`${name}.confirm`),
+      title: t(`${actionName}.title`),
+      message: t(`${actionName}.message`, values),
+      confirmLabel: t(`${actionName}.confirm`),
       cancelLabel: t('common:actions.back'),
-      destructive: name !== 'skip',
+      destructive: actionName !== 'skip',
     });
     try {
       return isConfirmed && (await runAction());

@@ -116,7 +116,10 @@ export const signOut =
   () =>
   async (dispatch, getState, { adapters: { secureStore }, api }) => {
     const landlordId = selectLandlordId(getState());
-    await secureStore.setItem(ENDED_SESSION_TOKEN_KEY, selectToken(getState()));
+    const token = selectToken(getState());
+    // A deletion and the sync that notices it both sign out.
+    if (!token) return;
+    await secureStore.setItem(ENDED_SESSION_TOKEN_KEY, token);
     await secureStore.removeItem(SESSION_KEY);
     dispatch(sessionEnded());
     await dispatch(closeAccount());

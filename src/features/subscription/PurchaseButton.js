@@ -3,16 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
 
-// After these outcomes a payment exists, so the button must not invite a second one.
-const PAID_OUTCOMES = ['activated', 'pending', 'unconfirmed'];
-
 /** The Paywall's main action, from the results of useStorePlans and useStoreActions. */
 export function PurchaseButton({ plan, storePlans, storeActions }) {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const { activeAction, outcome, purchase } = storeActions;
+  const { activeAction, hasPayment, purchase } = storeActions;
 
-  if (PAID_OUTCOMES.includes(outcome)) {
+  if (hasPayment) {
     return <Button label={t('common:actions.continue')} onPress={() => navigation.goBack()} />;
   }
   if (storePlans.hasFailed) {

@@ -1,9 +1,13 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { getErrorCode } from '../../api/ApiError';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { purchasePlan, restorePurchase } from './subscriptionThunks';
+
+// After these outcomes a payment exists, so the Paywall must not invite a second one.
+const PAID_OUTCOMES = ['activated', 'pending', 'unconfirmed'];
 
 const getFailureCode = (error) =>
   error.name === 'BillingError' ? error.code : getErrorCode(error);
@@ -14,24 +18,20 @@ export function useStoreActions() {
   const { billing, haptics } = useAdapters();
   const [activeAction, setActiveAction] = useState(null);
   const [outcome, setOutcome] = useState(null);
-  // State is not updated yet when a second tap lands in the same frame.
-  const isRunningRef = useRef(false);
 
-  async function runAction(actionName, action) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
+  const { run: runAction } = useAsyncAction(async (actionName, action) => {
     setActiveAction(actionName);
     setOutcome(null);
     const result = await action().catch(getFailureCode);
     if (result === 'activated') haptics.playSuccess();
     setOutcome(result ?? null);
     setActiveAction(null);
-    isRunningRef.current = false;
-  }
+  });
 
   return {
     activeAction,
     outcome,
+    hasPayment: PAID_OUTCOMES.includes(outcome),
     purchase: (plan) => runAction('purchase', () => dispatch(purchasePlan(plan))),
     restore: () => runAction('restore', () => dispatch(restorePurchase())),
     manage: (store) => runAction('manage', () => billing.openManagement(store)),

@@ -16,6 +16,15 @@ const ROUTE_BUILDERS_BY_COLLECTION = {
   inspections: (inspectionId) => ['InspectionEditor', { inspectionId }],
 };
 
+const LETTER_ROUTE_NAMES_BY_REJECTION_CODE = {
+  revision_backdated: 'RentRevision',
+  documents_affected: 'RentRevision',
+  revision_not_open: 'LeaseDetail',
+  rent_frozen: 'LeaseDetail',
+  deposit_missing: 'LeaseDetail',
+  keys_not_returned: 'LeaseDetail',
+};
+
 const RECIPIENT_REJECTION_CODES = ['tenant_email_missing', 'tenant_email_suspect'];
 
 /** Selects the `navigate` arguments of the screen that removes the cause of a rejection, if any. */
@@ -26,6 +35,10 @@ export function selectFixRoute(state, { subject, rejection }) {
   if (RECIPIENT_REJECTION_CODES.includes(rejection.code)) {
     const [tenant] = selectTenantsToFix(state, record.tenantIds ?? []);
     if (tenant) return ['TenantDetail', { tenantId: tenant.id }];
+  }
+  const letterRouteName = LETTER_ROUTE_NAMES_BY_REJECTION_CODE[rejection.code];
+  if (letterRouteName && subject.collection === 'documents') {
+    return [letterRouteName, { leaseId: record.leaseId }];
   }
   return ROUTE_BUILDERS_BY_COLLECTION[subject.collection]?.(subject.id);
 }

@@ -44,12 +44,13 @@ function PlanOffer({ state }) {
   const storePlans = useStorePlans();
   const storeActions = useStoreActions();
   const { plans, hasFailed } = storePlans;
+  const { outcome, hasPayment } = storeActions;
   const [pickedPlan, setPickedPlan] = useState(null);
   const selectedPlan = pickedPlan ?? plans?.[0].plan ?? 'yearly';
 
   const footer = (
     <>
-      <OutcomeNotice outcome={storeActions.outcome} />
+      {!hasPayment && <OutcomeNotice outcome={outcome} />}
       <PurchaseButton plan={selectedPlan} storePlans={storePlans} storeActions={storeActions} />
       <PaywallLinks onRestore={storeActions.restore} />
     </>
@@ -57,16 +58,20 @@ function PlanOffer({ state }) {
   return (
     <PaywallFrame title={t(`paywall.titles.${state}`)} footer={footer}>
       <BenefitsCard raised />
-      <PlanPicker
-        plans={plans}
-        hasFailed={hasFailed}
-        value={selectedPlan}
-        onChange={setPickedPlan}
-      />
+      {hasPayment ? (
+        <OutcomeNotice outcome={outcome} />
+      ) : (
+        <PlanPicker
+          plans={plans}
+          hasFailed={hasFailed}
+          value={selectedPlan}
+          onChange={setPickedPlan}
+        />
+      )}
       <Text variant="secondary" className="px-4 pt-1 text-center">
         {t('paywall.documentsStay')}
       </Text>
-      {plans && (
+      {plans && !hasPayment && (
         <Text variant="caption" className="px-4 text-center">
           {t('paywall.renewalTerms')}
         </Text>

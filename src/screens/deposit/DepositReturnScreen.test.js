@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRental } from '../../../test/factories';
 import { fillField, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
+import { voidDocument } from '../../features/documents';
+import { navigationRef } from '../../navigation/navigationRef';
 import { selectRecords } from '../../sync';
 
 jest.useFakeTimers();
@@ -40,6 +42,37 @@ test('records deducted rent as paid up to the deposit', async () => {
   expect(selectRecords(store.getState(), 'payments')).toMatchObject([
     { amountCents: 80000, payerName: 'Deposit' },
   ]);
+});
+
+describe('after its statement is voided', () => {
+  /** The void statement deducted April's rent and 120.50 for cleaning. */
+  async function renderSecondStatement() {
+    const { store } = await renderDepositReturn();
+    fireEvent.press(getRentCheckbox());
+    await pressButton('Add a deduction');
+    fillField('Reason', 'Cleaning');
+    fillField('Amount deducted', '120,50');
+    await pressButton('Create the statement');
+    const [{ id, leaseId }] = selectRecords(store.getState(), 'documents');
+    await act(() => store.dispatch(voidDocument(id)));
+    await act(async () => navigationRef.navigate('DepositReturn', { leaseId }));
+    return store;
+  }
+
+  test('starts from the same deductions', async () => {
+    await renderSecondStatement();
+
+    expect(screen.getByText('Still owed by the tenant: €170.50')).toBeOnTheScreen();
+  });
+
+  test('does not record the deducted rent twice', async () => {
+    const store = await renderSecondStatement();
+
+    await pressButton('Create the statement');
+
+    expect(selectRecords(store.getState(), 'documents')).toHaveLength(2);
+    expect(selectRecords(store.getState(), 'payments')).toMatchObject([{ amountCents: 80000 }]);
+  });
 });
 
 test('asks for the reason of a deduction', async () => {

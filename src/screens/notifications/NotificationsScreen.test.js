@@ -95,6 +95,17 @@ describe('the list', () => {
     expect(await screen.findByText('This item has since been deleted')).toBeOnTheScreen();
   });
 
+  test('a revision that has since been applied no longer asks for it', async () => {
+    const data = { revisionDate: '2027-05-01' };
+    const notification = buildNotification(rentPeriod, { kind: 'revisionDue', data });
+
+    await renderList([notification], { leases: [{ ...lease, revisionDate: '2028-05-01' }] });
+
+    expect(
+      screen.getByRole('button', { name: /Rent revision coming up.*Done$/ }),
+    ).toBeOnTheScreen();
+  });
+
   test('a late rent that has since been paid no longer asks for a payment', async () => {
     const notification = buildNotification(rentPeriod, { kind: 'rentLate' });
 

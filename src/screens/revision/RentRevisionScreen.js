@@ -6,12 +6,12 @@ import { useSelector } from 'react-redux';
 import { EmptyState, MissingRecordScreen, Screen } from '../../components';
 import { getRevision, getRevisionOpeningDate } from '../../domain/rentRevision';
 import { selectLease } from '../../features/leases/leaseSelectors';
-import { useStateAtMount } from '../../hooks/useStateAtMount';
 import { RevisionForm } from '../../features/revision/RevisionForm';
-import { selectRevision } from '../../features/revision/selectors';
+import { selectRejectedRevision, selectRevision } from '../../features/revision/selectors';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useStateAtMount } from '../../hooks/useStateAtMount';
 import { useToday } from '../../hooks/useToday';
-import { selectRecord } from '../../sync';
+import { omitRejectedOperation, selectRecord } from '../../sync';
 
 function UnavailableScreen({ lease }) {
   const { t } = useTranslation('revision');
@@ -38,18 +38,22 @@ function UnavailableScreen({ lease }) {
   );
 }
 
+function selectFormProps(currentState, leaseId) {
+  const rejectedOperation = selectRejectedRevision(currentState, leaseId);
+  const state = omitRejectedOperation(currentState, rejectedOperation?.id);
+  const lease = selectLease(state, leaseId);
+  return { lease, revision: selectRevision(state, lease), rejectedOperation };
+}
+
 function RentRevision({ lease }) {
   // Applying the revision changes the lease, which must not redraw the form as it closes.
-  const [initialLease] = useState(lease);
-  const revision = useStateAtMount((state) => selectRevision(state, lease));
+  const formProps = useStateAtMount((state) => selectFormProps(state, lease.id));
   const [isSkipped, setIsSkipped] = useState(false);
 
-  if (revision.status !== 'open' || !initialLease.revisionQuarter || isSkipped) {
+  if (formProps.revision.status !== 'open' || !formProps.lease.revisionQuarter || isSkipped) {
     return <UnavailableScreen lease={lease} />;
   }
-  return (
-    <RevisionForm lease={initialLease} revision={revision} onSkipped={() => setIsSkipped(true)} />
-  );
+  return <RevisionForm {...formProps} onSkipped={() => setIsSkipped(true)} />;
 }
 
 export function RentRevisionScreen({ route }) {

@@ -13,6 +13,8 @@ export function LeaseSyncStatus({ leaseId }) {
   const saveLeaseChanges = useLeaseUpdate(leaseId);
   const operation = useSelector((state) => selectRecordRejection(state, leaseId));
   if (!operation) return <PendingBanner />;
+  // A revision changes the lease too, but it is fixed in its own form.
+  if (operation.url === '/rent-revisions') return <RejectedNotice recordId={leaseId} />;
 
   const reviewDocuments = () =>
     saveLeaseChanges({}).catch((error) => showErrorSnackbar(error, 'leases'));
