@@ -21,9 +21,12 @@ function capAtEndMonth(lease, month) {
   return lease.endDate ? getEarlier(month, getMonth(lease.endDate)) : month;
 }
 
-/** Periods are scheduled from this month, so a lease entered long after its start has no arrears. */
+/**
+ * Periods are scheduled from this month, so a lease entered long after its start has no arrears.
+ * It is after the end month for a lease that ended before the month of entry.
+ */
 export function getFirstMonth(lease) {
-  return capAtEndMonth(lease, getMonth(getLater(lease.startDate, lease.createdOn)));
+  return getMonth(getLater(lease.startDate, lease.createdOn));
 }
 
 /** Returns the fields that the server derives from the body of `POST /leases`. */

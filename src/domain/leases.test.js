@@ -28,6 +28,12 @@ describe('listEarlierMonths', () => {
     expect(listEarlierMonths(lease)).toEqual(['2026-11', '2026-12']);
   });
 
+  test('stops at the end month', () => {
+    const lease = { startDate: '2026-05-01', endDate: '2026-06-15', firstMonth: '2027-01' };
+
+    expect(listEarlierMonths(lease)).toEqual(['2026-05', '2026-06']);
+  });
+
   test('lists at most 120 months', () => {
     const lease = { startDate: '1999-01-01', endDate: null, firstMonth: '2027-01' };
 

@@ -17,8 +17,11 @@ class LeaseSchedule:
     created_on: date
 
     def get_first_month(self) -> str:
-        """Return the first scheduled month: a lease entered long after its start has no arrears."""
-        return self._cap_at_end_month(get_month(max(self.start_date, self.created_on)))
+        """Return the first scheduled month: a lease entered long after its start has no arrears.
+
+        It is after the end month for a lease that ended before the month of entry.
+        """
+        return get_month(max(self.start_date, self.created_on))
 
     def includes_month(self, month: str) -> bool:
         is_after_end = self.end_date is not None and month > get_month(self.end_date)
@@ -49,9 +52,8 @@ class LeaseSchedule:
         """Return the months before the first month that can be added, oldest first."""
         first_month = self.get_first_month()
         oldest_month = add_months(first_month, -MAX_EARLIER_MONTH_COUNT)
-        return list_months(
-            max(get_month(self.start_date), oldest_month), add_months(first_month, -1)
-        )
+        last_month = self._cap_at_end_month(add_months(first_month, -1))
+        return list_months(max(get_month(self.start_date), oldest_month), last_month)
 
     def _cap_at_end_month(self, month: str) -> str:
         return min(month, get_month(self.end_date)) if self.end_date else month

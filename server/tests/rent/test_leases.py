@@ -37,6 +37,18 @@ def test_old_lease_creates_no_arrears(api: RentApi) -> None:
     assert api.list_months(api.create_lease(startDate="2024-01-01")) == ["2027-04"]
 
 
+def test_lease_entered_after_its_end_has_no_period(api: RentApi) -> None:
+    assert api.list_months(api.create_lease(startDate="2024-01-01", endDate="2027-01-15")) == []
+
+
+def test_extension_of_a_lease_entered_after_its_end_creates_no_arrears(api: RentApi) -> None:
+    lease = api.create_lease(startDate="2024-01-01", endDate="2027-01-15")
+
+    api.client.patch(f"/leases/{lease['id']}", json={"endDate": None})
+
+    assert api.list_months(lease) == ["2027-04"]
+
+
 def test_future_lease_gets_its_first_period(api: RentApi) -> None:
     assert api.list_months(api.create_lease(startDate="2027-07-01")) == ["2027-07"]
 

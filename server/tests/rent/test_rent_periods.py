@@ -50,6 +50,14 @@ def test_paid_earlier_months_are_paid_on_their_due_dates_once(api: RentApi) -> N
     assert paid_dates == ["2027-02-05", "2027-03-05"]
 
 
+def test_earlier_months_stop_at_the_end_month(api: RentApi) -> None:
+    lease = api.create_lease(startDate="2024-01-01", endDate="2027-01-15")
+
+    api.post_earlier_periods(lease, "2026-12", paid=True)
+
+    assert api.list_months(lease) == ["2026-12", "2027-01"]
+
+
 def test_at_most_120_earlier_months_are_added(api: RentApi) -> None:
     lease = api.create_lease(startDate="2010-01-01")
 

@@ -63,6 +63,16 @@ describe('a new lease', () => {
     expect(await screen.findByText('The end date must be after the start date.')).toBeOnTheScreen();
   });
 
+  test('previews no rent when it ended in an earlier month', async () => {
+    await renderNewLeaseForm();
+    fillField('Rent', '800');
+
+    await pickDate(/^Start date/, '2026-11-01');
+    await pickDate(/^End date/, '2027-01-31');
+
+    expect(await screen.findByText(/^This lease has ended, so no rent is due/)).toBeOnTheScreen();
+  });
+
   test('warns when automatic sending has no address', async () => {
     await renderNewLeaseForm({ tenant: { email: null } });
 

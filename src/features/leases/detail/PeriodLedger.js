@@ -90,7 +90,13 @@ export function PeriodLedger({ leaseId, onAddEarlierMonths }) {
         onAction={onAddEarlierMonths}
       />
       <RowGroup>
-        <LedgerTotals periods={periods} />
+        {periods.length > 0 ? (
+          <LedgerTotals periods={periods} />
+        ) : (
+          <View className="py-4">
+            <Text color="muted">{t('ledger.empty')}</Text>
+          </View>
+        )}
         {visibleEntries.map((entry) => (
           <LedgerRow key={entry.period.id} {...entry} />
         ))}

@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components';
-import { getMonth } from '../../../domain/dates';
-import { getFirstMonth } from '../../../domain/leases';
+import { getFirstMonth, listEarlierMonths } from '../../../domain/leases';
 import { buildRentPeriod, countOccupiedDays, isWholeMonth } from '../../../domain/rentPeriods';
 import { useToday } from '../../../hooks/useToday';
 import { useLeaseFormatters } from '../useLeaseFormatters';
@@ -11,7 +10,7 @@ import { parseAmountValues } from './leaseSchema';
 
 const ICON = 'calendar-check-outline';
 
-/** Shows the period that saving the enclosing lease form will create. */
+/** Shows the period that saving the enclosing lease form will create, if any. */
 export function FirstPeriodPreview() {
   const { t } = useTranslation('leases');
   const { formatCents, formatNearDate } = useLeaseFormatters();
@@ -28,12 +27,14 @@ export function FirstPeriodPreview() {
   const lease = { ...values, ...amounts, createdOn: today };
   const firstMonth = getFirstMonth(lease);
   const period = buildRentPeriod(lease, firstMonth);
-  const firstRent = t(isWholeMonth(period) ? 'preview.wholeMonth' : 'preview.prorated', {
-    dueDate: formatNearDate(period.dueDate),
-    amount: formatCents(period.totalCents),
-    count: countOccupiedDays(period.periodStart, period.periodEnd),
-  });
-  const hasEarlierMonths = getMonth(lease.startDate) < firstMonth;
+  const firstRent = period
+    ? t(isWholeMonth(period) ? 'preview.wholeMonth' : 'preview.prorated', {
+        dueDate: formatNearDate(period.dueDate),
+        amount: formatCents(period.totalCents),
+        count: countOccupiedDays(period.periodStart, period.periodEnd),
+      })
+    : t('preview.ended');
+  const hasEarlierMonths = listEarlierMonths({ ...lease, firstMonth }).length > 0;
 
   return (
     <Notice
