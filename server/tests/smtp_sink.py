@@ -25,7 +25,8 @@ class CapturedEmail:
     envelope_sender: str
     recipients: list[str]
     message: EmailMessage
-    client_port: int
+    # The client's address and port, which identify the connection.
+    peer: str
 
     @property
     def subject(self) -> str:
@@ -102,8 +103,7 @@ class SmtpSink:
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
         sender = envelope.mail_from or ""
-        _, client_port = session.peer  # type: ignore[misc]  # A pair for an IPv4 socket.
-        self.emails.append(CapturedEmail(sender, envelope.rcpt_tos, message, client_port))
+        self.emails.append(CapturedEmail(sender, envelope.rcpt_tos, message, str(session.peer)))
         for address in envelope.rcpt_tos:
             if get_behaviour(address) == "bounce":
                 self.bounce_mailbox.messages.append(build_delivery_report(sender, address))

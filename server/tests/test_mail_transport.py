@@ -29,13 +29,13 @@ def check_password(
 
 
 def create_login_sink(security: SmtpSecurity, **server_options: Any) -> SmtpSink:
-    context_option = "ssl_context" if security == "tls" else "tls_context"
+    server_options["ssl_context" if security == "tls" else "tls_context"] = create_server_context()
     return SmtpSink(
         authenticator=check_password,
         auth_required=True,
         # aiosmtpd does not count implicit TLS as TLS.
         auth_require_tls=security == "starttls",
-        **{context_option: create_server_context()} | server_options,
+        **server_options,
     )
 
 

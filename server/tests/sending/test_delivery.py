@@ -72,8 +72,8 @@ def test_ten_sends_share_a_connection(api: RentApi, smtp_sink: SmtpSink) -> None
 
     run_due_jobs()
 
-    client_ports = [email.client_port for email in smtp_sink.emails]
-    assert (len(client_ports), client_ports.count(client_ports[0])) == (11, 10)
+    peers = [email.peer for email in smtp_sink.emails]
+    assert (len(peers), peers.count(peers[0])) == (11, 10)
 
 
 @pytest.mark.parametrize(
