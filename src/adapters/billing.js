@@ -22,7 +22,7 @@ async function callStore(call, failureCode = 'store_unavailable') {
   }
 }
 
-/** The Billing interface on the store's native module; docs/subscription.md has its shapes. */
+/** The Billing interface of docs/rules/subscription.md, on the store's native module. */
 export const billing = {
   getPlans: () => callStore((storeModule) => storeModule.getPlans()),
   purchase: (plan, { accountId }) =>
