@@ -2,18 +2,13 @@ const fs = require('node:fs/promises');
 
 const { expect, extractPdfText, test } = require('./support');
 const { createRentDocument, sendDocument } = require('./support/documents');
-const { pressButton } = require('./support/forms');
+const { chooseMenuAction, pressButton } = require('./support/forms');
 
 const getPdfPage = (page) => page.getByTestId('pdf-page');
 
 async function openViewer(app, landlord, document) {
   await app.open(landlord);
   await app.navigate('DocumentViewer', { documentId: document.id });
-}
-
-async function chooseMenuAction(page, name) {
-  await pressButton(page, 'More actions');
-  await page.getByRole('button', { name }).click();
 }
 
 async function reissueInViewer(page) {

@@ -25,7 +25,7 @@ async function countAttachmentImages(server, email) {
   return imageCount;
 }
 
-test('acceptance 8: an entry report locks only once the tenant has signed too', async ({
+test('an entry report locks only once the tenant has signed too', async ({
   page,
   app,
   landlord,
@@ -55,10 +55,7 @@ test('acceptance 8: an entry report locks only once the tenant has signed too', 
   expect(await flow.readPdf()).toContain('Two nail holes');
 });
 
-test('acceptance 9: an exit report is prefilled beside the entry conditions', async ({
-  landlord,
-  flow,
-}) => {
+test('an exit report is prefilled beside the entry conditions', async ({ landlord, flow }) => {
   const lease = await flow.openRental(landlord, { property: { type: 'room' } });
   await flow.start(lease);
   await flow.getRow('Bedroom').click();

@@ -1,7 +1,7 @@
 const { expect, test } = require('./support');
+const { chooseMenuAction } = require('./support/forms');
 const {
   changeRent,
-  chooseMenuAction,
   getButton,
   getSheet,
   issueReceipt,

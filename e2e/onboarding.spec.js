@@ -10,11 +10,7 @@ const TENANT = { 'First name': 'Léa', 'Last name': 'Fontaine' };
 
 const expectHeading = (page, name) => expect(page.getByRole('heading', { name })).toBeVisible();
 
-test('acceptance 1: the three steps lead to one period of 850 € marked Due', async ({
-  page,
-  app,
-  server,
-}) => {
+test('the three steps lead to one period of 850 € marked Due', async ({ page, app, server }) => {
   const email = createEmailAddress();
   await app.open();
   await signInByEmail(page, server, email);

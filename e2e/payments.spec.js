@@ -42,11 +42,7 @@ async function listPaidCentsByMonth(landlord) {
   return Object.fromEntries(periods.map(({ month, paidCents }) => [month, paidCents]));
 }
 
-test('acceptance 3: a partial payment gives an acknowledgment of 450 € due', async ({
-  page,
-  app,
-  landlord,
-}) => {
+test('a partial payment gives an acknowledgment of 450 € due', async ({ page, app, landlord }) => {
   await landlord.createRental();
   await app.open(landlord);
   await getRentRow(page).click();

@@ -1,10 +1,5 @@
 const { expect, test } = require('./support');
-const { fillFields, pressButton } = require('./support/forms');
-
-async function chooseMenuAction(page, name) {
-  await pressButton(page, 'More actions');
-  await pressButton(page.getByRole('dialog'), name);
-}
+const { chooseMenuAction, fillFields, pressButton } = require('./support/forms');
 
 test('invalid tenant input is named beside its field and kept', async ({ page, app, landlord }) => {
   await app.open(landlord);

@@ -19,7 +19,7 @@ async function queueRefusedReceipt(app, landlord) {
   await expect(app.page.getByText('1 change needs your attention')).toBeVisible();
 }
 
-test('acceptance 10: after the trial a swipe opens the Paywall, and Documents still open', async ({
+test('after the trial a swipe opens the Paywall, and Documents still open', async ({
   page,
   app,
   landlord,
@@ -39,7 +39,7 @@ test('acceptance 10: after the trial a swipe opens the Paywall, and Documents st
   await expect(page.getByTestId('pdf-page')).toContainText('A-2027-0001');
 });
 
-test('acceptance 11: after a reinstall, Restore purchases shows the yearly plan', async ({
+test('after a reinstall, Restore purchases shows the yearly plan', async ({
   page,
   app,
   landlord,

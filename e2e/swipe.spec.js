@@ -25,11 +25,7 @@ async function expectOneReceiptSent(page, landlord) {
   expect(await landlord.getRecords('sendLogs')).toMatchObject([{ state: 'sent' }]);
 }
 
-test('acceptance 2: a swipe pays the rent and numbers its receipt', async ({
-  page,
-  app,
-  landlord,
-}) => {
+test('a swipe pays the rent and numbers its receipt', async ({ page, app, landlord }) => {
   await openHome(app, landlord);
 
   await dragRight(getRentRow(page));
@@ -112,11 +108,7 @@ test('auto-send together with Send gives one email', async ({ page, app, landlor
   await expectOneReceiptSent(page, landlord);
 });
 
-test('acceptance 7: an offline send is 1 pending, then completes', async ({
-  page,
-  app,
-  landlord,
-}) => {
+test('an offline send is 1 pending, then completes', async ({ page, app, landlord }) => {
   await openHome(app, landlord);
   await app.goOffline();
 

@@ -169,6 +169,15 @@ export function buildRental(overrides = {}) {
   return { property, tenant, lease, rentPeriod, records };
 }
 
+/** Concatenates each collection of `recordSets`, such as the `records` of several rentals. */
+export function mergeRecords(...recordSets) {
+  const merged = {};
+  for (const [collection, records] of recordSets.flatMap(Object.entries)) {
+    merged[collection] = [...(merged[collection] ?? []), ...records];
+  }
+  return merged;
+}
+
 export function buildNotification(rentPeriod, { data, ...overrides } = {}) {
   return {
     id: randomUUID(),

@@ -24,7 +24,7 @@ function deliverDueRequests() {
 }
 
 /** Stands in for the system's prompt and for its settings page. A refusal is final, as on iOS. */
-async function askForPermission(question) {
+async function promptForPermission(question) {
   const notificationPermission = window.confirm(question) ? 'granted' : 'blocked';
   updatePreviewSettings({ notificationPermission });
   return notificationPermission;
@@ -36,10 +36,10 @@ export function createNotifications() {
 
   return {
     getPermission,
-    requestPermission: () => askForPermission('Allow Quitus to send you notifications?'),
+    requestPermission: () => promptForPermission('Allow Quitus to send you notifications?'),
 
     async openSettings() {
-      await askForPermission('Phone settings: allow notifications from Quitus?');
+      await promptForPermission('Phone settings: allow notifications from Quitus?');
       // The app reads the permission again when it returns from the settings.
       location.reload();
     },

@@ -1,6 +1,6 @@
 const { LONG_NAMES, MAIN_VARIANTS, test } = require('../support');
 
-const tap = (page, name) =>
+const pressLastButton = (page, name) =>
   page
     .getByRole('button', { name, exact: typeof name === 'string' })
     .last()
@@ -56,7 +56,7 @@ test('onboarding step', async ({ app, page, landlord, capture }) => {
   await page.getByLabel('Charges').fill('50');
   await capture('leases/onboarding', MAIN_VARIANTS);
 
-  await tap(page, /^Due day/);
+  await pressLastButton(page, /^Due day/);
   await capture('leases/due-day', ['fr-narrow']);
 });
 
@@ -66,25 +66,25 @@ test('new lease', async ({ app, page, landlord, capture }) => {
   await app.open(landlord);
   await app.navigate('LeaseForm');
   await capture('leases/form-empty');
-  await tap(page, 'Save lease');
+  await pressLastButton(page, 'Save lease');
   await capture('leases/form-errors');
 
-  await tap(page, /^Property/);
+  await pressLastButton(page, /^Property/);
   await capture('leases/property-picker');
-  await tap(page, 'New property');
+  await pressLastButton(page, 'New property');
   await page.getByLabel('Address').waitFor();
   await capture('leases/new-property');
   await closeSheet(page);
-  await tap(page, /^Property/);
+  await pressLastButton(page, /^Property/);
   await page.getByRole('radio', { name: /Studio/ }).click();
-  await tap(page, 'Add a tenant');
+  await pressLastButton(page, 'Add a tenant');
   await page.getByRole('radio', { name: /Léa/ }).click();
   await fillRent(page, '900');
   await app.pickDate(page.getByRole('button', { name: /^Start date/ }), '2025-09-01');
   await page.getByRole('switch', { name: 'Send due notices for me' }).click();
   await capture('leases/form', ['tall', 'fr-tall', 'dark-tall', 'fr-narrow']);
 
-  await tap(page, 'Save lease');
+  await pressLastButton(page, 'Save lease');
   await capture('leases/earlier-months-offer', MAIN_VARIANTS);
 });
 
@@ -94,28 +94,28 @@ test('detail and its sheets', async ({ app, page, landlord, capture }) => {
   await app.navigate('LeaseDetail', { leaseId: lease.id });
   await capture('leases/detail', ['tall', 'fr-tall', 'dark-tall', 'fr-narrow']);
 
-  await tap(page, 'More actions');
+  await pressLastButton(page, 'More actions');
   await capture('leases/menu', ['fr']);
-  await tap(page, 'Change the tenants');
+  await pressLastButton(page, 'Change the tenants');
   await page.getByText('Applies from').waitFor();
   await capture('leases/change-tenants', ['fr-narrow']);
   await closeSheet(page);
 
-  await tap(page, 'Change rent');
+  await pressLastButton(page, 'Change rent');
   await capture('leases/change-rent', ['fr-narrow']);
   await closeSheet(page);
 
-  await tap(page, 'End lease');
+  await pressLastButton(page, 'End lease');
   await app.pickDate(page.getByRole('button', { name: /^Last day/ }), '2027-04-15');
   await capture('leases/end', ['fr']);
-  await tap(page, 'End lease');
+  await pressLastButton(page, 'End lease');
   await capture('leases/confirm-void', ['narrow', 'dark']);
-  await tap(page, 'Void it and save');
+  await pressLastButton(page, 'Void it and save');
   await page.getByRole('dialog').first().waitFor({ state: 'hidden' });
   await app.setClock('2027-06-03T10:00:00Z');
   await capture('leases/detail-ended', ['tall']);
 
-  await tap(page, 'Extend the lease');
+  await pressLastButton(page, 'Extend the lease');
   await capture('leases/extend', ['fr']);
 });
 
@@ -141,9 +141,9 @@ test('rejected change', async ({ app, page, landlord, capture }) => {
   await app.open(landlord);
   await app.navigate('LeaseDetail', { leaseId: lease.id });
   await app.goOffline();
-  await tap(page, 'End lease');
+  await pressLastButton(page, 'End lease');
   await app.pickDate(page.getByRole('button', { name: /^Last day/ }), '2027-04-15');
-  await tap(page, 'End lease');
+  await pressLastButton(page, 'End lease');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await capture('leases/detail-offline');
 

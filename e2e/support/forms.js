@@ -10,4 +10,9 @@ function pressButton(scope, name) {
   return scope.getByRole('button', { name, exact: true }).click();
 }
 
-module.exports = { fillFields, pressButton };
+async function chooseMenuAction(page, name) {
+  await pressButton(page, 'More actions');
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+module.exports = { chooseMenuAction, fillFields, pressButton };

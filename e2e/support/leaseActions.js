@@ -19,11 +19,6 @@ async function openLease(app, landlord, lease) {
   await app.navigate('LeaseDetail', { leaseId: lease.id });
 }
 
-async function chooseMenuAction(page, name) {
-  await getButton(page, 'More actions').click();
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-}
-
 async function changeRent({ app, page }, rent, effectiveDate) {
   await getButton(page, 'Change rent').click();
   const sheet = getSheet(page, 'Change the rent');
@@ -57,7 +52,6 @@ const pollLease = (landlord, lease) => expect.poll(() => landlord.api.get(`/leas
 
 module.exports = {
   changeRent,
-  chooseMenuAction,
   getButton,
   getRentField,
   getSheet,

@@ -13,7 +13,7 @@ from PIL import Image
 from tests.http_client import HttpClient
 from tests.inspections.reports import Report
 from tests.rent_api import Record, RentApi, generate_id, get_error, get_json
-from tests.sending.helpers import create_receipt, post_send
+from tests.sending.support import create_receipt, post_send
 
 MEGABYTE = 1024 * 1024
 # Linux enforces this cap on all private memory, which includes the imported libraries.

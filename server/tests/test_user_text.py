@@ -16,7 +16,7 @@ from quitus.jobs.runner import run_due_jobs
 from quitus.mail.messages import build_message
 from tests.inspections.reports import load_report
 from tests.rent_api import Record, RentApi, extract_pdf_text, get_json
-from tests.sending.helpers import post_send
+from tests.sending.support import post_send
 from tests.smtp_sink import CapturedEmail, SmtpSink
 from tests.support import ApiClient
 

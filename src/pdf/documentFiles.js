@@ -24,9 +24,9 @@ const ensureRendering =
     // A copy without a number is provisional, and is never uploaded.
     const options = { allowsMissingPhotos: document.number === null };
 
-    const render = async () =>
+    const renderPdf = async () =>
       printer.printToFile(await dispatch(embedImages(renderHtml(document), options)), path);
-    return dispatch(ensureFile(path, render));
+    return dispatch(ensureFile(path, renderPdf));
   };
 
 /** Resolves to the relative path of the PDF of a document record. */

@@ -1,5 +1,5 @@
 /** A write to the phone's storage failed, so the action that needed it did not happen. */
-export class StorageError extends Error {
+class StorageError extends Error {
   constructor(target, cause) {
     super(`Writing ${target} to device storage failed`, { cause });
     this.name = 'StorageError';

@@ -59,9 +59,9 @@ export const ensureLocalFile =
   (fileUrl) =>
   async (dispatch, getState, { adapters: { files, config }, api }) => {
     const { path } = describeFile(getState(), fileUrl);
-    const download = () =>
+    const downloadFile = () =>
       files.download(config.apiUrl + fileUrl, getAuthorizationHeaders(api), path);
-    return dispatch(ensureFile(path, download));
+    return dispatch(ensureFile(path, downloadFile));
   };
 
 /** Builds the axios options of `POST /files`. `fields` are the form's text parts. */

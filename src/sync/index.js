@@ -55,7 +55,7 @@ export {
   selectToday,
   selectUploadProgress,
 } from './statusSelectors';
-export { StorageError, writeOrThrow } from './StorageError';
+export { writeOrThrow } from './StorageError';
 export { getAccountKeyPrefix, parseStoredJson } from './storageKeys';
 export { refreshToday, requestSync, synchronize } from './syncLoop';
 export {

@@ -8,7 +8,7 @@ const lea = buildTenant();
 const hugo = buildTenant({ firstName: 'Hugo' });
 let phone;
 
-async function pull(page) {
+async function pullPage(page) {
   phone.api.scriptPull(page);
   await phone.dispatch(synchronize());
 }
@@ -21,7 +21,7 @@ beforeEach(async () => {
 test('follows the pages of a pull', async () => {
   phone.api.scriptPull({ records: { tenants: [lea] }, version: 5, hasMore: true });
 
-  await pull({ records: { tenants: [hugo] }, version: 9 });
+  await pullPage({ records: { tenants: [hugo] }, version: 9 });
 
   expect(phone.select(selectRecords, 'tenants')).toEqual([lea, hugo]);
 });
@@ -37,17 +37,17 @@ test('shows nothing of a pull that was interrupted', async () => {
 });
 
 test('resumes from the stored version after a restart', async () => {
-  await pull({ records: { tenants: [lea] }, version: 5 });
+  await pullPage({ records: { tenants: [lea] }, version: 5 });
   await phone.restart();
 
-  await pull({ version: 5 });
+  await pullPage({ version: 5 });
 
   expect(phone.api.requests.at(-1).params).toEqual({ since: 5 });
 });
 
 test('a deleted record stays deleted after a restart', async () => {
-  await pull({ records: { tenants: [lea, hugo] }, version: 5 });
-  await pull({ deletedIds: { tenants: [lea.id] }, version: 6 });
+  await pullPage({ records: { tenants: [lea, hugo] }, version: 5 });
+  await pullPage({ deletedIds: { tenants: [lea.id] }, version: 6 });
 
   await phone.restart();
 
@@ -55,9 +55,9 @@ test('a deleted record stays deleted after a restart', async () => {
 });
 
 test('replaces the copy when the server was restored from a backup', async () => {
-  await pull({ records: { tenants: [lea, hugo] }, version: 9 });
+  await pullPage({ records: { tenants: [lea, hugo] }, version: 9 });
   phone.api.scriptReply('GET /sync', buildErrorReply(409, 'sync_reset_required'));
-  await pull({ records: { tenants: [lea] }, version: 5 });
+  await pullPage({ records: { tenants: [lea] }, version: 5 });
 
   await phone.restart();
 
@@ -65,11 +65,11 @@ test('replaces the copy when the server was restored from a backup', async () =>
 });
 
 test('hides a pending edit of a record that another phone deleted', async () => {
-  await pull({ records: { tenants: [lea] }, version: 5 });
+  await pullPage({ records: { tenants: [lea] }, version: 5 });
   phone.api.scriptReply(`PATCH /tenants/${lea.id}`, buildErrorReply(404, 'not_found'));
   await phone.dispatch(queueUpdate('tenants', lea.id, { phone: '06 12 34 56 78' }));
 
-  await pull({ deletedIds: { tenants: [lea.id] }, version: 6 });
+  await pullPage({ deletedIds: { tenants: [lea.id] }, version: 6 });
 
   expect(phone.select(selectRecord, 'tenants', lea.id)).toBeUndefined();
 });

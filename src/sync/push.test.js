@@ -83,7 +83,7 @@ test('shows the replied record until a pull succeeds', async () => {
   expect(phone.select(selectRecord, 'documents', 'receipt-1').number).toBe('Q-2027-0001');
 });
 
-test('a delete of a record that is already gone counts as done', async () => {
+test('a delete of an already deleted record succeeds', async () => {
   phone.api.scriptReply('DELETE /payments/payment-1', buildErrorReply(404, 'not_found'));
   await phone.dispatch(queueAction('payment-1', [buildDeleteOperation('payments', 'payment-1')]));
 

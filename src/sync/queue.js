@@ -2,7 +2,7 @@
 import { findWithDependants } from './dependencies';
 import { getExpectedReplyId, getTargetUrl, replaceId } from './operations';
 
-function exclude(operations, excluded) {
+function excludeOperations(operations, excluded) {
   return operations.filter((operation) => !excluded.includes(operation));
 }
 
@@ -46,7 +46,11 @@ function appendCorrection(operations, rejected, correction) {
     (merged, edit) => ({ ...merged, ...mergeRequests(merged, edit) }),
     { ...rejected, state: 'queued', rejection: undefined },
   );
-  return [...exclude(operations, blocked), corrected, ...exclude(blocked.slice(1), edits)];
+  return [
+    ...excludeOperations(operations, blocked),
+    corrected,
+    ...excludeOperations(blocked.slice(1), edits),
+  ];
 }
 
 export function appendOperation(operations, operation) {
@@ -69,7 +73,7 @@ export function appendOperation(operations, operation) {
   if (previous?.state === 'queued') {
     // The merged operation goes last, because it can refer to uploads queued in between.
     return [
-      ...exclude(operations, [previous]),
+      ...excludeOperations(operations, [previous]),
       {
         ...operation,
         ...mergeRequests(previous, operation),
@@ -88,7 +92,7 @@ export function updateOperation(operations, operationId, fields) {
 }
 
 export function removeWithDependants(operations, operationId) {
-  return exclude(
+  return excludeOperations(
     operations,
     findWithDependants(operations, ({ id }) => id === operationId),
   );
@@ -100,7 +104,7 @@ export function removeUnsentGroup(operations, groupId) {
   const canRemove =
     affected.length > 0 &&
     affected.every((operation) => operation.groupId === groupId && operation.state === 'queued');
-  return canRemove ? exclude(operations, affected) : null;
+  return canRemove ? excludeOperations(operations, affected) : null;
 }
 
 /** Returns `{oldId, newId}` when the server replied with another record than the one sent. */

@@ -22,7 +22,7 @@ const selectUnconfirmedOperations = createSelector([selectOperations], (operatio
 );
 
 /**
- * Groups the unconfirmed operations by the thing that the user acted on.
+ * Groups the unconfirmed operations by the record that the user acted on.
  * @returns {{subject: object, operations: object[], rejectedOperation?: object}[]}
  */
 export const selectPendingItems = createSelector([selectUnconfirmedOperations], (operations) => {

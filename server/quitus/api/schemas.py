@@ -17,13 +17,13 @@ class Schema(BaseModel):
 
 
 class PatchSchema(Schema):
-    """A PATCH body. Declare each field with `omittable()`."""
+    """A PATCH body. Declare each field with `build_omittable_field()`."""
 
     def get_changes(self) -> dict[str, Any]:
         return {name: getattr(self, name) for name in self.model_fields_set}
 
 
-def omittable() -> Any:
+def build_omittable_field() -> Any:
     """Allow a field to be absent. `null` is accepted only if its type includes None."""
     return Field(default_factory=lambda: None)
 

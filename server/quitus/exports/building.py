@@ -52,7 +52,7 @@ def try_build_step(export_id: UUID) -> None:
         run_build_step(db.session.get_one(Export, export_id))
     except Exception:
         db.session.rollback()
-        # The row is gone if the account was deleted during the step.
+        # The row does not exist if the account was deleted during the step.
         if export := lock_export(export_id):
             logger.exception("Failed to build an export", extra={"landlord_id": export_id})
             finish_export(export, "failed")

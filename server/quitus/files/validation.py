@@ -14,7 +14,7 @@ MAX_IMAGE_PIXELS = 40_000_000
 MAX_PDF_BYTES = 60 * 1024 * 1024
 PDF_TRAILER_BYTES = 1024
 
-# Our own limit is lower than the one that this warning reports.
+# The upload pixel limit is lower than the one that this warning reports.
 warnings.simplefilter("ignore", Image.DecompressionBombWarning)
 
 

@@ -1,4 +1,4 @@
-"""Celery only wakes workers. PostgreSQL holds what is owed, so a lost message loses no work."""
+"""Celery only triggers workers. PostgreSQL holds the due jobs, so a lost message loses no work."""
 
 from celery import Celery
 from flask import Flask
@@ -20,7 +20,7 @@ def create_celery(app: Flask, broker_url: str) -> Celery:
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
         task_ignore_result=True,
-        # A stuck worker is killed before another one can take over its claim.
+        # A hung worker is killed before another one can take over its claim.
         task_time_limit=CLAIM_TIMEOUT.total_seconds() - 60,
         worker_prefetch_multiplier=1,
     )

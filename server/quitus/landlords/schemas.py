@@ -12,7 +12,7 @@ from quitus.api.fields import (
     TimeOfDay,
     TimeZoneName,
 )
-from quitus.api.schemas import PatchSchema, Schema, omittable
+from quitus.api.schemas import PatchSchema, Schema, build_omittable_field
 from quitus.landlords.models import Landlord
 from quitus.sync.collections import register_collection
 
@@ -37,15 +37,15 @@ class LandlordReply(Schema):
 
 
 class LandlordPatch(PatchSchema):
-    full_name: Name = omittable()
-    address: Address = omittable()
-    email: Email = omittable()
-    signature_url: FileUrl | None = omittable()
-    time_zone: TimeZoneName = omittable()
-    document_language: Language = omittable()
-    app_language: Language = omittable()
-    payment_instructions: Comment = omittable()
-    reminder_time: TimeOfDay = omittable()
-    remind_day_before: Flag = omittable()
-    remind_on_due_date: Flag = omittable()
-    remind_when_late: Flag = omittable()
+    full_name: Name = build_omittable_field()
+    address: Address = build_omittable_field()
+    email: Email = build_omittable_field()
+    signature_url: FileUrl | None = build_omittable_field()
+    time_zone: TimeZoneName = build_omittable_field()
+    document_language: Language = build_omittable_field()
+    app_language: Language = build_omittable_field()
+    payment_instructions: Comment = build_omittable_field()
+    reminder_time: TimeOfDay = build_omittable_field()
+    remind_day_before: Flag = build_omittable_field()
+    remind_on_due_date: Flag = build_omittable_field()
+    remind_when_late: Flag = build_omittable_field()

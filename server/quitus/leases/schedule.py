@@ -1,4 +1,7 @@
-"""The months and dates that a lease owes. `src/domain/leases.js` is the twin."""
+"""The months and dates that a lease owes.
+
+The app's implementation is in `src/domain/leases.js`.
+"""
 
 from dataclasses import dataclass
 from datetime import date, timedelta

@@ -14,7 +14,7 @@ from quitus.api.fields import (
     RecordIds,
 )
 from quitus.api.paging import PageQuery, PageReply
-from quitus.api.schemas import PatchSchema, Schema, omittable
+from quitus.api.schemas import PatchSchema, Schema, build_omittable_field
 from quitus.leases.models import Lease, LeaseStatus
 from quitus.leases.terms import LeaseTerm
 from quitus.records import contains_id, match_fields
@@ -99,22 +99,22 @@ class LeaseCreate(Schema):
 
 
 class LeasePatch(PatchSchema):
-    property_id: UUID = omittable()
-    tenant_ids: TenantIds = omittable()
-    start_date: CalendarDate = omittable()
-    end_date: CalendarDate | None = omittable()
-    rent_cents: AmountCents = omittable()
-    charges_cents: NonNegativeAmountCents = omittable()
-    due_day: DueDay = omittable()
-    notice_lead_days: NoticeLeadDays = omittable()
-    auto_send_notice: Flag = omittable()
-    auto_send_receipt: Flag = omittable()
-    revision_date: CalendarDate | None = omittable()
-    revision_quarter: Quarter | None = omittable()
-    deposit_cents: NonNegativeAmountCents | None = omittable()
-    deposit_received_on: CalendarDate | None = omittable()
-    keys_returned_on: CalendarDate | None = omittable()
-    exit_matches_entry: Flag | None = omittable()
+    property_id: UUID = build_omittable_field()
+    tenant_ids: TenantIds = build_omittable_field()
+    start_date: CalendarDate = build_omittable_field()
+    end_date: CalendarDate | None = build_omittable_field()
+    rent_cents: AmountCents = build_omittable_field()
+    charges_cents: NonNegativeAmountCents = build_omittable_field()
+    due_day: DueDay = build_omittable_field()
+    notice_lead_days: NoticeLeadDays = build_omittable_field()
+    auto_send_notice: Flag = build_omittable_field()
+    auto_send_receipt: Flag = build_omittable_field()
+    revision_date: CalendarDate | None = build_omittable_field()
+    revision_quarter: Quarter | None = build_omittable_field()
+    deposit_cents: NonNegativeAmountCents | None = build_omittable_field()
+    deposit_received_on: CalendarDate | None = build_omittable_field()
+    keys_returned_on: CalendarDate | None = build_omittable_field()
+    exit_matches_entry: Flag | None = build_omittable_field()
     effective_date: CalendarDate | None = Field(
         default=None, description="Required with rentCents, chargesCents or tenantIds."
     )

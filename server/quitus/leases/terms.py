@@ -1,4 +1,7 @@
-"""The history of a lease's rent, charges and tenants. `src/domain/leaseTerms.js` is the twin."""
+"""The history of a lease's rent, charges and tenants.
+
+The app's implementation is in `src/domain/leaseTerms.js`.
+"""
 
 from collections.abc import Mapping, Sequence
 from datetime import date

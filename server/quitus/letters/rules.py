@@ -1,6 +1,7 @@
 """Dates and amounts of rent revisions and deposits.
 
-`src/domain/rentRevision.js` and `deposit.js` are the twins; contract/letter-rules.json binds them.
+The app's implementation is in `src/domain/rentRevision.js` and `deposit.js`.
+Both are tested against contract/letter-rules.json.
 """
 
 from datetime import date

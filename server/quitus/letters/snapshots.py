@@ -1,6 +1,7 @@
 """Snapshot builders of the three letters. Inputs and outputs have the API's JSON field names.
 
-`src/domain/snapshots/letters.js` is the twin; contract/letters.json binds the two.
+The app's implementation is in `src/domain/snapshots/letters.js`.
+Both are tested against contract/letters.json.
 """
 
 from datetime import date

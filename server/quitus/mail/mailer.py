@@ -20,7 +20,7 @@ class Refusal:
 
     @property
     def is_permanent(self) -> bool:
-        # 530 and X.7.X (RFC 3463) refuse our credentials or relaying, not the address.
+        # 530 and X.7.X (RFC 3463) refuse the SMTP credentials or relaying, not the address.
         is_policy_refusal = self.status_code == 530 or self.reason.startswith("5.7.")
         return self.status_code >= 500 and not is_policy_refusal
 

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement
 
 from quitus.api.fields import AmountCents, CalendarDate, Flag, OptionalName
 from quitus.api.paging import PageQuery, PageReply
-from quitus.api.schemas import PatchSchema, Schema, omittable
+from quitus.api.schemas import PatchSchema, Schema, build_omittable_field
 from quitus.payments.models import Payment, PaymentMethod
 from quitus.records import match_fields
 from quitus.sync.collections import register_collection
@@ -47,10 +47,10 @@ class PaymentCreate(Schema):
 
 
 class PaymentPatch(PatchSchema):
-    amount_cents: AmountCents = omittable()
-    paid_on: CalendarDate = omittable()
-    method: PaymentMethod = omittable()
-    payer_name: OptionalName = omittable()
+    amount_cents: AmountCents = build_omittable_field()
+    paid_on: CalendarDate = build_omittable_field()
+    method: PaymentMethod = build_omittable_field()
+    payer_name: OptionalName = build_omittable_field()
     reissued_document_id: UUID | None = Field(
         default=None, description="The id of the document that replaces the voided ones."
     )

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from quitus.api.fields import Address, Flag, Name, OptionalAddress, OptionalName
 from quitus.api.paging import PageReply
-from quitus.api.schemas import PatchSchema, Schema, omittable
+from quitus.api.schemas import PatchSchema, Schema, build_omittable_field
 from quitus.properties.models import EnergyClass, Property, PropertyType
 from quitus.sync.collections import register_collection
 
@@ -45,12 +45,12 @@ class PropertyCreate(Schema):
 
 
 class PropertyPatch(PatchSchema):
-    label: Name = omittable()
-    address: Address = omittable()
-    type: PropertyType = omittable()
-    furnished: Flag = omittable()
-    surface_m2: SurfaceM2 | None = omittable()
-    archived: Flag = omittable()
-    energy_class: EnergyClass | None = omittable()
-    owner_name: OptionalName = omittable()
-    owner_address: OptionalAddress = omittable()
+    label: Name = build_omittable_field()
+    address: Address = build_omittable_field()
+    type: PropertyType = build_omittable_field()
+    furnished: Flag = build_omittable_field()
+    surface_m2: SurfaceM2 | None = build_omittable_field()
+    archived: Flag = build_omittable_field()
+    energy_class: EnergyClass | None = build_omittable_field()
+    owner_name: OptionalName = build_omittable_field()
+    owner_address: OptionalAddress = build_omittable_field()

@@ -1,4 +1,8 @@
-"""File names of PDFs. src/pdf/fileNames.js is the twin; contract/file-names.json binds the two."""
+"""File names of PDFs.
+
+The app's implementation is in src/pdf/fileNames.js.
+Both are tested against contract/file-names.json.
+"""
 
 import re
 import unicodedata

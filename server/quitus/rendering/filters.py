@@ -1,4 +1,8 @@
-"""Liquid filters. src/pdf/filters.js is the twin; contract/template-filters.json binds them."""
+"""Liquid filters.
+
+The app's implementation is in src/pdf/filters.js.
+Both are tested against contract/template-filters.json.
+"""
 
 import re
 from collections.abc import Callable, Sequence

@@ -1,4 +1,7 @@
-"""Pro-rata and status of a rent period. `src/domain/rentPeriods.js` is the twin."""
+"""Pro-rata and status of a rent period.
+
+The app's implementation is in `src/domain/rentPeriods.js`.
+"""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from quitus.api.fields import Flag, Name, OptionalEmail, OptionalName
 from quitus.api.paging import PageReply
-from quitus.api.schemas import PatchSchema, Schema, omittable
+from quitus.api.schemas import PatchSchema, Schema, build_omittable_field
 from quitus.sync.collections import register_collection
 from quitus.tenants.models import Tenant
 
@@ -34,9 +34,9 @@ class TenantCreate(Schema):
 
 
 class TenantPatch(PatchSchema):
-    first_name: Name = omittable()
-    last_name: Name = omittable()
-    email: OptionalEmail = omittable()
-    phone: OptionalName = omittable()
-    email_suspect: Literal[False] = omittable()
-    archived: Flag = omittable()
+    first_name: Name = build_omittable_field()
+    last_name: Name = build_omittable_field()
+    email: OptionalEmail = build_omittable_field()
+    phone: OptionalName = build_omittable_field()
+    email_suspect: Literal[False] = build_omittable_field()
+    archived: Flag = build_omittable_field()

@@ -1,7 +1,7 @@
 from typing import Any
 
 from tests.rent_api import Record, RentApi, get_error, get_json
-from tests.sending.helpers import post_send, send_and_run_jobs
+from tests.sending.support import post_send, send_and_run_jobs
 from tests.smtp_sink import SmtpSink
 from tests.support import ApiClient, FrozenClock
 

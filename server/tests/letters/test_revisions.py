@@ -3,7 +3,7 @@ from typing import Any
 import pytest
 
 from tests.rent_api import Record, RentApi, generate_id, get_error, get_json
-from tests.sending.helpers import run_jobs_at
+from tests.sending.support import run_jobs_at
 from tests.support import ApiClient, FrozenClock
 
 

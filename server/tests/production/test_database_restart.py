@@ -17,7 +17,7 @@ from quitus.settings import Settings
 from tests.production.deployment import wait_until
 from tests.production.postgres_cluster import PostgresCluster
 from tests.rent_api import Record, RentApi, generate_id, get_error, get_json
-from tests.sending.helpers import create_receipt, post_send, pull_records
+from tests.sending.support import create_receipt, post_send, pull_records
 from tests.smtp_sink import SmtpSink
 from tests.support import FrozenClock, commit_test_session
 

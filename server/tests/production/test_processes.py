@@ -16,7 +16,7 @@ from quitus.database import db
 from quitus.sends.models import SendLog
 from tests.production.deployment import WORKER_NAMES, Deployment, wait_until
 from tests.rent_api import RentApi, extract_pdf_text
-from tests.sending.helpers import create_receipt, post_send, pull_records
+from tests.sending.support import create_receipt, post_send, pull_records
 from tests.smtp_sink import SmtpSink
 from tests.support import FrozenClock
 from tests.tls import create_server_context

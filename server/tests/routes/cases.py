@@ -27,17 +27,17 @@ class Case:
     options: dict[str, Any] = field(default_factory=dict)
 
 
-def with_body(body: Record, expected_status: int = 404) -> Case:
+def build_body_case(body: Record, expected_status: int = 404) -> Case:
     return Case(expected_status, {"json": body})
 
 
-def with_foreign_fields(valid_body: Record, **foreign_fields: object) -> list[Case]:
+def build_foreign_field_cases(valid_body: Record, **foreign_fields: object) -> list[Case]:
     """Return one case for each foreign field, in an otherwise valid create."""
     body = {"id": generate_id()} | valid_body
-    return [with_body(body | {name: value}) for name, value in foreign_fields.items()]
+    return [build_body_case(body | {name: value}) for name, value in foreign_fields.items()]
 
 
-def with_filters(**foreign_filters: str) -> list[Case]:
+def build_filter_cases(**foreign_filters: str) -> list[Case]:
     queries = [{}, *({name: value} for name, value in foreign_filters.items())]
     return [Case(200, {"query_string": query}) for query in queries]
 
@@ -73,7 +73,7 @@ def build_cases(own: FullAccount, other: FullAccount) -> dict[str, list[Case]]:
 def build_record_cases(path: str, patch_body: Record) -> dict[str, list[Case]]:
     return {
         f"GET {path}": [Case()],
-        f"PATCH {path}": [with_body(patch_body)],
+        f"PATCH {path}": [build_body_case(patch_body)],
         f"DELETE {path}": [Case()],
     }
 
@@ -82,11 +82,11 @@ def build_party_cases(other: FullAccount) -> dict[str, list[Case]]:
     rental = {"label": "Studio", "address": "1 rue Haute", "type": "flat"}
     tenant = {"firstName": "Léa", "lastName": "Fontaine"}
     return {
-        "GET /properties": with_filters(),
-        "POST /properties": with_foreign_fields(rental, id=other.get_id("properties")),
+        "GET /properties": build_filter_cases(),
+        "POST /properties": build_foreign_field_cases(rental, id=other.get_id("properties")),
         **build_record_cases("/properties/{property_id}", rental),
-        "GET /tenants": with_filters(),
-        "POST /tenants": with_foreign_fields(tenant, id=other.get_id("tenants")),
+        "GET /tenants": build_filter_cases(),
+        "POST /tenants": build_foreign_field_cases(tenant, id=other.get_id("tenants")),
         **build_record_cases("/tenants/{tenant_id}", tenant),
     }
 
@@ -97,19 +97,19 @@ def build_rent_cases(own: FullAccount, other: FullAccount) -> dict[str, list[Cas
     payment = own.records["payments"][0] | {"id": generate_id()}
     lease = own.records["leases"][0] | {"id": generate_id()}
     return {
-        "GET /leases": with_filters(propertyId=property_id, tenantId=tenant_id),
-        "POST /leases": with_foreign_fields(
+        "GET /leases": build_filter_cases(propertyId=property_id, tenantId=tenant_id),
+        "POST /leases": build_foreign_field_cases(
             lease, id=lease_id, propertyId=property_id, tenantIds=[tenant_id]
         ),
         **build_record_cases("/leases/{lease_id}", {"dueDay": 9}),
         "POST /leases/{lease_id}/earlier-periods": [
-            with_body({"fromMonth": "2027-03", "paid": True})
+            build_body_case({"fromMonth": "2027-03", "paid": True})
         ],
-        "GET /rent-periods": with_filters(leaseId=lease_id),
-        "POST /rent-periods": [with_body({"leaseId": lease_id, "month": "2027-04"})],
+        "GET /rent-periods": build_filter_cases(leaseId=lease_id),
+        "POST /rent-periods": [build_body_case({"leaseId": lease_id, "month": "2027-04"})],
         **build_record_cases("/rent-periods/{period_id}", {"adjustments": []}),
-        "GET /payments": with_filters(rentPeriodId=period_id),
-        "POST /payments": with_foreign_fields(
+        "GET /payments": build_filter_cases(rentPeriodId=period_id),
+        "POST /payments": build_foreign_field_cases(
             payment, id=other.get_id("payments"), rentPeriodId=period_id
         ),
         **build_record_cases("/payments/{payment_id}", {"method": "cash"}),
@@ -121,25 +121,27 @@ def build_document_cases(own: FullAccount, other: FullAccount) -> dict[str, list
     receipt = {"kind": "receipt", "rentPeriodId": own.get_id("rentPeriods")}
     pdf = own.api.get_pdf(own.records["documents"][0])
 
-    def with_upload(**fields: str) -> Case:
+    def build_upload_case(**fields: str) -> Case:
         return Case(404, {"data": {"id": generate_id(), "file": (BytesIO(pdf), "a.pdf"), **fields}})
 
     return {
-        "GET /documents": with_filters(
+        "GET /documents": build_filter_cases(
             leaseId=other.get_id("leases"),
             propertyId=other.get_id("properties"),
             rentPeriodId=period_id,
             tenantId=other.get_id("tenants"),
         ),
-        "POST /documents": with_foreign_fields(receipt, id=document_id, rentPeriodId=period_id),
+        "POST /documents": build_foreign_field_cases(
+            receipt, id=document_id, rentPeriodId=period_id
+        ),
         "GET /documents/{document_id}": [Case()],
         "GET /documents/{document_id}/pdf": [Case()],
         "GET /documents/{document_id}/sends": [Case()],
-        "POST /documents/{document_id}/send": [with_body({"resend": True})],
+        "POST /documents/{document_id}/send": [build_body_case({"resend": True})],
         "POST /documents/{document_id}/void": [Case()],
         "POST /files": [
-            with_upload(id=build_path_parameters(other)["file_id"]),
-            with_upload(documentId=document_id),
+            build_upload_case(id=build_path_parameters(other)["file_id"]),
+            build_upload_case(documentId=document_id),
         ],
         "GET /files/{file_id}.{extension}": [Case()],
     }
@@ -159,13 +161,15 @@ def build_letter_cases(own: FullAccount, other: FullAccount) -> dict[str, list[C
         "newIndexHundredths": 14_800,
     }
     return {
-        "POST /deposit-statements": with_foreign_fields(
+        "POST /deposit-statements": build_foreign_field_cases(
             statement, id=document_id, leaseId=lease_id
         ),
-        "POST /overdue-reminders": with_foreign_fields(
+        "POST /overdue-reminders": build_foreign_field_cases(
             reminder, id=document_id, rentPeriodId=other.get_id("rentPeriods")
         ),
-        "POST /rent-revisions": with_foreign_fields(revision, id=document_id, leaseId=lease_id),
+        "POST /rent-revisions": build_foreign_field_cases(
+            revision, id=document_id, leaseId=lease_id
+        ),
     }
 
 
@@ -173,13 +177,15 @@ def build_inspection_cases(own: FullAccount, other: FullAccount) -> dict[str, li
     report = other.draft_report
     draft = own.draft_report.draft | {"id": generate_id()}
     return {
-        "GET /inspections": with_filters(leaseId=other.get_id("leases")),
+        "GET /inspections": build_filter_cases(leaseId=other.get_id("leases")),
         "POST /inspections": [
-            *with_foreign_fields(draft, id=report.draft["id"], leaseId=other.get_id("leases")),
-            with_body(draft | {"entryInspectionId": other.signed_report.draft["id"]}, 409),
+            *build_foreign_field_cases(
+                draft, id=report.draft["id"], leaseId=other.get_id("leases")
+            ),
+            build_body_case(draft | {"entryInspectionId": other.signed_report.draft["id"]}, 409),
         ],
         **build_record_cases("/inspections/{inspection_id}", report.build_save_body()),
-        "POST /inspections/{inspection_id}/sign": [with_body(report.build_sign_body())],
+        "POST /inspections/{inspection_id}/sign": [build_body_case(report.build_sign_body())],
     }
 
 
@@ -189,13 +195,15 @@ def build_account_cases(other: FullAccount) -> dict[str, list[Case]]:
     return {
         "GET /sync": [Case(200, {"query_string": {"since": 0}})],
         "GET /landlord": [Case(200)],
-        "PATCH /landlord": [with_body({"signatureUrl": signature_url})],
-        "GET /notifications": with_filters(),
-        "POST /notifications/read": [with_body({"ids": [other.get_id("notifications")]}, 204)],
-        "POST /devices": with_foreign_fields(device, id=other.device["id"]),
+        "PATCH /landlord": [build_body_case({"signatureUrl": signature_url})],
+        "GET /notifications": build_filter_cases(),
+        "POST /notifications/read": [
+            build_body_case({"ids": [other.get_id("notifications")]}, 204)
+        ],
+        "POST /devices": build_foreign_field_cases(device, id=other.device["id"]),
         "DELETE /devices/{device_id}": [Case()],
         "POST /subscription/purchases": [
-            with_body({"store": "appStore", "token": other.marker}, 409)
+            build_body_case({"store": "appStore", "token": other.marker}, 409)
         ],
         "GET /export": [Case(200)],
         "GET /export/archive": [Case(200)],

@@ -6,7 +6,7 @@ from quitus.jobs.runner import run_due_jobs
 from quitus.sends.bounces import handle_returned_message
 from tests.memory_mailbox import build_delivery_report
 from tests.rent_api import RentApi, get_error
-from tests.sending.helpers import (
+from tests.sending.support import (
     create_receipt,
     list_notification_kinds,
     list_suspect_emails,

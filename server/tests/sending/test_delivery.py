@@ -13,7 +13,7 @@ from quitus.adapters import Adapters
 from quitus.documents.pdf import render_document_pdf
 from quitus.jobs.runner import run_due_jobs
 from tests.rent_api import RentApi
-from tests.sending.helpers import create_receipt, post_send, pull_records, send_and_run_jobs
+from tests.sending.support import create_receipt, post_send, pull_records, send_and_run_jobs
 from tests.smtp_sink import SmtpSink
 
 

@@ -5,7 +5,7 @@ from quitus.jobs.runner import run_due_jobs
 from quitus.landlords.models import Landlord
 from tests.factories import subscribe_landlord
 from tests.rent_api import RentApi, extract_pdf_text
-from tests.sending.helpers import (
+from tests.sending.support import (
     list_notification_kinds,
     pull_records,
     run_jobs_at,

@@ -8,7 +8,7 @@ from dev.fake_push import FakePush
 from quitus.adapters import Adapters
 from quitus.landlords.models import Landlord
 from tests.rent_api import RentApi, get_error
-from tests.sending.helpers import list_notification_kinds, register_device, run_jobs_at
+from tests.sending.support import list_notification_kinds, register_device, run_jobs_at
 from tests.support import ApiClient, FrozenClock, create_client
 
 DAY_BEFORE_DUE = "2027-04-04T09:00+02:00"

@@ -11,7 +11,7 @@ from quitus.jobs.runner import run_due_jobs
 from quitus.mail.mailer import SmtpMailer
 from quitus.sends.models import SendLog
 from tests.rent_api import Record, RentApi
-from tests.sending.helpers import (
+from tests.sending.support import (
     create_receipt,
     list_notification_kinds,
     list_suspect_emails,

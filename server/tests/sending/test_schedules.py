@@ -8,7 +8,7 @@ from quitus.landlords.models import Landlord
 from quitus.schedules.times import get_next_instant
 from tests.factories import commit_record
 from tests.rent_api import RentApi
-from tests.sending.helpers import run_jobs_at
+from tests.sending.support import run_jobs_at
 from tests.support import ApiClient, FrozenClock
 
 

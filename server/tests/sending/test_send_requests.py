@@ -9,7 +9,7 @@ from quitus.landlords.models import Landlord
 from quitus.sends.service import build_send
 from tests.factories import subscribe_landlord
 from tests.rent_api import RentApi, extract_pdf_text, get_error
-from tests.sending.helpers import (
+from tests.sending.support import (
     create_receipt,
     list_notification_kinds,
     post_send,

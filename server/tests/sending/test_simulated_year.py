@@ -11,7 +11,7 @@ from dev.fake_push import FakePush
 from quitus.landlords.models import Landlord
 from tests.factories import subscribe_landlord
 from tests.rent_api import RentApi
-from tests.sending.helpers import register_device, run_jobs_at
+from tests.sending.support import register_device, run_jobs_at
 from tests.smtp_sink import SmtpSink
 from tests.support import FrozenClock
 

@@ -34,7 +34,7 @@ export function FieldFrame({ label, error, hint, className = '', children }) {
 }
 
 /** The padding shrinks as the border grows, so that the content does not move on focus. */
-export function getInputBoxClasses({ isFocused = false, hasError = false }) {
+function getInputBoxClasses({ isFocused = false, hasError = false }) {
   const idleColor = isFocused ? 'border-brand' : 'border-border';
   const width = isFocused ? 'border-2 px-[13px] py-0' : 'border px-3.5 py-px';
   return `min-h-[50px] flex-row items-center gap-2 rounded-control bg-surface ${width} ${hasError ? 'border-late' : idleColor}`;

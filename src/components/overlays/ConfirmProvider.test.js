@@ -8,12 +8,12 @@ import { useConfirm } from './ConfirmProvider';
 function DoubleRequestButton({ onSecondAnswer }) {
   const confirm = useConfirm();
 
-  function askTwice() {
+  function requestTwoConfirmations() {
     confirm({ title: 'First question' });
     confirm({ title: 'Second question' }).then(onSecondAnswer);
   }
 
-  return <Button label="Ask" onPress={askTwice} />;
+  return <Button label="Ask" onPress={requestTwoConfirmations} />;
 }
 
 test('a request made while a dialog is open is declined and leaves that dialog', async () => {

@@ -25,7 +25,7 @@ export function showSnackbar({ durationMs = 4000, onHide, ...content }) {
   announceText(content.title, content.message);
 }
 
-export function hideSnackbar() {
+function hideSnackbar() {
   Toast.hide();
 }
 

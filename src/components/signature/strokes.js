@@ -39,7 +39,7 @@ export function getInkBounds(strokes, margin = 0) {
   };
 }
 
-/** Dots, a short dash and a scribble on one spot are not a signature. */
+/** Dots, a short dash and a scribble within a small area are not a signature. */
 export function isSignature(strokes) {
   const inkLength = strokes.reduce((length, stroke) => length + getStrokeLength(stroke), 0);
   if (inkLength < MIN_INK_LENGTH) return false;

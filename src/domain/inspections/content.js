@@ -115,7 +115,7 @@ function listChanges(rooms) {
 }
 
 function buildParties({ landlord, property, tenants }) {
-  // The saved profile signature is never pasted into a report: everyone signs on the spot.
+  // The saved profile signature is never pasted into a report: each party draws a new one.
   const unsignedLandlord = { ...landlord, signatureUrl: null };
   const parties = buildPartiesSnapshot({ landlord: unsignedLandlord, property, tenants });
   return {

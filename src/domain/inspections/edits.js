@@ -4,7 +4,7 @@ import { MAX_KEY_COUNT, MAX_NAME_LENGTH, MAX_QUANTITY } from './limits';
 import { buildItem, buildUniqueName, copyRoomLayout, isInventory } from './presets';
 import { countKeys, getKeyCount, KEY_KINDS } from './readings';
 
-function clamp(count, maximum) {
+function clampCount(count, maximum) {
   return Math.min(Math.max(count, 0), maximum);
 }
 
@@ -87,7 +87,7 @@ export function setItemCondition(draft, itemPath, condition) {
 /** Changing the quantity of a prefilled exit item also confirms its condition. */
 export function stepItemQuantity(draft, itemPath, step) {
   return updateItem(draft, itemPath, (item) => ({
-    quantity: clamp(item.quantity + step, MAX_QUANTITY),
+    quantity: clampCount(item.quantity + step, MAX_QUANTITY),
     checked: item.condition !== null,
   }));
 }
@@ -127,7 +127,7 @@ export function setMeterReading(draft, kind, reading) {
 }
 
 export function stepKeyCount(draft, kind, step) {
-  const count = clamp(getKeyCount(draft.keys, kind) + step, MAX_KEY_COUNT);
+  const count = clampCount(getKeyCount(draft.keys, kind) + step, MAX_KEY_COUNT);
   const keys = [...draft.keys.filter((key) => key.kind !== kind), { kind, count }]
     .filter((key) => key.count > 0)
     .sort((first, second) => KEY_KINDS.indexOf(first.kind) - KEY_KINDS.indexOf(second.kind));

@@ -29,7 +29,7 @@ function VoidNotice({ document }) {
   );
 }
 
-/** Explains the one thing about a document that needs the landlord's attention, if any. */
+/** Shows the one state of a document that needs the landlord's attention, if any. */
 export function DocumentNotice({ document }) {
   const { t } = useTranslation('documents');
   const isOnline = useSelector(selectIsOnline);

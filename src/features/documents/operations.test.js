@@ -72,9 +72,10 @@ describe('issuing', () => {
 describe('sending', () => {
   test('two taps queue one email', async () => {
     const { store, receipt } = createStoreWithReceipt({ state: 'sent' });
-    const resend = () => store.dispatch(sendDocument({ documentId: receipt.id, resend: true }));
+    const resendReceipt = () =>
+      store.dispatch(sendDocument({ documentId: receipt.id, resend: true }));
 
-    await Promise.all([resend(), resend()]);
+    await Promise.all([resendReceipt(), resendReceipt()]);
 
     expect(listQueuedUrls(store)).toEqual([`/documents/${receipt.id}/send`]);
   });

@@ -10,6 +10,7 @@ import {
 import { listEarlierMonths } from '../../domain/leases';
 import { getTermOn } from '../../domain/leaseTerms';
 import { summarizeTenantNames } from '../../domain/tenants';
+import { joinDetails } from '../../domain/text';
 import {
   selectOperations,
   selectRecord,
@@ -46,7 +47,7 @@ export function selectNextChangeDate(state, { startDate, endDate }) {
 export function selectLeaseSubject(state, { id, propertyId, tenantIds }) {
   const tenants = selectTenants(state, tenantIds);
   const property = selectRecord(state, 'properties', propertyId);
-  const title = [summarizeTenantNames(tenants), property?.label].filter(Boolean).join(' · ');
+  const title = joinDetails([summarizeTenantNames(tenants), property?.label]);
   return { collection: 'leases', id, title };
 }
 

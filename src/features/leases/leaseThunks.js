@@ -29,7 +29,7 @@ const OPTIONAL_LEASE_FIELDS = {
   exitMatchesEntry: null,
 };
 
-/** Queues the operation that buildOperation(state, lease) returns, unless the lease is gone. */
+/** Queues the operation that buildOperation(state, lease) returns, unless the lease was deleted. */
 const enqueueLeaseOperation = (leaseId, buildOperation) =>
   enqueueOperations((state) => {
     const lease = selectLease(state, leaseId);

@@ -1,6 +1,12 @@
 import { buildErrorReply, createScriptedApi, LOST_REPLY } from '../../../test/createScriptedApi';
 import { createTestStore } from '../../../test/createTestStore';
-import { buildLandlord, buildPayment, buildPeriod, buildRental } from '../../../test/factories';
+import {
+  buildLandlord,
+  buildPayment,
+  buildPeriod,
+  buildRental,
+  mergeRecords,
+} from '../../../test/factories';
 import { toDateString } from '../../domain/dates';
 import { i18n } from '../../i18n';
 import { buildCreateOperation, enqueueOperations } from '../../sync';
@@ -26,11 +32,6 @@ function createPhone(records) {
   const scheduleDates = async () =>
     (await scheduleRequests()).map(({ fireAt }) => toDateString(fireAt));
   return { api, adapters, dispatch: store.dispatch, scheduleRequests, scheduleDates };
-}
-
-function mergeRecords(rentals) {
-  const listAll = (collection) => rentals.flatMap(({ records }) => records[collection]);
-  return Object.fromEntries(Object.keys(rentals[0].records).map((name) => [name, listAll(name)]));
 }
 
 function enqueuePayment(rentPeriod, overrides) {
@@ -82,11 +83,13 @@ describe('local reminders', () => {
       buildRental({ lease: { dueDay: index + 1 } }),
     );
 
-    expect(await createPhone(mergeRecords(rentals)).scheduleRequests()).toHaveLength(60);
+    const records = mergeRecords(...rentals.map((rental) => rental.records));
+
+    expect(await createPhone(records).scheduleRequests()).toHaveLength(60);
   });
 
   test('rents due on one day share a request', async () => {
-    const records = mergeRecords([buildRental(), buildHugoRental()]);
+    const records = mergeRecords(buildRental().records, buildHugoRental().records);
 
     const [{ title, body, data }] = await createPhone(records).scheduleRequests();
 
@@ -98,7 +101,7 @@ describe('local reminders', () => {
   });
 
   test('the most pressing kind of a day gives the title', async () => {
-    const records = mergeRecords([buildRental(), buildHugoRental({ dueDay: 4 })]);
+    const records = mergeRecords(buildRental().records, buildHugoRental({ dueDay: 4 }).records);
 
     const [request] = await createPhone(records).scheduleRequests();
 

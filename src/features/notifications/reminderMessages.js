@@ -6,7 +6,7 @@ import { i18n } from '../../i18n';
 
 const MAX_LISTED_NAME_COUNT = 4;
 
-const translate = (key, values) => i18n.t(`notifications:${key}`, values);
+const translateMessage = (key, values) => i18n.t(`notifications:${key}`, values);
 
 function listNames(reminders, tenantsById) {
   const tenantIds = new Set(reminders.flatMap((reminder) => reminder.tenantIds));
@@ -24,8 +24,8 @@ function summarizeKind(reminders, tenantsById) {
       ? { date: formatDate(revisionDate, i18n.language, 'dayMonth') }
       : { amount: formatCents(sumCents(reminders, 'balanceCents'), i18n.language) };
   return {
-    title: translate(`reminders.${kind}.title`, { count: reminders.length }),
-    body: translate(`reminders.${kind}.body`, {
+    title: translateMessage(`reminders.${kind}.title`, { count: reminders.length }),
+    body: translateMessage(`reminders.${kind}.body`, {
       names: listNames(reminders, tenantsById),
       ...detail,
     }),

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { Card, Divider, IconDisc, LinkButton, Row, Text } from '../../components';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectRentSummary } from '../records/selectors';
@@ -34,7 +35,7 @@ function RentedFooter({ property, monthlyCents }) {
     property.surfaceM2 && t('surfaceValue', { surface: formatNumber(property.surfaceM2) });
   const detail = property.furnished ? t('furnishedShort') : surface;
   return (
-    <CardFooter text={[occupantNames, detail].filter(Boolean).join(' · ')}>
+    <CardFooter text={joinDetails([occupantNames, detail])}>
       <Text variant="secondary">
         <Text variant="row" weight="bold">
           {formatCents(monthlyCents)}

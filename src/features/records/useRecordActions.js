@@ -15,7 +15,7 @@ export function useRecordActions({ collection, id, title }) {
   const mode = useSelector((state) => selectRemovalMode(state, collection, id));
   const [activeLease] = useSelector((state) => selectActiveLeases(state, collection, id));
 
-  async function restore() {
+  async function restoreArchivedRecord() {
     try {
       await dispatch(restoreRecord({ collection, id, title }));
       showSnackbar({ title: t('restored'), message: title });
@@ -24,7 +24,7 @@ export function useRecordActions({ collection, id, title }) {
     }
   }
 
-  async function remove() {
+  async function confirmRemoval() {
     const isConfirmed = await confirm({
       title: t(`removal.${mode}.title`, { title }),
       message: t(`removal.${mode}.message`, { title }),
@@ -40,7 +40,9 @@ export function useRecordActions({ collection, id, title }) {
       await dispatch(deleteOrArchiveRecord({ collection, id, title }));
       navigation.goBack();
       const actions =
-        mode === 'archive' ? [{ label: t('common:actions.undo'), onPress: restore }] : [];
+        mode === 'archive'
+          ? [{ label: t('common:actions.undo'), onPress: restoreArchivedRecord }]
+          : [];
       showSnackbar({ title: t(`removal.${mode}.done`), message: title, actions });
     } catch (error) {
       showErrorSnackbar(error);
@@ -49,17 +51,21 @@ export function useRecordActions({ collection, id, title }) {
 
   const removeAction =
     mode === 'archive'
-      ? { label: t('records:removalLabel.archive'), icon: 'archive-outline', onPress: remove }
+      ? {
+          label: t('records:removalLabel.archive'),
+          icon: 'archive-outline',
+          onPress: confirmRemoval,
+        }
       : {
           label: t('common:actions.delete'),
           icon: 'trash-can-outline',
           destructive: true,
-          onPress: remove,
+          onPress: confirmRemoval,
         };
   const restoreAction = {
     label: t('common:actions.restore'),
     icon: 'archive-arrow-up-outline',
-    onPress: restore,
+    onPress: restoreArchivedRecord,
   };
   return { removeAction, restoreAction };
 }

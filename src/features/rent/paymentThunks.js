@@ -98,7 +98,7 @@ export const addPayment =
     return payments.map(({ receiptId }) => receiptId).filter(Boolean);
   };
 
-/** Queues `buildOperation(state, payment)`, unless the payment is gone or the result is null. */
+/** Queues `buildOperation(state, payment)`, unless the payment was deleted or the result is null. */
 const changePayment = (paymentId, buildOperation) =>
   enqueueOperations((state) => {
     const payment = selectRecord(state, 'payments', paymentId);

@@ -18,7 +18,7 @@ export function useSettlePeriod() {
   const ensureCanIssue = useDocumentGate();
   const sendDocument = useSendDocument();
 
-  async function undo(settlement) {
+  async function handleUndo(settlement) {
     try {
       const isUndone = await dispatch(undoSettlement(settlement));
       showSnackbar({
@@ -39,7 +39,7 @@ export function useSettlePeriod() {
       tone: 'success',
       durationMs: UNDO_DURATION_MS,
       actions: [
-        { label: t('common:actions.undo'), onPress: () => undo(settlement) },
+        { label: t('common:actions.undo'), onPress: () => handleUndo(settlement) },
         buildSendAction(() => sendDocument({ documentId: receiptId, groupId })),
       ],
     });

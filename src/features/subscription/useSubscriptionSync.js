@@ -21,11 +21,11 @@ export function useSubscriptionSync() {
 
   useEffect(() => {
     if (!canRefresh) return undefined;
-    const refresh = () => dispatch(refreshPurchase()).catch(ignoreFailure);
-    refresh();
-    const unsubscribeFromStore = billing.subscribe(refresh);
+    const reportPurchase = () => dispatch(refreshPurchase()).catch(ignoreFailure);
+    reportPurchase();
+    const unsubscribeFromStore = billing.subscribe(reportPurchase);
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') refresh();
+      if (appState === 'active') reportPurchase();
     });
     return () => {
       unsubscribeFromStore();

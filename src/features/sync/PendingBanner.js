@@ -5,14 +5,14 @@ import { Pressable } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Icon, Text } from '../../components';
-import { selectPendingCount, selectRejectedCount, selectSyncObstacle } from './selectors';
+import { selectPendingCount, selectRejectedCount, selectSyncBlocker } from './selectors';
 
 /** Longer than the Undo hold, so that a swipe on a good connection never shows the banner. */
 const SLOW_SYNC_DELAY_MS = 10_000;
 
 const TONE_CLASSES = { partial: 'bg-partial-tint', late: 'bg-late-tint' };
 
-export const OBSTACLE_ICONS = {
+export const BLOCKER_ICONS = {
   lostOperations: 'alert-circle-outline',
   sessionExpired: 'account-lock-outline',
   storageFull: 'alert-circle-outline',
@@ -37,19 +37,19 @@ function useBannerContent() {
   const { t } = useTranslation('sync');
   const pendingCount = useSelector(selectPendingCount);
   const rejectedCount = useSelector(selectRejectedCount);
-  const obstacle = useSelector(selectSyncObstacle);
+  const blocker = useSelector(selectSyncBlocker);
   const isSyncSlow = useIsSyncSlow(pendingCount > 0);
 
   if (rejectedCount > 0) {
     const title = t('banner.rejected', { count: rejectedCount });
     return { tone: 'late', icon: 'alert-circle-outline', title };
   }
-  const icon = OBSTACLE_ICONS[obstacle] ?? 'cloud-upload-outline';
-  if (pendingCount > 0 && (obstacle || isSyncSlow)) {
+  const icon = BLOCKER_ICONS[blocker] ?? 'cloud-upload-outline';
+  if (pendingCount > 0 && (blocker || isSyncSlow)) {
     const title = t('banner.pending', { count: pendingCount });
-    return { tone: 'partial', icon, title, detail: t(`banner.details.${obstacle ?? 'sending'}`) };
+    return { tone: 'partial', icon, title, detail: t(`banner.details.${blocker ?? 'sending'}`) };
   }
-  return obstacle && { tone: 'partial', icon, title: t(`obstacles.${obstacle}.title`) };
+  return blocker && { tone: 'partial', icon, title: t(`blockers.${blocker}.title`) };
 }
 
 /** Says what has not reached the server and why. Renders nothing while all is well. */

@@ -15,7 +15,7 @@ export function selectPendingCount(state) {
 }
 
 /** Returns the most pressing reason why the phone is not in step with the server, or null. */
-export function selectSyncObstacle(state) {
+export function selectSyncBlocker(state) {
   if (selectHasLostOperations(state)) return 'lostOperations';
   if (selectSyncErrorCode(state) === 'storage_failed') return 'storageFull';
   if (!selectIsOnline(state)) return 'offline';

@@ -57,15 +57,15 @@ export function useBackgroundSync() {
 
   useEffect(() => {
     if (!isForeground) return undefined;
-    function refresh() {
+    function refreshAccount() {
       dispatch(refreshToday());
       if (!isOnline) return;
       dispatch(requestSync());
       dispatch(revokeEndedSession()).catch(ignoreFailure);
       if (!hasServerConfig) dispatch(fetchServerConfig()).catch(ignoreFailure);
     }
-    refresh();
-    const interval = setInterval(refresh, REFRESH_INTERVAL_MS);
+    refreshAccount();
+    const interval = setInterval(refreshAccount, REFRESH_INTERVAL_MS);
     return () => clearInterval(interval);
   }, [dispatch, isForeground, isOnline, hasServerConfig]);
 

@@ -49,7 +49,7 @@ function InspectionRoom({ inspection, route: { params } }) {
     editDraft((draft) => addItem(draft, room.id, { id, name }));
   }
 
-  function askNewItemName() {
+  function promptForItemName() {
     if (room.items.length >= MAX_ITEMS_PER_ROOM) {
       showErrorSnackbar('item_limit_reached', 'inspections');
       return;
@@ -61,7 +61,7 @@ function InspectionRoom({ inspection, route: { params } }) {
     <Screen
       title={room.name}
       scrollRef={scrollRef}
-      actions={<HeaderButton icon="plus" label={t('item.add')} onPress={askNewItemName} />}
+      actions={<HeaderButton icon="plus" label={t('item.add')} onPress={promptForItemName} />}
       footer={
         <RoomFooter inspection={inspection} room={room} isFromSummary={params.isFromSummary} />
       }
@@ -72,7 +72,7 @@ function InspectionRoom({ inspection, route: { params } }) {
           title={t('room.emptyTitle')}
           message={t('room.emptyMessage')}
           actionLabel={t('item.add')}
-          onAction={askNewItemName}
+          onAction={promptForItemName}
         />
       ) : (
         <CheckRemainingButton

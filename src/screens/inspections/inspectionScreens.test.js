@@ -33,7 +33,7 @@ async function fireAndSettle(element, eventName, ...eventArguments) {
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
-const press = (name) => fireAndSettle(screen.getByRole('button', { name }), 'press');
+const pressButton = (name) => fireAndSettle(screen.getByRole('button', { name }), 'press');
 const typeText = (label, text) => fireAndSettle(screen.getByLabelText(label), 'changeText', text);
 const pressCondition = (name) =>
   fireAndSettle(within(screen.getByLabelText('Walls')).getByRole('radio', { name }), 'press');
@@ -59,7 +59,7 @@ describe('a room', () => {
   test('an item of the entry report cannot be removed from the exit', async () => {
     await openDraft('InspectionRoom', { kind: 'exit', rooms: buildRooms(buildExitItem()) });
 
-    await press('More actions: Walls');
+    await pressButton('More actions: Walls');
 
     expect(screen.getByRole('button', { name: /Remove/ })).toBeDisabled();
   });
@@ -99,8 +99,8 @@ describe('a room', () => {
     const rooms = [buildTestRoom(), buildTestRoom({ id: 'kitchen', items })];
     await openDraft('InspectionRoom', { rooms });
 
-    await press('Add a photo: Walls');
-    await press(/Take a photo/);
+    await pressButton('Add a photo: Walls');
+    await pressButton(/Take a photo/);
 
     expect(screen.getByText(/Photo limit reached/)).toBeOnTheScreen();
   });
@@ -109,8 +109,8 @@ describe('a room', () => {
     const { adapters } = await openDraft('InspectionRoom');
     adapters.camera.takePhoto.mockResolvedValue({ status: 'denied', uris: [] });
 
-    await press('Add a photo: Walls');
-    await press(/Take a photo/);
+    await pressButton('Add a photo: Walls');
+    await pressButton(/Take a photo/);
 
     expect(screen.getByText('Quitus can’t use the camera')).toBeOnTheScreen();
   });
@@ -119,8 +119,8 @@ describe('a room', () => {
     const rooms = buildRooms(buildTestItem({ photoUrls: ['/files/a.jpg', '/files/b.jpg'] }));
     const { adapters } = await openDraft('InspectionRoom', { rooms });
 
-    await press('Add a photo: Walls');
-    await press(/Choose from the library/);
+    await pressButton('Add a photo: Walls');
+    await pressButton(/Choose from the library/);
 
     expect(adapters.camera.pickPhotos).toHaveBeenCalledWith(3);
   });
@@ -142,7 +142,7 @@ describe('an edit after a signature', () => {
     const { getDraft } = await openDraft('InspectionRoom', signedOnce);
 
     await pressCondition('Poor');
-    await press('Cancel');
+    await pressButton('Cancel');
 
     expect(getDraft()).toMatchObject(signedOnce);
   });
@@ -151,7 +151,7 @@ describe('an edit after a signature', () => {
     const { getDraft } = await openDraft('InspectionRoom', signedOnce);
 
     await pressCondition('Poor');
-    await press('Edit and clear');
+    await pressButton('Edit and clear');
 
     expect(getDraft().signatures).toEqual([]);
   });
@@ -180,7 +180,7 @@ describe('meters', () => {
     await openDraft('InspectionMeters', { kind: 'exit', entryInspectionId: 'entry' }, [entry]);
 
     await typeText('Water', '19');
-    await press('Done');
+    await pressButton('Done');
 
     expect(screen.getByText(/Water: 19, against 198 at move-in/)).toBeOnTheScreen();
   });
@@ -196,7 +196,7 @@ describe('the summary', () => {
   test('a blocker opens its room at the unchecked item', async () => {
     await openDraft('InspectionSummary');
 
-    await press(/1 item to check/);
+    await pressButton(/1 item to check/);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'InspectionRoom',
@@ -220,7 +220,7 @@ test('no inspection starts after the trial', async () => {
     route: ['NewInspection', { leaseId: lease.id }],
   });
 
-  await press('Start the inspection');
+  await pressButton('Start the inspection');
 
   expect(selectRecords(store.getState(), 'inspections')).toEqual([]);
 });

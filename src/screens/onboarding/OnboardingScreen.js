@@ -59,7 +59,7 @@ export function OnboardingScreen({ navigation, route }) {
   const nextStep =
     completions.findIndex((isDone, index) => index >= step && (isFirstRun || !isDone)) + 1;
 
-  function advance() {
+  function advanceStep() {
     if (nextStep > 0) {
       openStep({ step: nextStep });
       return;
@@ -79,7 +79,7 @@ export function OnboardingScreen({ navigation, route }) {
     title: t('stepTitle', { step, stepCount: STEP_COUNT }),
     leading: hasPreviousPage || navigation.canGoBack() ? 'back' : null,
     onBack: openPreviousPage,
-    actions: <HeaderTextButton label={t('common:actions.skip')} onPress={advance} />,
+    actions: <HeaderTextButton label={t('common:actions.skip')} onPress={advanceStep} />,
     headerContent: <StepProgress step={step} />,
   };
   const screenProps = {
@@ -94,8 +94,8 @@ export function OnboardingScreen({ navigation, route }) {
       </Screen>
     );
   }
-  if (step === 1) return <ProfileStep screenProps={screenProps} onDone={advance} />;
-  if (step === 2) return <TenantStep screenProps={screenProps} onDone={advance} />;
+  if (step === 1) return <ProfileStep screenProps={screenProps} onDone={advanceStep} />;
+  if (step === 2) return <TenantStep screenProps={screenProps} onDone={advanceStep} />;
   if (!propertyId)
     return (
       <PropertyStep screenProps={screenProps} onDone={(id) => openStep({ step, propertyId: id })} />
@@ -105,7 +105,7 @@ export function OnboardingScreen({ navigation, route }) {
       propertyId={propertyId}
       tenantId={tenantId}
       screenProps={screenProps}
-      onDone={advance}
+      onDone={advanceStep}
     />
   );
 }

@@ -8,6 +8,7 @@ import {
   buildRental,
   buildSendLog,
   buildSubscription,
+  mergeRecords,
 } from '../../../test/factories';
 import { fillField, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
@@ -25,14 +26,6 @@ jest.mock('../../features/rent/home/periodNote', () => ({
 }));
 
 const HUGO = { firstName: 'Hugo', lastName: 'Marchand', email: 'hugo@example.com' };
-
-function mergeRecords(...recordSets) {
-  const merged = {};
-  for (const [collection, records] of recordSets.flatMap(Object.entries)) {
-    merged[collection] = [...(merged[collection] ?? []), ...records];
-  }
-  return merged;
-}
 
 async function renderRental(overrides, otherRecords = {}) {
   const rental = buildRental(overrides);

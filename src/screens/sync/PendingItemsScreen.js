@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { EmptyState, ListScreen } from '../../components';
-import { ObstacleNotice } from '../../features/sync/ObstacleNotice';
+import { SyncBlockerNotice } from '../../features/sync/SyncBlockerNotice';
 import { PendingItemCard } from '../../features/sync/PendingItemCard';
 import { selectPendingItems, synchronize } from '../../sync';
 
@@ -21,7 +21,7 @@ export function PendingItemsScreen() {
     <ListScreen
       title={t('title')}
       onRefresh={() => dispatch(synchronize())}
-      header={<ObstacleNotice />}
+      header={<SyncBlockerNotice />}
       empty={
         <EmptyState illustration="done" title={t('empty.title')} message={t('empty.message')} />
       }

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Card, Divider, Text, ValueRow } from '../../../components';
 import { joinTenantNames } from '../../../domain/tenants';
+import { joinDetails } from '../../../domain/text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectCurrentTenants, selectCurrentTerm } from '../leaseSelectors';
 import { LeaseStatusChip } from '../LeaseStatusChip';
@@ -23,9 +24,7 @@ export function LeaseSummaryCard({ lease, property }) {
         <LeaseStatusChip lease={lease} />
       </View>
       <Text variant="display">{formatCents(term.rentCents + term.chargesCents)}</Text>
-      <Text variant="secondary">
-        {[joinTenantNames(tenants), property?.label].filter(Boolean).join(' · ')}
-      </Text>
+      <Text variant="secondary">{joinDetails([joinTenantNames(tenants), property?.label])}</Text>
       <Divider className="mb-2 mt-3" />
       <ValueRow label={t('fields.rent')} value={formatCents(term.rentCents)} />
       <ValueRow label={t('fields.charges')} value={formatCents(term.chargesCents)} />

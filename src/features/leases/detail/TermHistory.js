@@ -19,7 +19,7 @@ import { useToday } from '../../../hooks/useToday';
 import { selectRecordsById } from '../../../sync';
 import { useLeaseUpdate } from '../useLeaseUpdate';
 
-/** Returns one line for each thing that term changed, or for each of its fields if it is the first. */
+/** Returns one line for each field that term changed, or for each of its fields if it is the first. */
 function useTermLines(term, previousTerm) {
   const { t } = useTranslation('leases');
   const { formatCents } = useFormatters();

@@ -49,7 +49,7 @@ export function AddPaymentSheet({ rentPeriodId, onClosed }) {
     return { period, parts, receiptIds };
   }
 
-  function finish(savedPayment) {
+  function handleClosed(savedPayment) {
     onClosed();
     if (savedPayment) followUpPayment(savedPayment);
   }
@@ -62,7 +62,7 @@ export function AddPaymentSheet({ rentPeriodId, onClosed }) {
       submitLabel={willSplit ? t('split.save', { count: splitParts.length }) : t('payment.save')}
       errorNamespace="rent"
       onSubmit={savePayment}
-      onClosed={finish}
+      onClosed={handleClosed}
     >
       <PaymentFields
         period={period}

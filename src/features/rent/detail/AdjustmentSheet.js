@@ -47,7 +47,7 @@ export function AdjustmentSheet({ rentPeriodId, onClosed }) {
     return dispatch(saveAdjustments({ period, adjustments, voidDocumentIds }));
   }
 
-  function finish(groupId) {
+  function handleClosed(groupId) {
     onClosed();
     if (groupId) showSnackbar({ title: t('snackbar.adjusted') });
   }
@@ -59,7 +59,7 @@ export function AdjustmentSheet({ rentPeriodId, onClosed }) {
       submitLabel={t(documents.length > 0 ? 'adjustment.voidAndSave' : 'adjustment.save')}
       errorNamespace="rent"
       onSubmit={saveAdjustment}
-      onClosed={finish}
+      onClosed={handleClosed}
     >
       <Text color="muted">{t('adjustment.introduction')}</Text>
       {documents.length > 0 && <Notice tone="partial" message={describeVoiding(documents)} />}

@@ -43,7 +43,7 @@ export function CorrectPaymentSheet({ payment, onClosed }) {
     return { reissuedDocument: await dispatch(correctPayment(payment.id, values)) };
   }
 
-  function finish(correction) {
+  function handleClosed(correction) {
     onClosed();
     if (correction?.reissuedDocument) offerSend(correction.reissuedDocument);
     else if (correction) showSnackbar({ title: t('snackbar.paymentSaved') });
@@ -56,7 +56,7 @@ export function CorrectPaymentSheet({ payment, onClosed }) {
       submitLabel={t('payment.saveCorrection')}
       errorNamespace="rent"
       onSubmit={saveCorrection}
-      onClosed={finish}
+      onClosed={handleClosed}
     >
       {documents.length > 0 && (
         <Notice

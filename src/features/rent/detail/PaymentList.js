@@ -13,6 +13,7 @@ import {
   useConfirm,
 } from '../../../components';
 import { sortPayments } from '../../../domain/payments';
+import { joinDetails } from '../../../domain/text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNearDate } from '../../../hooks/useNearDate';
 import { selectPeriodPayments } from '../../leases/periodSelectors';
@@ -70,7 +71,7 @@ function PaymentRow({ payment }) {
       <Row
         icon={METHOD_ICONS[payment.method]}
         title={t(`methods.${payment.method}`)}
-        subtitle={[date, payment.payerName].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([date, payment.payerName])}
         trailing={<Text variant="row">{amount}</Text>}
         accessibilityHint={t('payment.rowHint')}
         onPress={() => setIsMenuOpen(true)}

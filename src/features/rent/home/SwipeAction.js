@@ -31,12 +31,12 @@ export function SwipeAction({ rowId, action, renderRow }) {
 
   const playThreshold = () => haptics.playThreshold();
 
-  function springBack() {
+  function resetSwipe() {
     'worklet';
     offset.set(withSpring(0, RETURN_SPRING, () => isSwiping.set(false)));
   }
 
-  const runAction = () => action.run().finally(springBack);
+  const runAction = () => action.run().finally(resetSwipe);
 
   const pan = Gesture.Pan()
     .withTestId(`swipe-${rowId}`)
@@ -54,7 +54,7 @@ export function SwipeAction({ rowId, action, renderRow }) {
     .onEnd(({ translationX }, isCompleted) => {
       isPastThreshold.set(false);
       if (isCompleted && translationX >= THRESHOLD_DISTANCE) scheduleOnRN(runAction);
-      else springBack();
+      else resetSwipe();
     });
 
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));

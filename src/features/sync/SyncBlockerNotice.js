@@ -4,19 +4,19 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Notice } from '../../components';
 import { lostOperationsAcknowledged, synchronize } from '../../sync';
-import { OBSTACLE_ICONS } from './PendingBanner';
-import { selectSyncObstacle } from './selectors';
+import { BLOCKER_ICONS } from './PendingBanner';
+import { selectSyncBlocker } from './selectors';
 
 /** Explains why the phone is not syncing, with the action that helps. */
-export function ObstacleNotice() {
+export function SyncBlockerNotice() {
   const { t } = useTranslation('sync');
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const obstacle = useSelector(selectSyncObstacle);
-  if (!obstacle) return null;
+  const blocker = useSelector(selectSyncBlocker);
+  if (!blocker) return null;
 
   const retryAction = { label: t('common:actions.retry'), onPress: () => dispatch(synchronize()) };
-  const actionsByObstacle = {
+  const actionsByBlocker = {
     lostOperations: [
       { label: t('acknowledge'), onPress: () => dispatch(lostOperationsAcknowledged()) },
     ],
@@ -30,10 +30,10 @@ export function ObstacleNotice() {
   return (
     <Notice
       tone="partial"
-      icon={OBSTACLE_ICONS[obstacle]}
-      title={t(`obstacles.${obstacle}.title`)}
-      message={t(`obstacles.${obstacle}.message`)}
-      actions={actionsByObstacle[obstacle]}
+      icon={BLOCKER_ICONS[blocker]}
+      title={t(`blockers.${blocker}.title`)}
+      message={t(`blockers.${blocker}.message`)}
+      actions={actionsByBlocker[blocker]}
     />
   );
 }
