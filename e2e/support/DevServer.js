@@ -7,7 +7,7 @@ const { expect } = require('@playwright/test');
 const { createApiClient } = require('./apiClient');
 const { Landlord } = require('./Landlord');
 const { pythonPath, serverDirectory } = require('./paths');
-const { extractPdfText } = require('./pdf');
+const { countPdfImages, extractPdfText } = require('./pdf');
 
 const SERVER_ARGUMENTS = ['-m', 'dev', '--host', '127.0.0.1', '--port', '0', '--temporary'];
 const LISTENING_PATTERN = /^API: http:\/\/localhost:(\d+)$/m;
@@ -84,10 +84,19 @@ class DevServer {
     return (await findEmail()).text.match(/\d{6}/)[0];
   }
 
+  async fetchAttachment(email) {
+    const response = await fetch(new URL(email.attachments[0].url, this.url));
+    return response.arrayBuffer();
+  }
+
   /** Resolves to the text of the PDF attached to a captured `email`. */
   async getAttachmentText(email) {
-    const response = await fetch(new URL(email.attachments[0].url, this.url));
-    return extractPdfText(await response.arrayBuffer());
+    return extractPdfText(await this.fetchAttachment(email));
+  }
+
+  /** Resolves to the number of images in the PDF attached to a captured `email`. */
+  async countAttachmentImages(email) {
+    return countPdfImages(await this.fetchAttachment(email));
   }
 }
 

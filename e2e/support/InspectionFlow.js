@@ -14,6 +14,14 @@ async function addTenant(landlord, lease) {
   });
 }
 
+/** Resolves to the documents of the server once it holds `count` of them. */
+async function waitForDocuments(landlord, count = 1) {
+  await expect
+    .poll(() => landlord.getRecords('documents'), { timeout: 60_000 })
+    .toHaveLength(count);
+  return landlord.getRecords('documents');
+}
+
 /** The steps of an inspection, as a landlord performs them. */
 class InspectionFlow {
   constructor(app) {
@@ -168,4 +176,4 @@ class InspectionFlow {
 
 const test = appTest.extend({ flow: ({ app }, use) => use(new InspectionFlow(app)) });
 
-module.exports = { addTenant, InspectionFlow, test };
+module.exports = { addTenant, InspectionFlow, test, waitForDocuments };

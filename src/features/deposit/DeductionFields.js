@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { MAX_DEDUCTION_COUNT } from '../../domain/deposit';
 import { parseAmountCents } from '../../domain/money';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { NEW_CUSTOM_LINE } from './deductionLines';
 
@@ -40,7 +41,7 @@ function describeChange(item, t) {
     item.condition === item.entryCondition
       ? [item.entryQuantity, item.quantity]
       : [item.entryCondition, item.condition].map((name) => t(`inspections:conditions.${name}`));
-  return [item.hasEntry && `${before} → ${after}`, item.comment].filter(Boolean).join(' · ');
+  return joinDetails([item.hasEntry && `${before} → ${after}`, item.comment]);
 }
 
 function ReportLine({ name, line, isLimitReached }) {
