@@ -159,6 +159,17 @@ test('an adjustment is printed on the notice and the receipt', async ({ page, ap
   }
 });
 
+test('a receipt names the property’s other owner', async ({ page, app, landlord }) => {
+  const property = { ownerName: 'SCI des Tanneurs', ownerAddress: '2 quai Fulchiron' };
+  await openNewRental(app, landlord, { property });
+
+  await pressButton(page, 'Mark paid');
+  await pressButton(page, 'Send receipt');
+
+  const [pdfText] = await waitForEmailedPdfs(landlord, 1);
+  expect(pdfText).toMatch(/SCI des Tanneurs.*2 quai Fulchiron/);
+});
+
 test('a receipt names the payer of a payment', async ({ page, app, landlord }) => {
   await openNewRental(app, landlord);
 
