@@ -83,7 +83,7 @@ test('demo deposit', async ({ page, app, server, capture }) => {
 test('late deposit with long names', async ({ page, app, landlord, capture }) => {
   const { lease } = await landlord.createRental({
     ...LONG_NAMES,
-    lease: { ...LONG_NAMES.lease, ...ENDED_LEASE, endDate: '2027-01-15' },
+    lease: { ...LONG_NAMES.lease, ...ENDED_LEASE, endDate: '2027-01-15', createdOn: '2027-01-01' },
   });
   await app.open(landlord);
   await getButton(page, /Deposit to return/).click();

@@ -4,6 +4,7 @@ const REVISABLE_LEASE = { startDate: '2026-05-01', revisionDate: '2027-05-01', r
 const ENDED_LEASE = {
   startDate: '2026-05-01',
   endDate: '2027-03-15',
+  createdOn: '2027-03-01',
   depositCents: 80_000,
   depositReceivedOn: '2026-05-01',
 };
