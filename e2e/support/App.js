@@ -58,6 +58,7 @@ class App {
     await this.page.route(`${this.server.url}/sync*`, () => {});
     const session = { ...landlord.session, isNewAccount: false };
     await this.page.evaluate((value) => void window.preview.signIn(value), session);
+    await this.page.getByRole('tab', { name: 'Home' }).waitFor();
   }
 
   /** Ends the app and starts it again; only what it has persisted remains. */

@@ -71,6 +71,8 @@ async function captureScreen(page, name, variants = []) {
       await checkAccessibility(page, `${name}.${variantName}`);
     }
     await Promise.all(parts.map((part) => part.revert(page)));
+    // react-native-web misses a change of colour scheme that arrives during another render.
+    await page.waitForTimeout(TRANSITION_DURATION_MS);
   }
 }
 
