@@ -3,22 +3,40 @@
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import and_, bindparam, select
 
 from quitus.database import db
 from quitus.documents.models import IS_LIVE_RECEIPT, Document, DocumentKind, RentDocumentKind
 from quitus.documents.numbering import allocate_document_number
+from quitus.documents.schemas import DocumentCreate
 from quitus.documents.snapshots import load_rent_snapshot
 from quitus.errors import ConflictError
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
 from quitus.payments.models import Payment
-from quitus.records import add_record, find_record, get_record, list_records
+from quitus.properties.models import Property
+from quitus.records import add_record, build_not_found_error, get_record
 from quitus.rent_periods.models import RentPeriod
 from quitus.subscriptions.service import has_active_subscription, require_active_subscription
 
-SELECT_LIVE_RECEIPT = select(Document).where(
-    Document.rent_period_id == bindparam("period_id"), IS_LIVE_RECEIPT
+# Every swipe runs these statements, so they are built once.
+HAS_REQUESTED_ID = Document.id == bindparam("document_id")
+IS_PERIOD_RECEIPT = and_(Document.rent_period_id == bindparam("period_id"), IS_LIVE_RECEIPT)
+SELECT_EXISTING_ID = (
+    select(Document.id)
+    .where(HAS_REQUESTED_ID | IS_PERIOD_RECEIPT)
+    .order_by(HAS_REQUESTED_ID.desc())
+)
+SELECT_PERIOD_WITH_PARENTS = (
+    select(RentPeriod, Lease, Property)
+    .join(Lease, Lease.id == RentPeriod.lease_id)
+    .join(Property, Property.id == Lease.property_id)
+    .where(RentPeriod.id == bindparam("period_id"), RentPeriod.landlord_id == bindparam("owner_id"))
+)
+SELECT_PAYMENTS = (
+    select(Payment)
+    .where(Payment.rent_period_id == bindparam("period_id"))
+    .order_by(Payment.created_at, Payment.id)
 )
 
 
@@ -54,21 +72,27 @@ def issue_document(
     )
 
 
+def issue_requested_document(landlord: Landlord, fields: DocumentCreate) -> Document:
+    parameters = {"period_id": fields.rent_period_id, "owner_id": landlord.id}
+    # While `row` is referenced, the session finds the lease and the property without a query.
+    row = db.session.execute(SELECT_PERIOD_WITH_PARENTS, parameters).one_or_none()
+    if row is None:
+        raise build_not_found_error(RentPeriod, fields.rent_period_id)
+    return issue_rent_document(landlord, row.RentPeriod, fields.kind, fields.id)
+
+
 def issue_rent_document(
     landlord: Landlord, period: RentPeriod, kind: RentDocumentKind, document_id: UUID | None = None
 ) -> Document:
     """Issue a document of `period`, or return the one with `document_id` or the live receipt."""
-    existing_document = find_record(landlord, Document, document_id) if document_id else None
-    if existing_document is None and kind == "receipt":
-        existing_document = find_live_receipt(period)
-    if existing_document is not None:
-        return existing_document
+    existing_id = find_existing_id(period, kind, document_id)
+    if existing_id is not None:
+        return get_record(landlord, Document, existing_id)
 
     require_issuing_allowed(landlord)
     check_period_allows_kind(period, kind)
     lease = get_record(landlord, Lease, period.lease_id)
-    is_of_period = Payment.rent_period_id == period.id
-    payments = list_records(landlord, Payment, is_of_period) if period.paid_cents else []
+    payments = list_payments(period)
     return issue_document(
         landlord,
         lease,
@@ -81,8 +105,21 @@ def issue_rent_document(
     )
 
 
-def find_live_receipt(period: RentPeriod) -> Document | None:
-    return db.session.scalar(SELECT_LIVE_RECEIPT, {"period_id": period.id})
+def find_existing_id(
+    period: RentPeriod, kind: RentDocumentKind, document_id: UUID | None
+) -> UUID | None:
+    """Return `document_id` if it is in use, or else, for a receipt, the live one's id."""
+    period_id = period.id if kind == "receipt" else None
+    if document_id is None and period_id is None:
+        return None
+    parameters = {"document_id": document_id, "period_id": period_id}
+    return db.session.scalar(SELECT_EXISTING_ID, parameters)
+
+
+def list_payments(period: RentPeriod) -> list[Payment]:
+    if period.paid_cents == 0:
+        return []
+    return list(db.session.scalars(SELECT_PAYMENTS, {"period_id": period.id}))
 
 
 def can_issue_documents(landlord: Landlord) -> bool:

@@ -7,13 +7,12 @@ from flask import Response, send_file
 from quitus.api.paging import Page, get_page
 from quitus.api.request_cycle import get_current_landlord
 from quitus.documents import voiding
-from quitus.documents.issuing import issue_rent_document
+from quitus.documents.issuing import issue_requested_document
 from quitus.documents.models import Document
 from quitus.documents.pdf import build_document_content, load_document_pdf
 from quitus.documents.schemas import DocumentCreate, DocumentPage, DocumentQuery, DocumentReply
 from quitus.records import get_record
 from quitus.rendering.file_names import build_file_name
-from quitus.rent_periods.models import RentPeriod
 
 blueprint = APIBlueprint("documents", __name__, url_prefix="/documents")
 
@@ -30,9 +29,7 @@ def list_documents(query_data: DocumentQuery) -> Page[Document]:
 @blueprint.output(DocumentReply, status_code=201)
 def create_document(json_data: DocumentCreate) -> Document:
     """Issue a document. A period's live receipt is returned under its own id."""
-    landlord = get_current_landlord()
-    period = get_record(landlord, RentPeriod, json_data.rent_period_id)
-    return issue_rent_document(landlord, period, json_data.kind, json_data.id)
+    return issue_requested_document(get_current_landlord(), json_data)
 
 
 @blueprint.get("/<uuid:document_id>")
