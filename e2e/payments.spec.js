@@ -221,7 +221,7 @@ test.describe('on 15 June, with a lease that ended on 31 May', () => {
 
   test('the unpaid 450 € is payable, and June has no period', async ({ page, app, landlord }) => {
     const { rentPeriod } = await landlord.createRental({
-      lease: { startDate: '2027-05-01', endDate: '2027-05-31' },
+      lease: { startDate: '2027-05-01', endDate: '2027-05-31', createdOn: '2027-05-01' },
     });
     await createPayment(landlord, rentPeriod, { amountCents: 40_000, paidOn: '2027-05-04' });
     await app.open(landlord);
