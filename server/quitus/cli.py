@@ -1,12 +1,11 @@
 from pathlib import Path
 
 import click
-from alembic import command
 from sqlalchemy import NullPool, create_engine
 
 from quitus.api.openapi import export_openapi
 from quitus.app import create_api
-from quitus.migrations import build_alembic_config, migrate_database
+from quitus.migrations import create_revision, migrate_database
 from quitus.sync.restore import invalidate_phone_copies
 
 database_url_option = click.option("--database-url", envvar="DATABASE_URL", required=True)
@@ -37,7 +36,7 @@ def resync_phones(database_url: str) -> None:
 @click.argument("message")
 def create_migration(database_url: str, message: str) -> None:
     """Write a revision from the differences between the models and the database."""
-    command.revision(build_alembic_config(database_url), message, autogenerate=True)
+    create_revision(database_url, message)
 
 
 @cli.command("export-openapi")

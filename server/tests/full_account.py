@@ -58,6 +58,7 @@ def create_full_account(app: Flask, marker: str) -> FullAccount:
             plan="yearly",
             expires_at=get_now(),
             will_renew=False,
+            verified_at=get_now(),
         )
     )
     run_due_jobs()

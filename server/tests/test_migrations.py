@@ -1,20 +1,70 @@
+import json
+from collections.abc import Iterator
+from pathlib import Path
 from typing import Any
 
+import pytest
 from alembic import command
-from sqlalchemy import NullPool, create_engine, text
+from sqlalchemy import Connection, NullPool, create_engine, text
 
 from dev.database import create_temporary_database
 from quitus.database import Base
-from quitus.migrations import build_alembic_config
+from quitus.migrations import build_alembic_config, migrate_database
 
 INDEX_QUERY = text(
     "SELECT indexdef FROM pg_indexes WHERE schemaname = 'public' AND tablename != 'alembic_version'"
 )
+# The rows of a full account as version 1.0.0 stored them, parent tables first. Never edit it.
+REVISION_0001_PATH = Path(__file__).with_name("revision_0001_rows.json")
+
+RowsByTable = dict[str, list[dict[str, Any]]]
 
 
 def list_index_definitions(database_url: str) -> list[Any]:
     with create_engine(database_url, poolclass=NullPool).connect() as connection:
         return sorted(connection.scalars(INDEX_QUERY))
+
+
+def insert_rows(connection: Connection, rows_by_table: RowsByTable) -> None:
+    for table, rows in rows_by_table.items():
+        source = f"json_populate_recordset(NULL::{table}, :rows)"
+        connection.execute(
+            text(f"INSERT INTO {table} SELECT * FROM {source}"), {"rows": json.dumps(rows)}
+        )
+
+
+def read_rows(connection: Connection, tables: list[str]) -> RowsByTable:
+    """Return the rows of `tables` in an order that added or renamed columns do not change."""
+    return {
+        table: list(connection.scalars(text(f"SELECT to_jsonb(r) FROM {table} r ORDER BY r")))
+        for table in tables
+    }
+
+
+@pytest.fixture
+def revision_0001_url() -> Iterator[str]:
+    with create_temporary_database() as url:
+        command.upgrade(build_alembic_config(url), "0001")
+        yield url
+
+
+def test_upgrade_from_revision_0001_keeps_every_row(revision_0001_url: str) -> None:
+    stored_rows = json.loads(REVISION_0001_PATH.read_text(encoding="utf-8"))
+    engine = create_engine(revision_0001_url, poolclass=NullPool)
+    with engine.begin() as connection:
+        insert_rows(connection, stored_rows)
+        expected_rows = read_rows(connection, list(stored_rows))
+    [schedule] = expected_rows["schedules"]
+    schedule["attempts"] = 0
+    [purchase] = expected_rows["store_purchases"]
+    purchase["verified_at"] = purchase["created_at"]
+    [sign_in_code] = expected_rows["sign_in_codes"]
+    sign_in_code["mailbox_key"] = sign_in_code.pop("email")
+
+    migrate_database(revision_0001_url)
+
+    with engine.connect() as connection:
+        assert read_rows(connection, list(stored_rows)) == expected_rows
 
 
 def test_migrations_match_the_models(database_url: str) -> None:

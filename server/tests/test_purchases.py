@@ -15,7 +15,7 @@ from quitus.jobs.runner import run_due_jobs
 from quitus.production.app import build_adapters
 from quitus.production.settings import ProductionSettings
 from quitus.settings import Settings
-from quitus.subscriptions.verifier import StoreUnreachableError
+from quitus.subscriptions.verifier import Store, StoreUnreachableError, VerifiedPurchase
 from tests.rent_api import RentApi, get_error, get_json
 from tests.smtp_sink import SmtpSink
 from tests.support import ApiClient, FrozenClock
@@ -59,6 +59,19 @@ def make_store_unreachable(store: FakeStore, monkeypatch: pytest.MonkeyPatch) ->
         raise StoreUnreachableError("Timeout")
 
     monkeypatch.setattr(store, "verify_purchase", raise_timeout)
+
+
+def delay_next_store_response(
+    store: FakeStore, monkeypatch: pytest.MonkeyPatch, run_during_delay: Callable[[], None]
+) -> None:
+    def verify_with_delay(store_name: Store, token: str) -> VerifiedPurchase:
+        monkeypatch.undo()
+        try:
+            return store.verify_purchase(store_name, token)
+        finally:
+            run_during_delay()
+
+    monkeypatch.setattr(store, "verify_purchase", verify_with_delay)
 
 
 def test_verified_purchase_activates_its_plan(client: ApiClient, buy_plan: BuyPlan) -> None:
@@ -129,6 +142,50 @@ def test_renewal_arrives_without_the_phone(
 
     clock.set_now("2027-05-02T08:00Z")
     run_due_jobs()
+
+    assert pull_subscription(client)["expiresAt"] == "2027-06-01T08:00:00Z"
+
+
+@pytest.mark.parametrize("stale_fields", [{"will_renew": False}, {"is_pending": True}])
+def test_delayed_check_does_not_overwrite_a_newer_renewal(
+    client: ApiClient,
+    store: FakeStore,
+    buy_plan: BuyPlan,
+    clock: FrozenClock,
+    monkeypatch: pytest.MonkeyPatch,
+    stale_fields: dict[str, bool],
+) -> None:
+    submit_token(client, buy_plan())
+    buy_plan(**stale_fields)
+    clock.set_now("2027-05-02T08:00Z")
+
+    def submit_renewal() -> None:
+        clock.advance(seconds=1)
+        submit_token(client, buy_plan(expires_at="2027-06-01T08:00Z"))
+
+    delay_next_store_response(store, monkeypatch, submit_renewal)
+    run_due_jobs()
+
+    subscription = pull_subscription(client)
+    assert (subscription["expiresAt"], subscription["willRenew"]) == ("2027-06-01T08:00:00Z", True)
+
+
+def test_delayed_submission_does_not_overwrite_a_newer_renewal(
+    client: ApiClient,
+    store: FakeStore,
+    buy_plan: BuyPlan,
+    clock: FrozenClock,
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    token = buy_plan()
+    submit_token(client, token)
+
+    def submit_renewal() -> None:
+        clock.set_now("2027-05-02T08:00Z")
+        submit_token(client, token)
+
+    delay_next_store_response(store, monkeypatch, submit_renewal)
+    submit_token(client, token)
 
     assert pull_subscription(client)["expiresAt"] == "2027-06-01T08:00:00Z"
 

@@ -32,7 +32,7 @@ def request_code(email: str, language: Language) -> None:
     mailbox_key = get_mailbox_key(email)
     code_hash = hash_code(mailbox_key, code)
     # Commit before counting, so that concurrent requests count each other.
-    record = add_record(SignInCode(email=mailbox_key, code_hash=code_hash, is_usable=False))
+    record = add_record(SignInCode(mailbox_key=mailbox_key, code_hash=code_hash))
     db.session.commit()
     try:
         check_rate_limit(mailbox_key)
@@ -48,7 +48,7 @@ def consume_code(email: str, code: str) -> None:
     record = db.session.scalar(
         select(SignInCode)
         .where(
-            SignInCode.email == get_mailbox_key(email),
+            SignInCode.mailbox_key == get_mailbox_key(email),
             SignInCode.is_usable,
             SignInCode.guess_count < MAX_GUESSES,
             SignInCode.created_at > get_now() - CODE_LIFETIME,
@@ -56,7 +56,7 @@ def consume_code(email: str, code: str) -> None:
         .with_for_update()
     )
     if record is not None:
-        if hmac.compare_digest(record.code_hash, hash_code(record.email, code)):
+        if hmac.compare_digest(record.code_hash, hash_code(record.mailbox_key, code)):
             record.is_usable = False
             return
         record.guess_count += 1
@@ -64,15 +64,15 @@ def consume_code(email: str, code: str) -> None:
     raise ApiError(400, "invalid_code", "code is wrong, used or expired")
 
 
-def hash_code(email: str, code: str) -> str:
-    # A keyed hash: a plain one would be reversed by trying the million codes.
+def hash_code(mailbox_key: str, code: str) -> str:
+    # A keyed hash: an unkeyed hash of six digits can be brute-forced.
     key = get_settings().secret_key.get_secret_value().encode()
-    return hmac.new(key, f"sign-in-code:{email}:{code}".encode(), "sha256").hexdigest()
+    return hmac.new(key, f"sign-in-code:{mailbox_key}:{code}".encode(), "sha256").hexdigest()
 
 
-def check_rate_limit(email: str) -> None:
+def check_rate_limit(mailbox_key: str) -> None:
     statement = select(func.count()).where(
-        SignInCode.email == email, SignInCode.created_at > get_now() - RATE_LIMIT_WINDOW
+        SignInCode.mailbox_key == mailbox_key, SignInCode.created_at > get_now() - RATE_LIMIT_WINDOW
     )
     code_count = db.session.execute(statement).scalar_one()
     # Release the connection before the SMTP exchange.
@@ -84,7 +84,7 @@ def check_rate_limit(email: str) -> None:
 
 def send_code(email: str, code: str, language: Language) -> None:
     message = build_code_email(email, code, language)
-    unavailable_error = ApiError(503, "email_unavailable", "The mail server did not take the code")
+    unavailable_error = ApiError(503, "email_unavailable", "SMTP delivery of the code failed")
     try:
         with closing(get_adapters().mailer.create_session()) as mail_session:
             refusals = mail_session.send_message(message, get_settings().mail_from_address, [email])
@@ -100,6 +100,6 @@ def send_code(email: str, code: str, language: Language) -> None:
 def replace_usable_code(record: SignInCode) -> None:
     db.session.execute(
         update(SignInCode)
-        .where(SignInCode.email == record.email)
+        .where(SignInCode.mailbox_key == record.mailbox_key)
         .values(is_usable=SignInCode.id == record.id)
     )

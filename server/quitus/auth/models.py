@@ -12,10 +12,11 @@ class SignInCode(Base):
     __tablename__ = "sign_in_codes"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    email: Mapped[str] = mapped_column(index=True)
+    mailbox_key: Mapped[str] = mapped_column(index=True)
     code_hash: Mapped[str]
     guess_count: Mapped[int] = mapped_column(default=0)
-    is_usable: Mapped[bool] = mapped_column(default=True)
+    # True from when the mail server accepts the code until it is used or replaced.
+    is_usable: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
 

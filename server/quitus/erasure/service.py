@@ -18,8 +18,8 @@ def delete_account(landlord: Landlord) -> None:
     stop with this transaction, and no other code needs a "deleted" condition.
     """
     addresses = [landlord.sign_in_email, landlord.mailbox_key]
-    for model in (SignInCode, GoogleSignInCode):
-        db.session.execute(delete(model).where(model.email.in_(addresses)))
+    db.session.execute(delete(GoogleSignInCode).where(GoogleSignInCode.email.in_(addresses)))
+    db.session.execute(delete(SignInCode).where(SignInCode.mailbox_key == landlord.mailbox_key))
     db.session.execute(
         delete(Landlord).where(Landlord.id == landlord.id),
         execution_options={"synchronize_session": False},

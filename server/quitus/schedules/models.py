@@ -12,5 +12,7 @@ class Schedule(OwnedRecord):
     __tablename__ = "schedules"
 
     next_run_at: Mapped[datetime] = mapped_column(default=get_now, index=True)
+    # Runs started since the last successful one.
+    attempts: Mapped[int] = mapped_column(default=0)
     # The local date of the last 09:00 for which notices were issued.
     notices_issued_on: Mapped[date | None]

@@ -21,7 +21,7 @@ from quitus.sync.versions import lock_landlord
 
 
 def run_next_schedule() -> bool:
-    return process_next_due_row(Schedule.next_run_at, run_schedule)
+    return process_next_due_row(Schedule.next_run_at, run_schedule, Schedule.attempts)
 
 
 def run_schedule(landlord_id: UUID) -> None:
@@ -42,6 +42,7 @@ def run_schedule(landlord_id: UUID) -> None:
         create_due_reminders(landlord, active_leases)
         create_revision_reminders(landlord, active_leases)
     prune_notifications(landlord)
+    schedule.attempts = 0
     schedule.next_run_at = get_next_instant(local_now, [MIDNIGHT, NOTICE_TIME, reminder_time])
 
 

@@ -13,6 +13,8 @@ from quitus.schedules.models import Schedule
 from quitus.sends.models import SendLog
 
 MAX_JOB_DELAY = timedelta(minutes=15)
+# The count includes a run in progress, so the third attempt implies two failures.
+FAILING_SCHEDULE_ATTEMPTS = 3
 
 blueprint = APIBlueprint("status", __name__)
 
@@ -51,10 +53,13 @@ def check_health() -> HealthReply:
 @public
 @blueprint.output(HealthReply)
 def check_job_health() -> HealthReply:
-    """Reply 503 if due work has waited too long: the scheduler, broker or workers are down."""
+    """Reply 503 if due work is delayed by over 15 minutes, or a schedule fails repeatedly."""
     threshold = get_now() - MAX_JOB_DELAY
     has_overdue_send = exists().where(SendLog.next_attempt_at < threshold)
     has_overdue_schedule = exists().where(Schedule.next_run_at < threshold)
     if db.session.scalar(select(has_overdue_send | has_overdue_schedule)):
         raise ApiError(503, "jobs_delayed", f"Due work has waited for over {MAX_JOB_DELAY}")
+    # Each claim postpones next_run_at, so a failing schedule is never overdue.
+    if db.session.scalar(select(exists().where(Schedule.attempts >= FAILING_SCHEDULE_ATTEMPTS))):
+        raise ApiError(503, "jobs_delayed", "A schedule has failed repeatedly: see the worker logs")
     return HealthReply(status="ok")

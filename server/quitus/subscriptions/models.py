@@ -32,7 +32,7 @@ class Subscription(SyncedRecord):
 
 
 class StorePurchase(OwnedRecord):
-    """What the store last said of one purchase. It is not synced: `token` stays on the server."""
+    """The last verified state of one purchase. It is not synced: `token` stays on the server."""
 
     __tablename__ = "store_purchases"
     __table_args__ = (UniqueConstraint("store", "purchase_id"), Index(None, "landlord_id"))
@@ -43,4 +43,6 @@ class StorePurchase(OwnedRecord):
     plan: Mapped[PaidPlan]
     expires_at: Mapped[datetime]
     will_renew: Mapped[bool]
+    # When the store request that returned this state began.
+    verified_at: Mapped[datetime]
     next_check_at: Mapped[datetime | None] = mapped_column(index=True)

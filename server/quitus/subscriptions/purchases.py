@@ -1,7 +1,9 @@
-"""Paid plans. Only the store's answer, obtained through the PurchaseVerifier, changes one."""
+"""Paid plans. Only the store's response, obtained through the PurchaseVerifier, changes one."""
 
+from collections.abc import Mapping
 from dataclasses import asdict
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
@@ -37,6 +39,7 @@ def verify_purchase(store: Store, token: str) -> VerifiedPurchase:
 
 def submit_purchase(landlord_id: UUID, store: Store, token: str) -> Subscription:
     """Attach the purchase to the landlord, or update it. The store is called without the lock."""
+    verified_at = get_now()
     try:
         verified = verify_purchase(store, token)
     except InvalidPurchaseError as error:
@@ -52,23 +55,26 @@ def submit_purchase(landlord_id: UUID, store: Store, token: str) -> Subscription
         )
     )
     if own_purchase is None:
-        claim_purchase(StorePurchase(landlord_id=landlord.id, store=store, **fields))
+        claim_purchase(
+            StorePurchase(landlord_id=landlord.id, store=store, verified_at=verified_at, **fields)
+        )
     else:
-        update_record(own_purchase, fields)
+        apply_verification(own_purchase, fields, verified_at)
     return update_subscription(landlord)
 
 
 def claim_purchase(purchase: StorePurchase) -> None:
-    # The unique constraint decides, since two landlords hold different locks.
+    # Two landlords hold different locks, so only the unique constraint detects a duplicate.
     try:
         add_record(purchase)
     except IntegrityError as error:
-        raise ConflictError("purchase_in_use", "The purchase serves another account") from error
+        raise ConflictError("purchase_in_use", "The purchase belongs to another account") from error
 
 
 def check_purchase(purchase_row_id: UUID) -> None:
     """Apply a renewal, cancellation or refund. StoreUnreachableError leaves the plan as it is."""
     purchase = db.session.get_one(StorePurchase, purchase_row_id)
+    verified_at = get_now()
     try:
         verified = verify_purchase(purchase.store, purchase.token)
         changes = asdict(verified) | {"next_check_at": get_next_check_time(verified)}
@@ -76,8 +82,17 @@ def check_purchase(purchase_row_id: UUID) -> None:
         revoked_at = min(purchase.expires_at, get_now())
         changes = {"expires_at": revoked_at, "will_renew": False, "next_check_at": None}
     landlord = lock_landlord(purchase.landlord_id)
-    update_record(purchase, changes)
+    db.session.refresh(purchase)
+    apply_verification(purchase, changes, verified_at)
     update_subscription(landlord)
+
+
+def apply_verification(
+    purchase: StorePurchase, changes: Mapping[str, Any], verified_at: datetime
+) -> None:
+    """Ignore stale `changes`: the store is called without the lock, so responses can reorder."""
+    if verified_at >= purchase.verified_at:
+        update_record(purchase, {**changes, "verified_at": verified_at})
 
 
 def get_next_check_time(purchase: VerifiedPurchase) -> datetime | None:

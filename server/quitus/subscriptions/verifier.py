@@ -21,7 +21,7 @@ class InvalidPurchaseError(Exception):
 
 
 class StoreUnreachableError(Exception):
-    """The store gave no answer. The same call may succeed later."""
+    """The store did not respond. The same call may succeed later."""
 
 
 class PurchaseVerifier(Protocol):

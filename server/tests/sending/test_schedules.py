@@ -7,7 +7,7 @@ from hypothesis import strategies as st
 from quitus.landlords.models import Landlord
 from quitus.schedules.times import get_next_instant
 from tests.factories import commit_record
-from tests.rent_api import RentApi
+from tests.rent_api import RentApi, get_error
 from tests.sending.support import run_jobs_at
 from tests.support import ApiClient, FrozenClock
 
@@ -50,6 +50,41 @@ def test_job_health_fails_while_due_work_waits(client: ApiClient, clock: FrozenC
     run_jobs_at(clock, "2027-04-02T08:16Z")
 
     assert (status_before_run, client.get("/health/jobs").status_code) == (503, 200)
+
+
+def fail_schedule_three_times(landlord: Landlord, clock: FrozenClock) -> None:
+    commit_record(landlord, {"reminder_time": "corrupt"})
+    for instant in ["2027-04-02T08:00Z", "2027-04-02T08:10Z", "2027-04-02T08:20Z"]:
+        run_jobs_at(clock, instant)
+
+
+def test_job_health_fails_while_a_schedule_keeps_failing(
+    landlord: Landlord, client: ApiClient, clock: FrozenClock
+) -> None:
+    fail_schedule_three_times(landlord, clock)
+
+    assert get_error(client.get("/health/jobs")) == (503, "jobs_delayed")
+
+
+def test_job_health_recovers_when_the_schedule_succeeds(
+    landlord: Landlord, client: ApiClient, clock: FrozenClock
+) -> None:
+    fail_schedule_three_times(landlord, clock)
+    commit_record(landlord, {"reminder_time": "09:00"})
+
+    run_jobs_at(clock, "2027-04-02T08:30Z")
+
+    assert client.get("/health/jobs").status_code == 200
+
+
+def test_job_health_tolerates_one_failed_schedule_run(
+    landlord: Landlord, client: ApiClient, clock: FrozenClock
+) -> None:
+    commit_record(landlord, {"reminder_time": "corrupt"})
+
+    run_jobs_at(clock, "2027-04-02T08:00Z")
+
+    assert client.get("/health/jobs").status_code == 200
 
 
 @given(
