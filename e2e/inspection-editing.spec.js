@@ -1,5 +1,5 @@
 const { expect } = require('./support');
-const { test } = require('./support/InspectionFlow');
+const { createNumberedDraft, test } = require('./support/InspectionFlow');
 
 test.describe.configure({ timeout: 90_000 });
 
@@ -63,6 +63,51 @@ test('a blocker scrolls to the first unchecked item', async ({ landlord, flow })
   await flow.getRow('1 item to check').click();
 
   await expect(flow.getCondition('Heating', 'Good')).toBeInViewport();
+});
+
+test.describe('a room of 99 items', () => {
+  test.beforeEach(async ({ app, landlord }) => {
+    const inspection = await createNumberedDraft(landlord, {
+      roomCount: 1,
+      itemCount: 99,
+      getItemFields: (itemIndex) => ({ checked: itemIndex !== 79 }),
+    });
+    await app.open(landlord);
+    await app.navigate('InspectionEditor', { inspectionId: inspection.id });
+  });
+
+  async function addLastItem(page, flow) {
+    await flow.press('Add an item');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Fireplace');
+    await flow.press('Save');
+  }
+
+  test('scrolls to the unchecked item of a blocker', async ({ flow }) => {
+    await flow.getRow('Room 1').click();
+    await flow.press('Review and sign');
+
+    await flow.getRow('1 item to check').click();
+
+    await expect(flow.getCondition('Item 80', 'Good')).toBeInViewport();
+  });
+
+  test('scrolls to a new item', async ({ page, flow }) => {
+    await flow.getRow('Room 1').click();
+
+    await addLastItem(page, flow);
+
+    await expect(flow.getCondition('Fireplace', 'Good')).toBeInViewport();
+  });
+
+  test('shows a typed comment on no other item after scrolling', async ({ page, flow }) => {
+    await flow.getRow('Room 1').click();
+    await flow.addComment('Item 1', 'Light marks');
+
+    await addLastItem(page, flow);
+
+    await expect(flow.getCondition('Fireplace', 'Good')).toBeInViewport();
+    await expect(page.getByRole('textbox', { name: /^Comment: (?!Item 1$)/ })).toHaveCount(0);
+  });
 });
 
 test('the missing new address leads to its field', async ({ page, landlord, flow }) => {

@@ -2,6 +2,7 @@ const { randomUUID } = require('node:crypto');
 
 const { expect } = require('@playwright/test');
 
+const { draft: sampleDraft } = require('../../contract/inspection-entry.json');
 const { test: appTest } = require('./fixtures');
 const { drawSignature } = require('./gestures');
 
@@ -11,6 +12,32 @@ async function addTenant(landlord, lease) {
   await landlord.api.patch(`/leases/${lease.id}`, {
     tenantIds: [...lease.tenantIds, tenant.id],
     effectiveDate: lease.startDate,
+  });
+}
+
+/** Creates, on a new rental, a draft of checked items named `Item 1`… in rooms named `Room 1`… */
+async function createNumberedDraft(landlord, { roomCount, itemCount, getItemFields = () => ({}) }) {
+  const { lease } = await landlord.createRental();
+  const buildItem = (_item, itemIndex) => ({
+    ...sampleDraft.rooms[0].items[0],
+    id: randomUUID(),
+    name: `Item ${itemIndex + 1}`,
+    comment: '',
+    ...getItemFields(itemIndex),
+  });
+  const buildRoom = (_room, roomIndex) => ({
+    id: randomUUID(),
+    name: `Room ${roomIndex + 1}`,
+    type: 'other',
+    items: Array.from({ length: itemCount }, buildItem),
+  });
+  return landlord.api.create('/inspections', {
+    ...sampleDraft,
+    id: randomUUID(),
+    leaseId: lease.id,
+    meterPhotoUrls: {},
+    fileHashes: {},
+    rooms: Array.from({ length: roomCount }, buildRoom),
   });
 }
 
@@ -176,4 +203,4 @@ class InspectionFlow {
 
 const test = appTest.extend({ flow: ({ app }, use) => use(new InspectionFlow(app)) });
 
-module.exports = { addTenant, InspectionFlow, test, waitForDocuments };
+module.exports = { createNumberedDraft, addTenant, InspectionFlow, test, waitForDocuments };

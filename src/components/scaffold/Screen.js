@@ -29,6 +29,19 @@ function Content({ overlap, className, children }) {
   );
 }
 
+/** Returns the footer's props, and the distance to keep between the keyboard and the caret. */
+function useKeyboardOffset() {
+  const [footerHeight, setFooterHeight] = useState(0);
+  return {
+    bottomOffset: footerHeight + FOCUSED_FIELD_MARGIN,
+    footerProps: { onLayout: ({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height) },
+  };
+}
+
+function renderKeyboardAwareScrollView(scrollViewProps) {
+  return <KeyboardAwareScrollView {...scrollViewProps} />;
+}
+
 /** The band, a keyboard-aware scrolling body and an optional pinned footer. */
 export function Screen({
   overlap = false,
@@ -40,7 +53,7 @@ export function Screen({
   children,
   ...bandProps
 }) {
-  const [footerHeight, setFooterHeight] = useState(0);
+  const { bottomOffset, footerProps } = useKeyboardOffset();
   const scrollProps = useScrollProps({
     overlap,
     hasBottomBar: Boolean(footer || bandProps.large),
@@ -53,7 +66,7 @@ export function Screen({
         {scroll ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
-            bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+            bottomOffset={bottomOffset}
             scrollEnabled={scrollEnabled}
             {...scrollProps}
           >
@@ -65,16 +78,15 @@ export function Screen({
           children
         )}
       </Body>
-      {footer && (
-        <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-          {footer}
-        </Footer>
-      )}
+      {footer && <Footer {...footerProps}>{footer}</Footer>}
     </View>
   );
 }
 
-/** A Screen whose body is a FlashList. Props that it does not name go to the list. */
+/**
+ * A Screen whose body is a FlashList. Props that it does not name go to the list.
+ * `hasInputs` keeps the focused input of a row above the keyboard.
+ */
 export function ListScreen({
   title,
   large,
@@ -87,8 +99,13 @@ export function ListScreen({
   onRefresh,
   header,
   empty,
+  hasInputs = false,
   ...listProps
 }) {
+  const { bottomOffset, footerProps } = useKeyboardOffset();
+  const keyboardProps = hasInputs
+    ? { renderScrollComponent: renderKeyboardAwareScrollView, bottomOffset }
+    : { keyboardDismissMode: 'on-drag' };
   const scrollProps = useScrollProps({
     overlap,
     hasBottomBar: Boolean(footer || large),
@@ -105,13 +122,13 @@ export function ListScreen({
             </Content>
           }
           ListEmptyComponent={empty}
-          keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
+          {...keyboardProps}
           {...scrollProps}
           {...listProps}
         />
       </Body>
-      {footer && <Footer>{footer}</Footer>}
+      {footer && <Footer {...(hasInputs && footerProps)}>{footer}</Footer>}
     </View>
   );
 }

@@ -1,12 +1,12 @@
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   ActionMenu,
   EmptyState,
   HeaderButton,
+  ListScreen,
   MissingRecordScreen,
-  Screen,
   showErrorSnackbar,
 } from '../../components';
 import { addItem, checkRemainingRoomItems } from '../../domain/inspections/edits';
@@ -32,16 +32,18 @@ function InspectionRoom({ inspection, route: { params } }) {
   const photoImport = usePhotoImport(inspection.id);
   const menuSheet = useSheet();
   const nameSheet = useSheet();
-  const scrollRef = useRef(null);
+  const listRef = useRef(null);
   // The item to scroll to once it is laid out: a blocker's, or the one just added.
   const scrollTargetId = useRef(params.itemId);
-  const scrollToTarget = useCallback((itemId, { y }) => {
-    if (itemId !== scrollTargetId.current) return;
-    scrollTargetId.current = null;
-    scrollRef.current.scrollTo({ y: y - SCROLL_MARGIN });
-  }, []);
   const room = inspection.rooms.find(({ id }) => id === params.roomId);
   if (!room) return <MissingRecordScreen title={t('room.section')} />;
+
+  function scrollToTarget() {
+    const index = room.items.findIndex(({ id }) => id === scrollTargetId.current);
+    if (index === -1) return;
+    scrollTargetId.current = null;
+    listRef.current.scrollToIndex({ index, viewOffset: -SCROLL_MARGIN, animated: true });
+  }
 
   function saveNewItem(name) {
     const id = crypto.createUuid();
@@ -57,42 +59,52 @@ function InspectionRoom({ inspection, route: { params } }) {
     nameSheet.open({ title: t('item.add'), name: '', onSave: saveNewItem });
   }
 
+  const renderItem = ({ item }) => (
+    <ItemCard
+      // The list recycles its cells; the key keeps a card's typed text and focus with its item.
+      key={item.id}
+      inspectionId={inspection.id}
+      roomId={room.id}
+      item={item}
+      isImporting={photoImport.importingTarget?.itemId === item.id}
+      editDraft={editDraft}
+      onAddPhoto={photoImport.chooseSource}
+      onOpenMenu={menuSheet.open}
+    />
+  );
+
   return (
-    <Screen
-      title={room.name}
-      scrollRef={scrollRef}
-      actions={<HeaderButton icon="plus" label={t('item.add')} onPress={promptForItemName} />}
-      footer={
-        <RoomFooter inspection={inspection} room={room} isFromSummary={params.isFromSummary} />
-      }
-    >
-      {room.items.length === 0 ? (
-        <EmptyState
-          illustration="inspection"
-          title={t('room.emptyTitle')}
-          message={t('room.emptyMessage')}
-          actionLabel={t('item.add')}
-          onAction={promptForItemName}
-        />
-      ) : (
-        <CheckRemainingButton
-          rooms={[room]}
-          onPress={() => editDraft((draft) => checkRemainingRoomItems(draft, room.id))}
-        />
-      )}
-      {room.items.map((item) => (
-        <ItemCard
-          key={item.id}
-          inspectionId={inspection.id}
-          roomId={room.id}
-          item={item}
-          isImporting={photoImport.importingTarget?.itemId === item.id}
-          editDraft={editDraft}
-          onAddPhoto={photoImport.chooseSource}
-          onOpenMenu={menuSheet.open}
-          onLayout={scrollToTarget}
-        />
-      ))}
+    <>
+      <ListScreen
+        hasInputs
+        ref={listRef}
+        title={room.name}
+        actions={<HeaderButton icon="plus" label={t('item.add')} onPress={promptForItemName} />}
+        header={
+          room.items.length > 0 && (
+            <CheckRemainingButton
+              rooms={[room]}
+              onPress={() => editDraft((draft) => checkRemainingRoomItems(draft, room.id))}
+            />
+          )
+        }
+        empty={
+          <EmptyState
+            illustration="inspection"
+            title={t('room.emptyTitle')}
+            message={t('room.emptyMessage')}
+            actionLabel={t('item.add')}
+            onAction={promptForItemName}
+          />
+        }
+        footer={
+          <RoomFooter inspection={inspection} room={room} isFromSummary={params.isFromSummary} />
+        }
+        data={room.items}
+        keyExtractor={(item) => item.id}
+        renderItem={renderItem}
+        onCommitLayoutEffect={scrollToTarget}
+      />
       <ItemMenu
         sheet={menuSheet}
         nameSheet={nameSheet}
@@ -102,7 +114,7 @@ function InspectionRoom({ inspection, route: { params } }) {
       />
       <NameSheet sheet={nameSheet} />
       <ActionMenu {...photoImport.menuProps} />
-    </Screen>
+    </>
   );
 }
 

@@ -21,7 +21,6 @@ export const ItemCard = memo(function ItemCard({
   editDraft,
   onAddPhoto,
   onOpenMenu,
-  onLayout,
 }) {
   const { t } = useTranslation('inspections');
   const [isCommentOpen, setIsCommentOpen] = useState(false);
@@ -33,10 +32,7 @@ export const ItemCard = memo(function ItemCard({
   const showsPhotos = isImporting || isWorse || item.photoUrls.length > 0;
 
   return (
-    <Card
-      className="gap-2.5 pt-2.5"
-      onLayout={(event) => onLayout(item.id, event.nativeEvent.layout)}
-    >
+    <Card className="mb-2.5 gap-2.5 pt-2.5">
       <View className="-mr-3 flex-row items-center">
         <View className="flex-1 pr-1">
           <Text variant="row">{name}</Text>
