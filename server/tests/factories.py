@@ -31,13 +31,13 @@ def subscribe_landlord(landlord: Landlord) -> None:
 
 
 def create_property(landlord: Landlord, **overrides: Any) -> Property:
-    rental = Property(
+    rented_property = Property(
         landlord_id=landlord.id,
         label="Studio Canal",
         address="12 quai de Jemmapes\n75010 Paris",
         type="flat",
     )
-    return commit_record(rental, overrides)
+    return commit_record(rented_property, overrides)
 
 
 def create_tenant(landlord: Landlord, **overrides: Any) -> Tenant:

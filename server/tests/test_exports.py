@@ -102,8 +102,8 @@ def test_french_index_uses_semicolons(api: RentApi) -> None:
 
 
 def test_index_keeps_a_label_from_being_a_formula(api: RentApi) -> None:
-    rental = api.create_property(label="=1+1")
-    api.create_document(api.create_paid_period(propertyId=rental["id"]))
+    rented_property = api.create_property(label="=1+1")
+    api.create_document(api.create_paid_period(propertyId=rented_property["id"]))
 
     assert read_index(build_export(api.client))[0]["Property"] == "'=1+1"
 

@@ -26,11 +26,11 @@ def test_repeated_create_returns_the_stored_record(api: RentApi) -> None:
 
 
 def test_patch_changes_only_the_given_fields(api: RentApi) -> None:
-    rental = api.create_property(surfaceM2=24.5, furnished=True)
+    rented_property = api.create_property(surfaceM2=24.5, furnished=True)
 
-    response = api.client.patch(f"/properties/{rental['id']}", json={"surfaceM2": None})
+    response = api.client.patch(f"/properties/{rented_property['id']}", json={"surfaceM2": None})
 
-    assert response.json == rental | {"surfaceM2": None}
+    assert response.json == rented_property | {"surfaceM2": None}
 
 
 def test_required_field_cannot_be_patched_to_null(api: RentApi) -> None:

@@ -11,7 +11,7 @@ from dev.demo.inspections import sign_entry_report, sign_exit_report, start_exit
 from dev.demo.rentals import DemoLeases, create_demo_leases
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
-from quitus.leases.service import advance_lease
+from quitus.leases.service import advance_leases
 from quitus.months import add_months, get_first_day, get_month
 from quitus.rent_periods.creation import ensure_period
 from quitus.rent_periods.models import RentPeriod
@@ -43,8 +43,7 @@ def seed_demo_account(landlord: Landlord, clock: OffsetClock) -> None:
 
     leases.late.auto_send_notice = leases.partial.auto_send_notice = True
     leases.paid.auto_send_receipt = True
-    for lease in vars(leases).values():
-        advance_lease(landlord, lease)
+    advance_leases(landlord, list(vars(leases).values()))
 
 
 def list_events(landlord: Landlord, leases: DemoLeases, today: date) -> list[Event]:

@@ -2,11 +2,11 @@
 
 from typing import Any
 
-from quitus.documents.snapshots import load_parties
+from quitus.documents.snapshot_records import load_parties
+from quitus.documents.snapshots import build_parties_snapshot
 from quitus.inspections.draft import InspectionDraft, InspectionRoom
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
-from quitus.rendering.snapshots import build_parties_snapshot
 
 Json = dict[str, Any]
 

@@ -18,8 +18,8 @@ from quitus.inspections.service import create_inspection, get_signed_entry
 from quitus.inspections.signing import sign_inspection
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
-from quitus.leases.tenants import load_tenants
 from quitus.records import get_record
+from quitus.tenants.loading import load_tenants
 
 CHECKED_EXIT_ROOM_COUNT = 3
 FORWARDING_ADDRESS = "9 rue des Olivettes\n44000 Nantes"
@@ -48,7 +48,7 @@ def sign_report(landlord: Landlord, lease: Lease, draft: InspectionDraft, report
     content_hash = hashlib.sha256(content.encode()).hexdigest()
     draft.signatures = [build_signature(landlord, landlord.full_name, None, content_hash)] + [
         build_signature(landlord, tenant.full_name, tenant.id, content_hash)
-        for tenant in load_tenants(landlord, lease.tenant_ids)
+        for tenant in load_tenants(landlord.id, lease.tenant_ids)
     ]
     fields = InspectionSign(
         **draft.dump_draft(),

@@ -2,8 +2,8 @@
 
 from uuid import uuid4
 
-from quitus.documents.issuing import issue_rent_document
 from quitus.documents.models import Document
+from quitus.documents.rent_documents import issue_rent_document
 from quitus.landlords.models import Landlord
 from quitus.payments.models import Payment
 from quitus.payments.schemas import PaymentCreate, PaymentPatch
@@ -12,7 +12,8 @@ from quitus.records import add_record, get_record
 from quitus.rent_periods.models import RentPeriod
 from quitus.sends.models import SendLog
 from quitus.sends.outcomes import record_late_bounce
-from quitus.sends.recipients import list_tenants, list_usable_emails
+from quitus.sends.recipients import list_usable_emails
+from quitus.tenants.loading import load_tenants
 
 
 def pay_in_full(landlord: Landlord, period: RentPeriod) -> None:
@@ -57,7 +58,7 @@ def record_transfer(landlord: Landlord, period: RentPeriod, amount_cents: int) -
 
 def record_delivery(document: Document, *, automatic: bool = False) -> SendLog:
     """Log a completed send without emailing anyone."""
-    to_emails = list_usable_emails(list_tenants(document.tenant_ids))
+    to_emails = list_usable_emails(load_tenants(document.landlord_id, document.tenant_ids))
     send = build_completed_send(document, to_emails)
     send.automatic = automatic
     return add_record(send)

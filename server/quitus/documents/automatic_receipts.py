@@ -1,4 +1,5 @@
-from quitus.documents.issuing import has_complete_profile, issue_rent_document
+from quitus.documents.eligibility import find_profile_blocker
+from quitus.documents.rent_documents import issue_rent_document
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
 from quitus.notifications.service import notify_once_about_period
@@ -19,9 +20,7 @@ def send_automatic_receipt(landlord: Landlord, period: RentPeriod) -> None:
     lease = get_record(landlord, Lease, period.lease_id)
     if not lease.auto_send_receipt or not has_active_subscription(landlord):
         return
-    if not has_complete_profile(landlord):
-        notify_once_about_period(
-            "sendBlocked", period, documentKind="receipt", reason="profile_incomplete"
-        )
+    if blocker := find_profile_blocker(landlord):
+        notify_once_about_period("sendBlocked", period, documentKind="receipt", reason=blocker.code)
         return
     queue_automatic_send(landlord, issue_rent_document(landlord, period, "receipt"))

@@ -1,47 +1,17 @@
-"""Creates numbered documents. Every caller holds the landlord's lock."""
+"""Numbers and inserts documents of any kind. Every caller holds the landlord's lock."""
 
+from collections.abc import Sequence
 from typing import Any
-from uuid import UUID, uuid4
-
-from sqlalchemy import and_, bindparam, select
+from uuid import UUID
 
 from quitus.database import db
-from quitus.documents.models import IS_LIVE_RECEIPT, Document, DocumentKind, RentDocumentKind
-from quitus.documents.numbering import allocate_document_number
-from quitus.documents.schemas import DocumentCreate
-from quitus.documents.snapshots import load_rent_snapshot
-from quitus.errors import ConflictError
+from quitus.documents.models import Document, DocumentKind
+from quitus.documents.numbering import count_documents, format_document_number
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
-from quitus.payments.models import Payment
-from quitus.properties.models import Property
-from quitus.records import add_record, build_not_found_error, get_record
-from quitus.rent_periods.models import RentPeriod
-from quitus.subscriptions.service import has_active_subscription, require_active_subscription
-
-# Every swipe runs these statements, so they are built once.
-HAS_REQUESTED_ID = Document.id == bindparam("document_id")
-IS_PERIOD_RECEIPT = and_(Document.rent_period_id == bindparam("period_id"), IS_LIVE_RECEIPT)
-SELECT_EXISTING_ID = (
-    select(Document.id)
-    .where(HAS_REQUESTED_ID | IS_PERIOD_RECEIPT)
-    .order_by(HAS_REQUESTED_ID.desc())
-)
-SELECT_PERIOD_WITH_PARENTS = (
-    select(RentPeriod, Lease, Property)
-    .join(Lease, Lease.id == RentPeriod.lease_id)
-    .join(Property, Property.id == Lease.property_id)
-    .where(RentPeriod.id == bindparam("period_id"), RentPeriod.landlord_id == bindparam("owner_id"))
-)
-SELECT_PAYMENTS = (
-    select(Payment)
-    .where(Payment.rent_period_id == bindparam("period_id"))
-    .order_by(Payment.created_at, Payment.id)
-)
 
 
-def issue_document(
-    landlord: Landlord,
+def build_document(
     lease: Lease,
     *,
     document_id: UUID,
@@ -52,95 +22,32 @@ def issue_document(
     inspection_id: UUID | None = None,
     payment_ids: list[UUID] | None = None,
 ) -> Document:
-    """Number and insert a document of any kind. The caller has checked that it may be issued."""
-    today = landlord.get_today()
-    return add_record(
-        Document(
-            id=document_id,
-            landlord_id=landlord.id,
-            kind=kind,
-            number=allocate_document_number(landlord, kind, today.year),
-            issued_on=today,
-            lease_id=lease.id,
-            property_id=lease.property_id,
-            tenant_ids=tenant_ids,
-            rent_period_id=rent_period_id,
-            inspection_id=inspection_id,
-            payment_ids=payment_ids or [],
-            snapshot=snapshot,
-        )
-    )
-
-
-def issue_requested_document(landlord: Landlord, fields: DocumentCreate) -> Document:
-    parameters = {"period_id": fields.rent_period_id, "owner_id": landlord.id}
-    # While `row` is referenced, the session finds the lease and the property without a query.
-    row = db.session.execute(SELECT_PERIOD_WITH_PARENTS, parameters).one_or_none()
-    if row is None:
-        raise build_not_found_error(RentPeriod, fields.rent_period_id)
-    return issue_rent_document(landlord, row.RentPeriod, fields.kind, fields.id)
-
-
-def issue_rent_document(
-    landlord: Landlord, period: RentPeriod, kind: RentDocumentKind, document_id: UUID | None = None
-) -> Document:
-    """Issue a document of `period`, or return the one with `document_id` or the live receipt."""
-    existing_id = find_existing_id(period, kind, document_id)
-    if existing_id is not None:
-        return get_record(landlord, Document, existing_id)
-
-    require_issuing_allowed(landlord)
-    check_period_allows_kind(period, kind)
-    lease = get_record(landlord, Lease, period.lease_id)
-    payments = list_payments(period)
-    return issue_document(
-        landlord,
-        lease,
-        document_id=document_id or uuid4(),
+    """Return a document that has no number or date until it is issued."""
+    return Document(
+        id=document_id,
+        landlord_id=lease.landlord_id,
         kind=kind,
-        tenant_ids=period.tenant_ids,
-        snapshot=load_rent_snapshot(landlord, lease, period, kind, payments),
-        rent_period_id=period.id,
-        payment_ids=[] if kind == "notice" else [payment.id for payment in payments],
+        lease_id=lease.id,
+        property_id=lease.property_id,
+        tenant_ids=tenant_ids,
+        rent_period_id=rent_period_id,
+        inspection_id=inspection_id,
+        payment_ids=payment_ids or [],
+        snapshot=snapshot,
     )
 
 
-def find_existing_id(
-    period: RentPeriod, kind: RentDocumentKind, document_id: UUID | None
-) -> UUID | None:
-    """Return `document_id` if it is in use, or else, for a receipt, the live one's id."""
-    period_id = period.id if kind == "receipt" else None
-    if document_id is None and period_id is None:
-        return None
-    parameters = {"document_id": document_id, "period_id": period_id}
-    return db.session.scalar(SELECT_EXISTING_ID, parameters)
+def issue_document(landlord: Landlord, document: Document) -> Document:
+    issue_documents(landlord, document.kind, [document])
+    return document
 
 
-def list_payments(period: RentPeriod) -> list[Payment]:
-    if period.paid_cents == 0:
-        return []
-    return list(db.session.scalars(SELECT_PAYMENTS, {"period_id": period.id}))
-
-
-def can_issue_documents(landlord: Landlord) -> bool:
-    return has_complete_profile(landlord) and has_active_subscription(landlord)
-
-
-def require_issuing_allowed(landlord: Landlord) -> None:
-    require_active_subscription(landlord)
-    if not has_complete_profile(landlord):
-        raise ConflictError("profile_incomplete", "The landlord needs a fullName and an address")
-
-
-def has_complete_profile(landlord: Landlord) -> bool:
-    return bool(landlord.full_name and landlord.address)
-
-
-def check_period_allows_kind(period: RentPeriod, kind: RentDocumentKind) -> None:
-    amounts = f"paidCents is {period.paid_cents} and totalCents is {period.total_cents}"
-    if kind == "receipt" and not period.is_receiptable:
-        raise ConflictError("period_not_paid", f"A receipt needs payment in full: {amounts}")
-    if kind != "receipt" and period.is_paid:
-        raise ConflictError("period_already_paid", f"Kind {kind} needs a balance: {amounts}")
-    if kind == "acknowledgment" and period.paid_cents == 0:
-        raise ConflictError("period_has_no_payment", "An acknowledgment needs a payment")
+def issue_documents(landlord: Landlord, kind: DocumentKind, documents: Sequence[Document]) -> None:
+    """Number and insert `documents`, all of `kind`. The caller has checked that it may."""
+    today = landlord.get_today()
+    first_sequence_number = count_documents(landlord, kind, today.year) + 1
+    for sequence_number, document in enumerate(documents, start=first_sequence_number):
+        document.number = format_document_number(kind, today.year, sequence_number)
+        document.issued_on = today
+    db.session.add_all(documents)
+    db.session.flush()

@@ -22,8 +22,8 @@ COUNT_DOCUMENTS = select(func.count()).where(
 )
 
 
-def allocate_document_number(landlord: Landlord, kind: DocumentKind, year: int) -> str:
-    """Return the next number of `kind` in `year`. The caller holds the landlord's lock.
+def count_documents(landlord: Landlord, kind: DocumentKind, year: int) -> int:
+    """Return the last sequence number of `kind` in `year`. The caller holds the landlord's lock.
 
     Documents are never deleted, so their count is the last number. Unlike a database sequence,
     it leaves no gap after a rollback.
@@ -34,8 +34,7 @@ def allocate_document_number(landlord: Landlord, kind: DocumentKind, year: int) 
         "first_day": date(year, 1, 1),
         "last_day": date(year, 12, 31),
     }
-    document_count = db.session.execute(COUNT_DOCUMENTS, parameters).scalar_one()
-    return format_document_number(kind, year, document_count + 1)
+    return db.session.execute(COUNT_DOCUMENTS, parameters).scalar_one()
 
 
 def format_document_number(kind: DocumentKind, year: int, sequence_number: int) -> str:

@@ -7,9 +7,9 @@ from flask import Response, send_file
 from quitus.api.paging import Page, get_page
 from quitus.api.request_cycle import get_current_landlord
 from quitus.documents import voiding
-from quitus.documents.issuing import issue_requested_document
 from quitus.documents.models import Document
 from quitus.documents.pdf import build_document_content, load_document_pdf
+from quitus.documents.rent_documents import issue_requested_document
 from quitus.documents.schemas import DocumentCreate, DocumentPage, DocumentQuery, DocumentReply
 from quitus.records import get_record
 from quitus.rendering.file_names import build_file_name

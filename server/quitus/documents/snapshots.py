@@ -1,66 +1,90 @@
-"""Loads the records that `quitus.rendering.snapshots` copies into a document."""
+"""Snapshot builders. Inputs and outputs have the API's JSON field names.
 
-from collections.abc import Sequence
+src/domain/snapshots builds the same values on the phone; contract/snapshots.json binds the two.
+"""
+
+from collections.abc import Mapping
 from typing import Any
-from uuid import UUID
 
-from quitus.api.schemas import Schema
-from quitus.documents.models import RentDocumentKind
-from quitus.landlords.models import Landlord
-from quitus.landlords.schemas import LandlordReply
-from quitus.leases.models import Lease
-from quitus.leases.tenants import load_tenants
-from quitus.payments.models import Payment
-from quitus.payments.schemas import PaymentReply
-from quitus.properties.models import Property
-from quitus.properties.schemas import PropertyReply
-from quitus.records import get_record, list_records
-from quitus.rendering.snapshots import build_rent_snapshot
-from quitus.rent_periods.models import RentPeriod
-from quitus.rent_periods.schemas import RentPeriodReply
-from quitus.tenants.schemas import TenantReply
+Record = Mapping[str, Any]
+
+PERIOD_FIELDS = (
+    "month",
+    "periodStart",
+    "periodEnd",
+    "dueDate",
+    "rentCents",
+    "chargesCents",
+    "adjustments",
+    "totalCents",
+)
 
 
-def serialize_record(reply_schema: type[Schema], record: object) -> dict[str, Any]:
-    return reply_schema.model_validate(record).model_dump(mode="json")
-
-
-def load_parties(landlord: Landlord, lease: Lease, tenant_ids: list[UUID]) -> dict[str, Any]:
-    """Return the input of `build_parties_snapshot`, with the tenants in the given order."""
-    tenants = load_tenants(landlord, tenant_ids)
-    rental = get_record(landlord, Property, lease.property_id)
+def build_parties_snapshot(records: Record) -> dict[str, Any]:
+    """Copy `landlord`, `property` and `tenants` into the fields that every kind shares."""
+    landlord, rented_property = records["landlord"], records["property"]
+    owner_name = rented_property.get("ownerName")
+    owner_address = rented_property.get("ownerAddress") if owner_name else None
     return {
-        "landlord": serialize_record(LandlordReply, landlord),
-        "property": serialize_record(PropertyReply, rental),
-        "tenants": [serialize_record(TenantReply, tenant) for tenant in tenants],
+        "language": landlord["documentLanguage"],
+        "landlord": {
+            "name": owner_name or landlord["fullName"],
+            "address": owner_address or landlord["address"],
+            "signerName": landlord["fullName"],
+            "signatureUrl": landlord.get("signatureUrl"),
+        },
+        "property": {
+            "label": rented_property["label"],
+            "address": rented_property["address"],
+            "type": rented_property["type"],
+            "furnished": rented_property["furnished"],
+            "surfaceM2": rented_property.get("surfaceM2"),
+        },
+        "tenantNames": [
+            f"{tenant['firstName']} {tenant['lastName']}".strip() for tenant in records["tenants"]
+        ],
     }
 
 
-def load_rent_snapshot(
-    landlord: Landlord,
-    lease: Lease,
-    period: RentPeriod,
-    kind: RentDocumentKind,
-    payments: Sequence[Payment],
-) -> dict[str, Any]:
-    records = {
-        **load_parties(landlord, lease, period.tenant_ids),
-        "rentPeriod": serialize_record(RentPeriodReply, period),
-        "payments": [serialize_record(PaymentReply, payment) for payment in payments],
+def build_rent_snapshot(kind: str, records: Record) -> dict[str, Any]:
+    """Build the snapshot of a receipt, an acknowledgment or a notice.
+
+    `records` holds `landlord`, `property`, `tenants`, `rentPeriod` and `payments`, and for a
+    notice `earlierPeriods`.
+    """
+    period = records["rentPeriod"]
+    paid_cents = sum(payment["amountCents"] for payment in records["payments"])
+    snapshot = {
+        **build_parties_snapshot(records),
+        "period": {field: period[field] for field in PERIOD_FIELDS},
+        "payments": _copy_payments(records["payments"]),
+        "paidCents": paid_cents,
+        "balanceCents": period["totalCents"] - paid_cents,
     }
     if kind == "notice":
-        records["earlierPeriods"] = [
-            serialize_record(RentPeriodReply, earlier_period)
-            for earlier_period in list_earlier_unpaid_periods(landlord, period)
-        ]
-    return build_rent_snapshot(kind, records)
+        arrears = _list_arrears(records["earlierPeriods"])
+        arrears_cents = sum(entry["balanceCents"] for entry in arrears)
+        snapshot["arrears"] = arrears
+        snapshot["amountDueCents"] = max(snapshot["balanceCents"], 0) + arrears_cents
+        snapshot["paymentInstructions"] = records["landlord"]["paymentInstructions"] or None
+    return snapshot
 
 
-def list_earlier_unpaid_periods(landlord: Landlord, period: RentPeriod) -> list[RentPeriod]:
-    return list_records(
-        landlord,
-        RentPeriod,
-        RentPeriod.lease_id == period.lease_id,
-        RentPeriod.month < period.month,
-        ~RentPeriod.is_paid,
-    )
+def _copy_payments(payments: list[Record]) -> list[Record]:
+    return [
+        {
+            "amountCents": payment["amountCents"],
+            "paidOn": payment["paidOn"],
+            "method": payment["method"],
+            "payerName": payment.get("payerName") or None,
+        }
+        for payment in sorted(payments, key=lambda item: (item["paidOn"], item["amountCents"]))
+    ]
+
+
+def _list_arrears(periods: list[Record]) -> list[Record]:
+    return [
+        {"month": period["month"], "balanceCents": period["totalCents"] - period["paidCents"]}
+        for period in sorted(periods, key=lambda item: item["month"])
+        if period["paidCents"] < period["totalCents"]
+    ]

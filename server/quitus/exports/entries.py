@@ -53,8 +53,8 @@ def iterate_records(
 def iterate_entries(landlord: Landlord) -> Iterator[Entry]:
     labels = LABELS[landlord.app_language]
     directories = UniqueNames(labels.records_directory)
-    for rental in iterate_records(landlord, Property):
-        property_id, label = rental.id, rental.label
+    for rented_property in iterate_records(landlord, Property):
+        property_id, label = rented_property.id, rented_property.label
         directory = directories.allocate_name(join_slugs(label) or labels.property)
         for document in iterate_records(landlord, Document, Document.property_id == property_id):
             yield build_document_entry(landlord, document, label, directory)

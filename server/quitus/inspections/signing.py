@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from quitus.context import get_now
-from quitus.documents.issuing import issue_document
+from quitus.documents.issuing import build_document, issue_document
 from quitus.documents.models import Document
 from quitus.errors import InvalidFieldError
 from quitus.inspections import signing_checks
@@ -11,8 +11,8 @@ from quitus.inspections.service import reject_signed, require_plan_at_start, sav
 from quitus.inspections.signed_content import parse_signed_content
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
-from quitus.leases.tenants import load_tenants
 from quitus.records import find_record, get_record
+from quitus.tenants.loading import load_tenants
 
 
 def sign_inspection(landlord: Landlord, inspection_id: UUID, fields: InspectionSign) -> Inspection:
@@ -32,7 +32,7 @@ def sign_inspection(landlord: Landlord, inspection_id: UUID, fields: InspectionS
     signing_checks.check_completeness(content, fields)
     signing_checks.check_signatures(content, lease, fields)
     signing_checks.check_files(landlord, content, fields)
-    tenants = load_tenants(landlord, [tenant.id for tenant in content.tenants])
+    tenants = load_tenants(landlord.id, [tenant.id for tenant in content.tenants])
     if find_record(landlord, Document, fields.document_id) is not None:
         raise InvalidFieldError("documentId", "invalid", "documentId belongs to another document")
 
@@ -42,8 +42,7 @@ def sign_inspection(landlord: Landlord, inspection_id: UUID, fields: InspectionS
     inspection.content_hash = fields.content_hash
     inspection.signed_at = max((item.signed_at for item in fields.signatures), default=get_now())
     proof = {"signatures": inspection.draft["signatures"], "contentHash": fields.content_hash}
-    issue_document(
-        landlord,
+    document = build_document(
         lease,
         document_id=fields.document_id,
         kind="inspection",
@@ -51,4 +50,5 @@ def sign_inspection(landlord: Landlord, inspection_id: UUID, fields: InspectionS
         snapshot=content_json | proof,
         inspection_id=inspection.id,
     )
+    issue_document(landlord, document)
     return inspection

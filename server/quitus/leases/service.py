@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import date
 from typing import Any
 from uuid import UUID
@@ -13,7 +13,6 @@ from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
 from quitus.leases.schedule import MAX_EARLIER_MONTH_COUNT
 from quitus.leases.schemas import LeaseCreate, LeasePatch
-from quitus.leases.tenants import load_tenants
 from quitus.leases.terms import TERM_FIELDS, LeaseTerm, apply_term_change, move_terms_start
 from quitus.months import add_months, get_month
 from quitus.properties.models import Property
@@ -28,6 +27,7 @@ from quitus.records import (
 from quitus.rent_periods.corrections import recompute_lease_periods
 from quitus.rent_periods.creation import add_periods, create_scheduled_periods
 from quitus.rent_periods.models import RentPeriod
+from quitus.tenants.loading import load_tenants
 
 PERIOD_DEFINING_FIELDS = {"start_date", "end_date", "due_day", *TERM_FIELDS}
 NON_COLUMN_FIELDS = {"effective_date", "void_document_ids", *TERM_FIELDS}
@@ -69,14 +69,15 @@ def update_lease(landlord: Landlord, lease: Lease, patch: LeasePatch) -> Lease:
         link_parties(landlord, lease, patch.tenant_ids or lease.tenant_ids)
     if changes.keys() & PERIOD_DEFINING_FIELDS:
         recompute_lease_periods(landlord, lease, patch.void_document_ids)
-    advance_lease(landlord, lease)
+    advance_leases(landlord, [lease])
     return lease
 
 
-def advance_lease(landlord: Landlord, lease: Lease) -> None:
+def advance_leases(landlord: Landlord, leases: Sequence[Lease]) -> None:
     """Create the periods owed by today and set the status. Running it again changes nothing."""
-    update_status(landlord, lease)
-    create_scheduled_periods(landlord, lease)
+    for lease in leases:
+        update_status(landlord, lease)
+    create_scheduled_periods(landlord, leases)
 
 
 def update_status(landlord: Landlord, lease: Lease) -> None:
@@ -113,10 +114,10 @@ def link_parties(landlord: Landlord, lease: Lease, tenant_ids: list[UUID]) -> No
 
     Another phone may have archived one of them while this change waited in a queue.
     """
-    rental = get_record(landlord, Property, lease.property_id)
-    tenants = load_tenants(landlord, tenant_ids)
+    rented_property = get_record(landlord, Property, lease.property_id)
+    tenants = load_tenants(landlord.id, tenant_ids)
     if not lease.schedule.has_ended(landlord.get_today()):
-        for record in (rental, *tenants):
+        for record in (rented_property, *tenants):
             update_record(record, {"archived": False})
 
 

@@ -1,8 +1,9 @@
 """The statement that settles a deposit (loi 89-462, art. 22)."""
 
-from quitus.documents.issuing import issue_document, require_issuing_allowed
+from quitus.documents.eligibility import require_issuing_allowed
+from quitus.documents.issuing import build_document, issue_document
 from quitus.documents.models import Document
-from quitus.documents.snapshots import load_parties, serialize_record
+from quitus.documents.snapshot_records import load_parties, serialize_record
 from quitus.errors import ConflictError
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
@@ -30,14 +31,14 @@ def issue_deposit_statement(landlord: Landlord, fields: DepositStatementCreate) 
         **fields.model_dump(mode="json"),
         "lease": serialize_record(LeaseReply, lease),
     }
-    return issue_document(
-        landlord,
+    document = build_document(
         lease,
         document_id=fields.id,
         kind="depositStatement",
         tenant_ids=tenant_ids,
         snapshot=build_deposit_snapshot(records),
     )
+    return issue_document(landlord, document)
 
 
 def has_live_statement(landlord: Landlord, lease: Lease) -> bool:

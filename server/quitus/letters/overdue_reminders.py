@@ -1,12 +1,14 @@
-from quitus.documents.issuing import issue_document, require_issuing_allowed
+from quitus.documents.eligibility import require_issuing_allowed
+from quitus.documents.issuing import build_document, issue_document
 from quitus.documents.models import Document
-from quitus.documents.snapshots import load_parties, serialize_record
+from quitus.documents.snapshot_records import load_parties, serialize_record
 from quitus.errors import ConflictError
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
 from quitus.letters.schemas import OverdueReminderCreate
 from quitus.letters.snapshots import build_reminder_snapshot
-from quitus.records import get_record, list_records
+from quitus.records import get_record
+from quitus.rent_periods.debts import load_debts
 from quitus.rent_periods.models import RentPeriod
 from quitus.rent_periods.schemas import RentPeriodReply
 
@@ -21,12 +23,12 @@ def issue_overdue_reminder(landlord: Landlord, fields: OverdueReminderCreate) ->
     records = {
         **load_parties(landlord, lease, period.tenant_ids),
         "latePeriods": [
-            serialize_record(RentPeriodReply, late_period)
-            for late_period in list_reminder_periods(landlord, period)
+            serialize_record(RentPeriodReply, debt)
+            for debt in load_debts(landlord, [period])[period]
+            if debt.status == "late"
         ],
     }
-    return issue_document(
-        landlord,
+    document = build_document(
         lease,
         document_id=fields.id,
         kind="overdueReminder",
@@ -34,15 +36,4 @@ def issue_overdue_reminder(landlord: Landlord, fields: OverdueReminderCreate) ->
         snapshot=build_reminder_snapshot(records),
         rent_period_id=period.id,
     )
-
-
-def list_reminder_periods(landlord: Landlord, period: RentPeriod) -> list[RentPeriod]:
-    """List the lease's late periods that every tenant of `period` owes."""
-    unpaid_periods = list_records(
-        landlord, RentPeriod, RentPeriod.lease_id == period.lease_id, ~RentPeriod.is_paid
-    )
-    return [
-        other
-        for other in unpaid_periods
-        if other.status == "late" and set(period.tenant_ids) <= set(other.tenant_ids)
-    ]
+    return issue_document(landlord, document)

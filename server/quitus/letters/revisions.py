@@ -3,9 +3,10 @@
 from datetime import date
 
 from quitus.api.fields import MAX_AMOUNT_CENTS
-from quitus.documents.issuing import issue_document, require_issuing_allowed
+from quitus.documents.eligibility import require_issuing_allowed
+from quitus.documents.issuing import build_document, issue_document
 from quitus.documents.models import Document
-from quitus.documents.snapshots import load_parties
+from quitus.documents.snapshot_records import load_parties
 from quitus.errors import ConflictError, InvalidFieldError
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
@@ -49,14 +50,14 @@ def apply_rent_revision(landlord: Landlord, fields: RentRevisionCreate) -> Docum
         void_document_ids=fields.void_document_ids,
     )
     update_lease(landlord, lease, patch)
-    return issue_document(
-        landlord,
+    document = build_document(
         lease,
         document_id=fields.id,
         kind="rentRevision",
         tenant_ids=term.tenant_ids,
         snapshot=snapshot,
     )
+    return issue_document(landlord, document)
 
 
 def check_revision_allowed(landlord: Landlord, lease: Lease, fields: RentRevisionCreate) -> None:
@@ -76,8 +77,8 @@ def check_revision_allowed(landlord: Landlord, lease: Lease, fields: RentRevisio
 
 
 def is_rent_frozen(landlord: Landlord, lease: Lease) -> bool:
-    rental = get_record(landlord, Property, lease.property_id)
-    return rental.energy_class in FROZEN_RENT_ENERGY_CLASSES
+    rented_property = get_record(landlord, Property, lease.property_id)
+    return rented_property.energy_class in FROZEN_RENT_ENERGY_CLASSES
 
 
 def find_open_revision_date(lease: Lease, today: date) -> date | None:

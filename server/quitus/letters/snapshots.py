@@ -7,8 +7,8 @@ Both are tested against contract/letters.json.
 from datetime import date
 from typing import Any
 
+from quitus.documents.snapshots import Record, build_parties_snapshot
 from quitus.letters.rules import calculate_revised_rent, get_deposit_deadline
-from quitus.rendering.snapshots import Record, build_parties_snapshot
 
 REVISION_FIELDS = (
     "revisionDate",

@@ -13,7 +13,7 @@ from quitus.leases.terms import get_term_on
 from quitus.notifications.models import Notification, NotificationKind
 from quitus.records import add_record, list_records
 from quitus.rent_periods.models import RentPeriod
-from quitus.sends.recipients import list_tenants
+from quitus.tenants.loading import load_tenants
 
 RETENTION = timedelta(days=90)
 
@@ -59,7 +59,7 @@ def notify_once_about_period(
             lease_id=period.lease_id,
             tenant_id=tenant_id,
             data={
-                "tenantNames": list_tenant_names(period.tenant_ids),
+                "tenantNames": list_tenant_names(period.landlord_id, period.tenant_ids),
                 "month": period.month,
                 "dueDate": period.due_date.isoformat(),
                 "balanceCents": period.total_cents - period.paid_cents,
@@ -82,7 +82,7 @@ def notify_once_about_revision(lease: Lease, revision_date: date) -> None:
             lease_id=lease.id,
             data={
                 "tenantNames": list_tenant_names(
-                    get_term_on(lease.terms, revision_date).tenant_ids
+                    lease.landlord_id, get_term_on(lease.terms, revision_date).tenant_ids
                 ),
                 "revisionDate": revision_date.isoformat(),
             },
@@ -113,5 +113,5 @@ def add_notification(notification: Notification) -> None:
     add_record(notification)
 
 
-def list_tenant_names(tenant_ids: list[UUID]) -> list[str]:
-    return [tenant.full_name for tenant in list_tenants(tenant_ids)]
+def list_tenant_names(landlord_id: UUID, tenant_ids: list[UUID]) -> list[str]:
+    return [tenant.full_name for tenant in load_tenants(landlord_id, tenant_ids)]

@@ -1,8 +1,9 @@
 from uuid import UUID
 
 from quitus.documents.automatic_receipts import send_automatic_receipt
-from quitus.documents.issuing import can_issue_documents, issue_rent_document
+from quitus.documents.eligibility import can_issue_documents
 from quitus.documents.models import RentDocumentKind
+from quitus.documents.rent_documents import issue_rent_document
 from quitus.documents.voiding import void_payment_documents
 from quitus.landlords.models import Landlord
 from quitus.payments.models import Payment

@@ -47,5 +47,5 @@ def update_property(property_id: UUID, json_data: PropertyPatch) -> Property:
 @blueprint.doc(responses=NO_CONTENT)
 def delete_property(property_id: UUID) -> Property | Response:
     landlord = get_current_landlord()
-    rental = get_record(landlord, Property, property_id)
-    return service.delete_or_archive_property(landlord, rental) or Response(status=204)
+    rented_property = get_record(landlord, Property, property_id)
+    return service.delete_or_archive_property(landlord, rented_property) or Response(status=204)

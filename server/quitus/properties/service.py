@@ -11,24 +11,26 @@ def create_property(landlord: Landlord, fields: PropertyCreate) -> Property:
     return existing_property or add_record(Property(landlord_id=landlord.id, **dict(fields)))
 
 
-def update_property(landlord: Landlord, rental: Property, patch: PropertyPatch) -> Property:
+def update_property(
+    landlord: Landlord, rented_property: Property, patch: PropertyPatch
+) -> Property:
     if patch.archived:
-        reject_active_lease(landlord, list_property_leases(landlord, rental))
-    return update_record(rental, patch.get_changes())
+        reject_active_lease(landlord, list_property_leases(landlord, rented_property))
+    return update_record(rented_property, patch.get_changes())
 
 
-def delete_or_archive_property(landlord: Landlord, rental: Property) -> Property | None:
+def delete_or_archive_property(landlord: Landlord, rented_property: Property) -> Property | None:
     """Return the property if past leases, and so any documents, require archiving it."""
-    leases = list_property_leases(landlord, rental)
+    leases = list_property_leases(landlord, rented_property)
     reject_active_lease(landlord, leases)
     if leases:
-        return update_record(rental, {"archived": True})
-    delete_record(rental)
+        return update_record(rented_property, {"archived": True})
+    delete_record(rented_property)
     return None
 
 
-def list_property_leases(landlord: Landlord, rental: Property) -> list[Lease]:
-    return list_records(landlord, Lease, Lease.property_id == rental.id)
+def list_property_leases(landlord: Landlord, rented_property: Property) -> list[Lease]:
+    return list_records(landlord, Lease, Lease.property_id == rented_property.id)
 
 
 def reject_active_lease(landlord: Landlord, leases: list[Lease]) -> None:

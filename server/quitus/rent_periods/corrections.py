@@ -63,7 +63,8 @@ def delete_period(landlord: Landlord, period: RentPeriod) -> None:
         raise ConflictError("period_in_use", f"Period {period.month} has payments or documents")
     lease = get_record(landlord, Lease, period.lease_id)
     if period.month in lease.schedule.list_scheduled_months(landlord.get_today()):
-        raise ConflictError("period_scheduled", f"The lease owes a period for {period.month}")
+        message = f"Month {period.month} is in the schedule of lease {lease.id}"
+        raise ConflictError("period_scheduled", message)
     delete_record(period)
 
 

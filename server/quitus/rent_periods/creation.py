@@ -1,8 +1,8 @@
 """Creates the periods of a lease: scheduled, requested, or earlier than its first month."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import asdict
-from uuid import uuid5
+from uuid import UUID, uuid5
 
 from sqlalchemy import select
 
@@ -20,9 +20,16 @@ from quitus.rent_periods.rules import build_period_values, get_rent_period_id
 MAX_COMING_MONTH_COUNT = 120
 
 
-def create_scheduled_periods(landlord: Landlord, lease: Lease) -> list[RentPeriod]:
-    months = lease.schedule.list_scheduled_months(landlord.get_today())
-    return create_missing_periods(lease, months)
+def create_scheduled_periods(landlord: Landlord, leases: Sequence[Lease]) -> None:
+    today = landlord.get_today()
+    stored_months_by_lease_id = load_stored_months(leases)
+    db.session.add_all(
+        build_period(lease, month)
+        for lease in leases
+        for month in lease.schedule.list_scheduled_months(today)
+        if month not in stored_months_by_lease_id[lease.id]
+    )
+    db.session.flush()
 
 
 def ensure_period(landlord: Landlord, lease: Lease, month: str) -> RentPeriod:
@@ -49,18 +56,22 @@ def create_earlier_periods(lease: Lease, from_month: str, *, is_paid: bool) -> N
         )
         raise InvalidFieldError("fromMonth", "date_out_of_range", message)
 
+    stored_months = load_stored_months([lease])[lease.id]
     months = [month for month in earlier_months if month >= from_month]
-    for period in create_missing_periods(lease, months):
+    for period in add_periods(lease, [month for month in months if month not in stored_months]):
         if is_paid and not period.is_paid:
             period.paid_cents = period.total_cents
             db.session.add(build_backfill_payment(period))
 
 
-def create_missing_periods(lease: Lease, months: Iterable[str]) -> list[RentPeriod]:
-    stored_months = set(
-        db.session.scalars(select(RentPeriod.month).where(RentPeriod.lease_id == lease.id))
+def load_stored_months(leases: Sequence[Lease]) -> dict[UUID, set[str]]:
+    months_by_lease_id: dict[UUID, set[str]] = {lease.id: set() for lease in leases}
+    statement = select(RentPeriod.lease_id, RentPeriod.month).where(
+        RentPeriod.lease_id.in_(list(months_by_lease_id))
     )
-    return add_periods(lease, [month for month in months if month not in stored_months])
+    for lease_id, month in db.session.execute(statement):
+        months_by_lease_id[lease_id].add(month)
+    return months_by_lease_id
 
 
 def add_periods(lease: Lease, months: Iterable[str]) -> list[RentPeriod]:

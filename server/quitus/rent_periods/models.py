@@ -62,6 +62,10 @@ class RentPeriod(SyncedRecord):
             today=landlord.get_today(),
         )
 
+    def is_owed_by(self, tenant_ids: Iterable[UUID]) -> bool:
+        """Whether every one of `tenant_ids` owes this period: a new tenant owes no earlier one."""
+        return set(tenant_ids) <= set(self.tenant_ids)
+
     def calculate_total_cents(self, adjustments: Iterable[Adjustment]) -> int:
         adjustment_cents = sum(adjustment.amount_cents for adjustment in adjustments)
         return self.rent_cents + self.charges_cents + adjustment_cents

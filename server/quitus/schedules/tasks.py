@@ -4,7 +4,7 @@ from uuid import UUID
 from quitus.jobs.claims import process_next_due_row
 from quitus.jobs.runner import Job
 from quitus.leases.models import Lease
-from quitus.leases.service import advance_lease
+from quitus.leases.service import advance_leases
 from quitus.notifications.service import prune_notifications
 from quitus.records import get_record, list_records
 from quitus.schedules.models import Schedule
@@ -32,8 +32,7 @@ def run_schedule(landlord_id: UUID) -> None:
     reminder_time = time.fromisoformat(landlord.reminder_time)
 
     active_leases = list_records(landlord, Lease, Lease.status == "active")
-    for lease in active_leases:
-        advance_lease(landlord, lease)
+    advance_leases(landlord, active_leases)
     notice_day = get_last_notice_day(local_now)
     if schedule.notices_issued_on != notice_day:
         issue_due_notices(landlord, notice_day)

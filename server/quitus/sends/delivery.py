@@ -12,10 +12,11 @@ from quitus.sends.blockers import find_document_blocker
 from quitus.sends.bounce_address import build_envelope_sender
 from quitus.sends.message import DocumentEmail, build_document_message
 from quitus.sends.outcomes import MAX_ATTEMPTS, Attempt, fail_send, record_attempt
-from quitus.sends.recipients import list_tenants, list_usable_emails
+from quitus.sends.recipients import list_usable_emails
 from quitus.sends.records import SendRecords, load_send_records, lock_send
 from quitus.sends.service import cancel_send
 from quitus.sync.versions import lock_landlord_for_write
+from quitus.tenants.loading import load_tenants
 
 logger = logging.getLogger(__name__)
 
@@ -56,7 +57,7 @@ def prepare_email(records: SendRecords, rendered_pdf: bytes) -> DocumentEmail | 
     if is_paused or find_document_blocker(document, period) is not None:
         cancel_send(send)
         return None
-    to_emails = list_usable_emails(list_tenants(document.tenant_ids))
+    to_emails = list_usable_emails(load_tenants(document.landlord_id, document.tenant_ids))
     if not to_emails:
         fail_send(send, document, "No tenant has a usable email address")
         return None

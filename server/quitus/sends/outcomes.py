@@ -9,7 +9,7 @@ from quitus.mail.mailer import Refusal
 from quitus.mail.messages import build_message_id
 from quitus.notifications.service import notify_about_document
 from quitus.sends.models import SendLog, SendState
-from quitus.sends.recipients import list_tenants
+from quitus.tenants.loading import load_tenants
 
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=10), timedelta(hours=1))
 MAX_ATTEMPTS = len(RETRY_DELAYS) + 1
@@ -87,7 +87,8 @@ def record_bounce(send: SendLog, document: Document, email: str) -> bool:
     if email not in send.to_emails or email in send.bounced_emails:
         return False
     send.bounced_emails = [*send.bounced_emails, email]
-    tenants = [tenant for tenant in list_tenants(document.tenant_ids) if tenant.email == email]
+    recipients = load_tenants(document.landlord_id, document.tenant_ids)
+    tenants = [tenant for tenant in recipients if tenant.email == email]
     for tenant in tenants:
         tenant.email_suspect = True
     notify_about_document("emailBounced", document, tenants[0].id if tenants else None, email=email)

@@ -20,8 +20,9 @@ from quitus.sends.blockers import (
     find_recipient_blocker,
 )
 from quitus.sends.models import SendLog
-from quitus.sends.recipients import list_tenants, list_usable_emails
+from quitus.sends.recipients import list_usable_emails
 from quitus.sends.schemas import SendRequest
+from quitus.tenants.loading import load_tenants
 from quitus.tenants.models import Tenant
 
 
@@ -33,7 +34,7 @@ def request_send(landlord: Landlord, document: Document, request: SendRequest) -
     last_send = find_last_send(landlord, document)
     if last_send is not None and not request.resend and document.voided_at is None:
         return last_send
-    tenants = list_tenants(document.tenant_ids)
+    tenants = load_tenants(document.landlord_id, document.tenant_ids)
     period_id = document.rent_period_id
     period = get_record(landlord, RentPeriod, period_id) if period_id else None
     blocker = (
@@ -51,7 +52,7 @@ def request_send(landlord: Landlord, document: Document, request: SendRequest) -
 
 def queue_automatic_send(landlord: Landlord, document: Document) -> None:
     """Queue a send, or notify the landlord of what blocks it."""
-    tenants = list_tenants(document.tenant_ids)
+    tenants = load_tenants(document.landlord_id, document.tenant_ids)
     blocker = find_recipient_blocker(tenants) or find_limit_blocker(count_remaining_sends(landlord))
     if blocker is not None:
         notify_about_document("sendBlocked", document, blocker.tenant_id, reason=blocker.code)

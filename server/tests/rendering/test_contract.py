@@ -2,8 +2,8 @@ from typing import Any
 
 import pytest
 
+from quitus.documents.snapshots import build_rent_snapshot
 from quitus.rendering.file_names import build_file_name
-from quitus.rendering.snapshots import build_rent_snapshot
 from quitus.rendering.templating import compile_label, render_html
 from tests.rendering.support import extract_html_text, get_case_name, load_cases, parse_content
 

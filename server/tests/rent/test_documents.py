@@ -169,3 +169,22 @@ def test_other_landlord_gets_not_found(
     response = other_client.open(path, method=method, json=body_valid_for_every_route)
 
     assert get_error(response) == (404, "not_found")
+
+
+def test_notice_leaves_out_a_former_tenants_debt(api: RentApi) -> None:
+    lease = api.create_lease()
+    api.patch_lease(lease, tenantIds=[api.create_tenant()["id"]], effectiveDate="2027-05-01")
+
+    notice = api.create_document(api.ensure_period(lease, "2027-05"), "notice")
+
+    assert notice["snapshot"]["amountDueCents"] == 85_000
+
+
+def test_notice_keeps_the_debt_of_a_co_tenant_who_stays(api: RentApi) -> None:
+    tenant_ids = [api.create_tenant()["id"], api.create_tenant()["id"]]
+    lease = api.create_lease(tenantIds=tenant_ids)
+    api.patch_lease(lease, tenantIds=tenant_ids[:1], effectiveDate="2027-05-01")
+
+    notice = api.create_document(api.ensure_period(lease, "2027-05"), "notice")
+
+    assert notice["snapshot"]["amountDueCents"] == 170_000

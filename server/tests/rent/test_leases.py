@@ -108,12 +108,12 @@ def test_other_landlords_tenant_is_refused(api: RentApi, other_client: ApiClient
 
 
 def test_new_lease_restores_its_archived_property(api: RentApi) -> None:
-    rental = api.create_property()
-    api.client.patch(f"/properties/{rental['id']}", json={"archived": True})
+    rented_property = api.create_property()
+    api.client.patch(f"/properties/{rented_property['id']}", json={"archived": True})
 
-    api.create_lease(propertyId=rental["id"])
+    api.create_lease(propertyId=rented_property["id"])
 
-    assert api.get_record("/properties", rental)["archived"] is False
+    assert api.get_record("/properties", rented_property)["archived"] is False
 
 
 def test_leases_filter_by_tenant(api: RentApi) -> None:

@@ -6,17 +6,12 @@ from pypdf import PdfReader
 
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
-from quitus.leases.service import advance_lease
+from quitus.leases.service import advance_leases
 from quitus.records import has_records, list_records
 from quitus.sends.models import SendLog
 from tests.factories import commit_record
 from tests.rent_api import RentApi, get_error
 from tests.support import FrozenClock
-
-
-def advance_leases(landlord: Landlord) -> None:
-    for lease in list_records(landlord, Lease):
-        advance_lease(landlord, lease)
 
 
 def test_december_stays_overdue_when_january_is_paid(api: RentApi, clock: FrozenClock) -> None:
@@ -37,7 +32,7 @@ def test_balance_stays_payable_after_the_lease_has_ended(
     may = api.ensure_period(lease, "2027-05")
     api.create_payment(may, amountCents=40_000)
     clock.set_now("2027-06-15T08:00Z")
-    advance_leases(landlord)
+    advance_leases(landlord, list_records(landlord, Lease))
 
     payment = api.create_payment(may, settlesBalance=True)
 
@@ -115,8 +110,8 @@ def test_notice_adds_up_what_is_outstanding(api: RentApi) -> None:
 def test_special_characters_are_printed_exactly(api: RentApi, landlord: Landlord) -> None:
     commit_record(landlord, {"full_name": "SCI Dupont & Fils <b>"})
     tenant = api.create_tenant(firstName="Zoé", lastName="D'Haëne-Œuvray")
-    rental = api.create_property(label="T2 / RDC")
-    period = api.create_paid_period(tenantIds=[tenant["id"]], propertyId=rental["id"])
+    rented_property = api.create_property(label="T2 / RDC")
+    period = api.create_paid_period(tenantIds=[tenant["id"]], propertyId=rented_property["id"])
 
     text = api.get_pdf_text(api.create_document(period))
 
@@ -137,8 +132,10 @@ def test_receipt_for_four_tenants_and_six_payments_is_one_page(api: RentApi) -> 
 
 
 def test_document_carries_the_propertys_owner(api: RentApi) -> None:
-    rental = api.create_property(ownerName="SCI des Tilleuls", ownerAddress="2 place du Palais")
+    rented_property = api.create_property(
+        ownerName="SCI des Tilleuls", ownerAddress="2 place du Palais"
+    )
 
-    receipt = api.create_document(api.create_paid_period(propertyId=rental["id"]))
+    receipt = api.create_document(api.create_paid_period(propertyId=rented_property["id"]))
 
     assert "SCI des Tilleuls 2 place du Palais" in api.get_pdf_text(receipt)

@@ -79,12 +79,14 @@ def build_record_cases(path: str, patch_body: Record) -> dict[str, list[Case]]:
 
 
 def build_party_cases(other: FullAccount) -> dict[str, list[Case]]:
-    rental = {"label": "Studio", "address": "1 rue Haute", "type": "flat"}
+    rented_property = {"label": "Studio", "address": "1 rue Haute", "type": "flat"}
     tenant = {"firstName": "Léa", "lastName": "Fontaine"}
     return {
         "GET /properties": build_filter_cases(),
-        "POST /properties": build_foreign_field_cases(rental, id=other.get_id("properties")),
-        **build_record_cases("/properties/{property_id}", rental),
+        "POST /properties": build_foreign_field_cases(
+            rented_property, id=other.get_id("properties")
+        ),
+        **build_record_cases("/properties/{property_id}", rented_property),
         "GET /tenants": build_filter_cases(),
         "POST /tenants": build_foreign_field_cases(tenant, id=other.get_id("tenants")),
         **build_record_cases("/tenants/{tenant_id}", tenant),

@@ -219,3 +219,36 @@ def test_automatic_send_queued_before_the_expiry_is_cancelled(
     run_due_jobs()
 
     assert [send["state"] for send in pull_records(api, "sendLogs")] == ["cancelled"]
+
+
+def test_notices_of_one_run_continue_the_numbering(api: RentApi, clock: FrozenClock) -> None:
+    api.create_document(api.create_period(), "notice")
+    for _ in range(2):
+        api.create_lease(**DUE_ON_DAY_10)
+
+    run_jobs_at(clock, "2027-04-05T07:00Z")
+
+    numbers = sorted(notice["number"] for notice in api.list_records("/documents"))
+    assert numbers == ["A-2027-0001", "A-2027-0002", "A-2027-0003"]
+
+
+def test_notice_lists_the_arrears_of_its_own_lease(api: RentApi, clock: FrozenClock) -> None:
+    for rent_cents in (60_000, 70_000):
+        lease = api.create_lease(startDate="2027-03-01", rentCents=rent_cents, **DUE_ON_DAY_10)
+        api.ensure_period(lease, "2027-03")
+
+    run_jobs_at(clock, "2027-04-05T07:00Z")
+
+    notices = api.list_records("/documents")
+    assert sorted(notice["snapshot"]["amountDueCents"] for notice in notices) == [130_000, 150_000]
+
+
+def test_notice_leaves_out_a_former_tenants_debt(api: RentApi, clock: FrozenClock) -> None:
+    lease = api.create_lease(startDate="2027-03-01", **DUE_ON_DAY_10)
+    api.ensure_period(lease, "2027-03")
+    api.patch_lease(lease, tenantIds=[api.create_tenant()["id"]], effectiveDate="2027-04-01")
+
+    run_jobs_at(clock, "2027-04-05T07:00Z")
+
+    [notice] = api.list_records("/documents")
+    assert notice["snapshot"]["arrears"] == []

@@ -1,15 +1,47 @@
 from datetime import UTC, datetime, time, timedelta
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from apiflask import APIFlask
 from hypothesis import given
 from hypothesis import strategies as st
+from sqlalchemy import event
 
+from quitus.database import db
 from quitus.landlords.models import Landlord
+from quitus.schedules.tasks import run_schedule
 from quitus.schedules.times import get_next_instant
-from tests.factories import commit_record
+from tests.factories import commit_record, create_landlord
 from tests.rent_api import RentApi, get_error
 from tests.sending.support import run_jobs_at
-from tests.support import ApiClient, FrozenClock
+from tests.support import ApiClient, FrozenClock, create_client
+
+
+def count_schedule_statements(landlord_id: UUID) -> int:
+    connection = db.session.connection()
+    statements: list[object] = []
+    event.listen(connection, "before_cursor_execute", lambda *call: statements.append(call))
+    run_schedule(landlord_id)
+    db.session.commit()
+    return len(statements)
+
+
+def test_statement_count_is_independent_of_the_number_of_notices(
+    app: APIFlask, clock: FrozenClock
+) -> None:
+    landlord_ids = []
+    for lease_count in (1, 4):
+        landlord = create_landlord(f"landlord{lease_count}@example.com")
+        api = RentApi(create_client(app, landlord))
+        for _ in range(lease_count):
+            api.create_lease(dueDay=10, autoSendNotice=True)
+        landlord_ids.append(landlord.id)
+    clock.set_now("2027-04-05T09:00+02:00")
+
+    small_count, large_count = map(count_schedule_statements, landlord_ids)
+
+    assert len(api.list_records("/documents")) == 4
+    assert large_count == small_count
 
 
 def test_period_is_created_at_local_midnight_on_the_1st(api: RentApi, clock: FrozenClock) -> None:
