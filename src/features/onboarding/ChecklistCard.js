@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 
 import { Card, DividedList, Icon, ProgressBar, Text } from '../../components';
 import {
-  selectCurrentCount,
   selectIsChecklistOpen,
   selectStepCompletions,
+  selectStepRoute,
   STEP_COUNT,
 } from './selectors';
 
@@ -46,16 +46,12 @@ function ChecklistRow({ label, isDone, onPress }) {
 export function ChecklistCard({ raised = true }) {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
+  const store = useStore();
   const isOpen = useSelector(selectIsChecklistOpen);
   const completions = useSelector(selectStepCompletions, shallowEqual);
-  const hasSeveralProperties = useSelector((state) => selectCurrentCount(state, 'properties') > 1);
   if (!isOpen) return null;
 
-  function openStep(step) {
-    if (step === STEP_COUNT && hasSeveralProperties) navigation.navigate('LeaseForm');
-    else navigation.navigate('Onboarding', { step });
-  }
-
+  const openStep = (step) => navigation.navigate(...selectStepRoute(store.getState(), step));
   const doneCount = completions.filter(Boolean).length;
   return (
     <Card raised={raised} padded={false} className="px-4 pb-1 pt-4">

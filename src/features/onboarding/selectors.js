@@ -16,12 +16,20 @@ export function selectIsChecklistOpen(state) {
   return selectLoadState(state) === 'ready' && selectStepCompletions(state).includes(false);
 }
 
-export function selectCurrentCount(state, collection) {
-  return selectRecords(state, collection).filter((record) => !record.archived).length;
+function selectUnarchivedRecords(state, collection) {
+  return selectRecords(state, collection).filter((record) => !record.archived);
+}
+
+/** Selects `[routeName, params]` for `step`. Only the lease form can choose among properties. */
+export function selectStepRoute(state, step) {
+  if (step === STEP_COUNT && selectUnarchivedRecords(state, 'properties').length > 1) {
+    return ['LeaseForm', { tenantId: selectOnlyRecord(state, 'tenants')?.id }];
+  }
+  return ['Onboarding', { step }];
 }
 
 /** Selects the tenant or the property that a step continues with: the only one, if there is one. */
 export function selectOnlyRecord(state, collection) {
-  const records = selectRecords(state, collection).filter((record) => !record.archived);
+  const records = selectUnarchivedRecords(state, collection);
   return records.length === 1 ? records[0] : undefined;
 }

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { FormCard, FormScreen, ScreenIntro } from '../../components';
-import { selectLandlord } from '../../sync';
+import { useStateAtMount } from '../../hooks/useStateAtMount';
+import { selectLandlord, selectRecord } from '../../sync';
 import { ProfileFields } from '../profile/ProfileFields';
 import { SignatureField } from '../profile/SignatureField';
 import { useProfileForm } from '../profile/useProfileForm';
@@ -11,6 +12,12 @@ import { usePropertyForm } from '../properties/usePropertyForm';
 import { TenantFields } from '../tenants';
 import { useTenantForm } from '../tenants/useTenantForm';
 import { selectOnlyRecord } from './selectors';
+
+/** Returns the record that the step opened on, so that a pull cannot redirect its save. */
+function useStepRecord(collection) {
+  const recordId = useStateAtMount((state) => selectOnlyRecord(state, collection)?.id);
+  return useSelector((state) => selectRecord(state, collection, recordId));
+}
 
 /** `onDone` receives the result of `saveValues`. */
 function StepForm({ name, form, saveValues, screenProps, onDone, children }) {
@@ -40,7 +47,7 @@ export function ProfileStep(stepProps) {
 }
 
 export function TenantStep(stepProps) {
-  const tenantForm = useTenantForm(useSelector((state) => selectOnlyRecord(state, 'tenants')));
+  const tenantForm = useTenantForm(useStepRecord('tenants'));
   return (
     <StepForm name="tenant" {...tenantForm} {...stepProps}>
       <FormCard>
@@ -51,9 +58,7 @@ export function TenantStep(stepProps) {
 }
 
 export function PropertyStep(stepProps) {
-  const propertyForm = usePropertyForm(
-    useSelector((state) => selectOnlyRecord(state, 'properties')),
-  );
+  const propertyForm = usePropertyForm(useStepRecord('properties'));
   return (
     <StepForm name="property" {...propertyForm} {...stepProps}>
       <FormCard>

@@ -1,13 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 
 import { HeaderTextButton, Screen } from '../../components';
 import { OnboardingLeaseStep } from '../../features/leases/OnboardingLeaseStep';
 import {
   selectOnlyRecord,
   selectStepCompletions,
+  selectStepRoute,
   STEP_COUNT,
 } from '../../features/onboarding/selectors';
 import { ProfileStep, PropertyStep, TenantStep } from '../../features/onboarding/steps';
@@ -41,13 +42,14 @@ function useHardwareBack(onBack) {
 }
 
 /**
- * `step` is 1, 2 or 3; step 3 asks for the lease once it has a `propertyId`. Each move replaces the
+ * `step` is 1, 2 or 3; step 3 asks for the lease once it has a `propertyId`. Each transition replaces the
  * route, so the form's guard asks before unsaved input is skipped.
  */
 export function OnboardingScreen({ navigation, route }) {
   const { step = 1, propertyId } = route.params ?? {};
   const { t } = useTranslation('onboarding');
   const dispatch = useDispatch();
+  const store = useStore();
   const isFirstRun = useSelector(selectIsOnboarding);
   const hasLandlord = useSelector((state) => Boolean(selectLandlord(state)));
   const completions = useSelector(selectStepCompletions, shallowEqual);
@@ -55,13 +57,15 @@ export function OnboardingScreen({ navigation, route }) {
 
   const openStep = (params) => navigation.replace('Onboarding', params);
 
-  // A resumed onboarding leaves out the steps that are already done.
+  // A resumed onboarding skips the steps that are already done.
   const nextStep =
     completions.findIndex((isDone, index) => index >= step && (isFirstRun || !isDone)) + 1;
 
   function advanceStep() {
     if (nextStep > 0) {
-      openStep({ step: nextStep });
+      // The first run has no tabs below it, so it must stay on this route until it finishes.
+      if (isFirstRun) openStep({ step: nextStep });
+      else navigation.replace(...selectStepRoute(store.getState(), nextStep));
       return;
     }
     navigation.popTo('Tabs');
