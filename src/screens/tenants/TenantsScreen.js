@@ -11,6 +11,7 @@ const getSearchTexts = ({ firstName, lastName, email, phone }) => [
   firstName,
   lastName,
   email,
+  phone,
   phone?.replace(/\D/g, ''),
 ];
 

@@ -130,6 +130,16 @@ describe('the list', () => {
     expect(screen.queryByLabelText(/^Search/)).toBeNull();
   });
 
+  test.each(['06.39.98', '063998'])('finds a phone number searched as %s', async (query) => {
+    const otherTenants = Array.from({ length: 7 }, () => buildTenant({ phone: null }));
+    const tenants = [...otherTenants, buildTenant({ firstName: 'Zoé', phone: '06.39.98.12.45' })];
+    await renderApp({ records: { tenants }, route: ['Tenants'] });
+
+    fillField(/^Search/, query);
+
+    expect(screen.getByText('Zoé Fontaine')).toBeOnTheScreen();
+  });
+
   test('finds an archived tenant without accents once it is long', async () => {
     const otherTenants = Array.from({ length: 7 }, () => buildTenant());
     const tenants = [...otherTenants, buildTenant({ firstName: 'Zoé', archived: true })];
