@@ -34,7 +34,7 @@ export function createFakeBilling({ config, clock, crypto }) {
     return { token: crypto.createUuid(), accountId, plan, expiresAt, willRenew: true, isPending };
   }
 
-  function toStatus({ purchase, isOnTrial }) {
+  function buildStatus({ purchase, isOnTrial }) {
     if (!purchase || purchase.isPending || new Date(purchase.expiresAt) <= clock.now()) {
       return { plan: isOnTrial ? 'trial' : 'none', purchase: null };
     }
@@ -42,7 +42,7 @@ export function createFakeBilling({ config, clock, crypto }) {
     return { plan, purchase: { store: 'appStore', token, accountId } };
   }
 
-  const getStatus = async () => toStatus(await connectToStore());
+  const getStatus = async () => buildStatus(await connectToStore());
 
   async function updateAccount(changes) {
     await saveAccount(changes);
@@ -68,7 +68,7 @@ export function createFakeBilling({ config, clock, crypto }) {
       if (outcome === 'failed') throw new BillingError('purchase_failed');
       if (outcome === 'cancelled') return { outcome, purchase: null };
       const purchase = buildPurchase(plan, accountId, outcome === 'pending');
-      return { outcome, purchase: toStatus(await saveAccount({ purchase })).purchase };
+      return { outcome, purchase: buildStatus(await saveAccount({ purchase })).purchase };
     },
 
     subscribe(onChange) {
@@ -83,7 +83,7 @@ export function createFakeBilling({ config, clock, crypto }) {
       await updatePurchase({ willRenew: !purchase.willRenew });
     },
 
-    /** The dev menu's controls, which are no part of the Billing interface. */
+    /** The dev menu's controls, which are not part of the Billing interface. */
     simulation: {
       getAccount,
       updatePurchase,

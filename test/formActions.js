@@ -12,3 +12,12 @@ export async function pressButton(name) {
     fireEvent.press(button);
   });
 }
+
+/** Presses the button called `name` twice, with no render between the presses. */
+export async function pressButtonTwice(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}

@@ -22,7 +22,7 @@ async function renderPage(page) {
   return canvas;
 }
 
-// PDF.js is served as it is published, which spares Metro three megabytes on every build. It loads
+// PDF.js is served unbundled, which removes three megabytes from each Metro build. It loads
 // through a script element: a phone's dev bundle holds this file, and Hermes cannot parse import().
 function loadPdfjs() {
   return new Promise((resolve, reject) => {

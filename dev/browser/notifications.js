@@ -30,7 +30,7 @@ async function promptForPermission(question) {
   return notificationPermission;
 }
 
-/** Builds the notifications adapter. Requests wait in localStorage and fire on the dev clock. */
+/** Builds the notifications adapter. Requests are kept in localStorage and fire on the dev clock. */
 export function createNotifications() {
   setInterval(deliverDueRequests, DELIVERY_INTERVAL_MS);
 

@@ -23,10 +23,10 @@ const STEPS = [
 export function ClockControls({ disabled, onChange }) {
   const { clock, DatePicker } = useAdapters();
   const [pickerMode, setPickerMode] = useState(null);
-  const current = { date: toDateString(clock.now()), time: formatTime(clock.now()) };
+  const currentValues = { date: toDateString(clock.now()), time: formatTime(clock.now()) };
 
   function confirmPicker(value) {
-    const { date, time } = { ...current, [pickerMode]: value };
+    const { date, time } = { ...currentValues, [pickerMode]: value };
     setPickerMode(null);
     onChange(parseISO(`${date}T${time}`));
   }
@@ -37,13 +37,13 @@ export function ClockControls({ disabled, onChange }) {
         <PickerInput
           label="Date on both clocks"
           icon="calendar-outline"
-          text={formatDate(current.date, 'en', 'medium')}
+          text={formatDate(currentValues.date, 'en', 'medium')}
           onPress={() => setPickerMode('date')}
         />
         <PickerInput
           label="Time"
           icon="clock-outline"
-          text={current.time}
+          text={currentValues.time}
           onPress={() => setPickerMode('time')}
         />
       </FieldRow>
@@ -63,7 +63,7 @@ export function ClockControls({ disabled, onChange }) {
       {pickerMode && (
         <DatePicker
           mode={pickerMode}
-          value={current[pickerMode]}
+          value={currentValues[pickerMode]}
           onConfirm={confirmPicker}
           onCancel={() => setPickerMode(null)}
         />

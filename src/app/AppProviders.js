@@ -7,7 +7,7 @@ import { useSelector } from 'react-redux';
 import { ConfirmProvider } from '../components/overlays/ConfirmProvider';
 import { SnackbarHost } from '../components/overlays/Snackbar';
 import { DocumentsProvider } from '../features/documents/DocumentsProvider';
-import { selectPreferences } from '../features/session';
+import { selectAppLanguage, selectPreferences } from '../features/session';
 import { useAdapters } from '../hooks/useAdapters';
 import { i18n } from '../i18n';
 import { ThemeProvider } from '../theme/ThemeProvider';
@@ -16,7 +16,7 @@ import { ThemeProvider } from '../theme/ThemeProvider';
 export function AppProviders({ children }) {
   const { locale } = useAdapters();
   const preferences = useSelector(selectPreferences);
-  const language = preferences.language ?? locale.getLanguage();
+  const language = useSelector((state) => selectAppLanguage(state, locale));
 
   useEffect(() => {
     i18n.changeLanguage(language);

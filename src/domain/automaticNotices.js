@@ -18,7 +18,7 @@ export function getNextSendDate(now) {
 
 /**
  * Returns { month, sendDate } of the next automatic notice, or null when the lease has none left.
- * A notice whose date has passed leaves on nextSendDate, unless that is after the due date.
+ * A notice whose date has passed is sent on nextSendDate, unless that is after the due date.
  * skippedMonths is the Set of months that are paid or whose notice was already sent.
  */
 export function getNextNotice(lease, skippedMonths, nextSendDate) {

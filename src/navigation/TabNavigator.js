@@ -12,11 +12,9 @@ export function TabNavigator() {
   useNotificationTaps();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
-      {Object.entries(tabs)
-        .filter(([, component]) => component)
-        .map(([name, component]) => (
-          <Tab.Screen key={name} name={name} component={component} />
-        ))}
+      {Object.entries(tabs).map(([name, component]) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
     </Tab.Navigator>
   );
 }

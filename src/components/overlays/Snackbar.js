@@ -20,8 +20,8 @@ const TONE_ICONS = {
 };
 
 /** `message` is a string, or an element that renders a string and can subscribe to the store. */
-export function showSnackbar({ durationMs = 4000, onHide, ...content }) {
-  Toast.show({ type: 'snackbar', visibilityTime: durationMs, onHide, props: content });
+export function showSnackbar({ durationMs = 4000, ...content }) {
+  Toast.show({ type: 'snackbar', visibilityTime: durationMs, props: content });
   announceText(content.title, content.message);
 }
 

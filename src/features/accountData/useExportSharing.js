@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { ignoreFailure } from '../../hooks/ignoreFailure';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { removeDownloadedExports, shareExport } from './exportThunks';
 
@@ -14,7 +15,7 @@ export function useExportSharing(latestExport) {
     () => () => {
       abortControllerRef.current?.abort();
       // A copy that survives is removed at the next visit, or at sign-out.
-      dispatch(removeDownloadedExports()).catch(() => {});
+      dispatch(removeDownloadedExports()).catch(ignoreFailure);
     },
     [dispatch],
   );

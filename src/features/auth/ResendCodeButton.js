@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { Button } from '../../components';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { requestSignInCode } from '../session';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -30,10 +31,8 @@ export function ResendCodeButton({ email, onSent, onError }) {
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
-  const [isSending, setIsSending] = useState(false);
 
-  async function resendCode() {
-    setIsSending(true);
+  const resending = useAsyncAction(async () => {
     try {
       await dispatch(requestSignInCode(email));
       restartCountdown();
@@ -41,8 +40,7 @@ export function ResendCodeButton({ email, onSent, onError }) {
     } catch (error) {
       onError(error);
     }
-    setIsSending(false);
-  }
+  });
 
   const isWaiting = remainingSeconds > 0;
   return (
@@ -51,8 +49,8 @@ export function ResendCodeButton({ email, onSent, onError }) {
       size="small"
       label={isWaiting ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')}
       disabled={isWaiting}
-      loading={isSending}
-      onPress={resendCode}
+      loading={resending.isRunning}
+      onPress={resending.run}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '../../api/ApiError';
-import { selectPreferences, startSession } from '../session';
+import { selectAppLanguage, startSession } from '../session';
 
 /** Returns a verifier and its S256 challenge, as RFC 7636 defines them. */
 async function createPkcePair(crypto) {
@@ -15,7 +15,7 @@ async function createPkcePair(crypto) {
 export const signInWithGoogle =
   () =>
   async (dispatch, getState, { adapters: { crypto, locale, signInBrowser }, api }) => {
-    const language = selectPreferences(getState()).language ?? locale.getLanguage();
+    const language = selectAppLanguage(getState(), locale);
     const { codeVerifier, codeChallenge } = await createPkcePair(crypto);
     const { data: attempt } = await api.post('/auth/google/start', { codeChallenge, language });
 

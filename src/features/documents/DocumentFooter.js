@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button, FooterActions, useConfirm } from '../../components';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { selectDocumentSendState, selectIsSettledRequest, selectTenantsToFix } from './selectors';
 import { useSendDocument } from './useSendDocument';
 import { useShareDocument } from './useShareDocument';
@@ -23,22 +23,16 @@ function selectSendBlocker(state, document) {
 
 function ShareButton({ documentId }) {
   const { t } = useTranslation();
-  const share = useShareDocument();
-  const [isSharing, setIsSharing] = useState(false);
-
-  async function sharePdf() {
-    setIsSharing(true);
-    await share(documentId);
-    setIsSharing(false);
-  }
+  const shareDocument = useShareDocument();
+  const sharing = useAsyncAction(() => shareDocument(documentId));
 
   return (
     <Button
       label={t('actions.share')}
       icon="export-variant"
       variant="secondary"
-      loading={isSharing}
-      onPress={sharePdf}
+      loading={sharing.isRunning}
+      onPress={sharing.run}
     />
   );
 }
@@ -46,7 +40,7 @@ function ShareButton({ documentId }) {
 function SendButton({ document, sendState, disabled }) {
   const { t } = useTranslation('documents');
   const confirm = useConfirm();
-  const send = useSendDocument();
+  const sendDocument = useSendDocument();
   const hasAddressToFix = useSelector(
     (state) => selectTenantsToFix(state, document.tenantIds).length > 0,
   );
@@ -62,7 +56,7 @@ function SendButton({ document, sendState, disabled }) {
 
   async function sendOrResend() {
     if (sendState === 'sent' && !(await confirmResend())) return;
-    await send({ documentId: document.id, resend: sendState !== 'unsent' });
+    await sendDocument({ documentId: document.id, resend: sendState !== 'unsent' });
   }
 
   return (

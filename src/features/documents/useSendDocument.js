@@ -11,21 +11,21 @@ import { sendDocument } from './sending';
 import { useShareDocument } from './useShareDocument';
 
 /**
- * Returns `send({documentId, groupId, resend})`, which resolves to true once the email is queued.
+ * Returns `sendDocument({documentId, groupId, resend})`, which resolves to true once the email is queued.
  * It first asks for each missing or bounced address, with Share as the alternative.
  */
 export function useSendDocument() {
   const { t } = useTranslation('documents');
   const store = useStore();
   const promptForRecipients = useContext(RecipientPromptContext);
-  const share = useShareDocument();
+  const shareDocument = useShareDocument();
 
   return useCallback(
     async (request) => {
       const document = selectDocument(store.getState(), request.documentId);
       const tenants = selectTenantsToFix(store.getState(), document.tenantIds);
       const choice = tenants.length > 0 ? await promptForRecipients(tenants) : 'send';
-      if (choice === 'share') await share(document.id);
+      if (choice === 'share') await shareDocument(document.id);
       if (choice !== 'send') return false;
 
       try {
@@ -42,6 +42,6 @@ export function useSendDocument() {
       );
       return true;
     },
-    [promptForRecipients, share, store, t],
+    [promptForRecipients, shareDocument, store, t],
   );
 }

@@ -5,7 +5,7 @@ import { showErrorSnackbar } from '../../components';
 import { shareDocumentPdf } from '../../pdf/documentFiles';
 import { selectDocument } from './selectors';
 
-/** Returns `share(documentId)`, which opens the system's share sheet on the document's PDF. */
+/** Returns `shareDocument(documentId)`, which opens the system's share sheet on its PDF. */
 export function useShareDocument() {
   const store = useStore();
 

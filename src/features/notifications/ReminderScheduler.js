@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { ignoreFailure } from '../../hooks/ignoreFailure';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import {
@@ -20,9 +21,6 @@ import { refreshPermission } from './permissionThunks';
 
 /** Longer than the swipe's animation, and merges a run of edits into one update. */
 export const RESCHEDULE_DELAY_MS = 1000;
-
-/** Each step is repeated at the next foreground, and the current reminders stay until then. */
-function ignoreFailure() {}
 
 /** Returns a function that updates the local reminders after any update in progress. */
 function useSerialUpdate() {

@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 
 import { BottomSheet, Button, Notice, SignaturePad } from '../../components';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { saveSignatureFile } from '../../sync';
 
@@ -15,17 +16,12 @@ export function SignatureSheet({ visible, onSaved, onClose }) {
   const { haptics } = useAdapters();
   const padRef = useRef(null);
   const [hasSignature, setHasSignature] = useState(false);
-  const [saveError, setSaveError] = useState(null);
 
-  async function saveSignature() {
-    try {
-      onSaved(await dispatch(saveSignatureFile(await padRef.current.exportPng())));
-      haptics.playSuccess();
-      onClose();
-    } catch (error) {
-      setSaveError(error);
-    }
-  }
+  const saving = useAsyncAction(async () => {
+    onSaved(await dispatch(saveSignatureFile(await padRef.current.exportPng())));
+    haptics.playSuccess();
+    onClose();
+  });
 
   return (
     <BottomSheet
@@ -37,16 +33,14 @@ export function SignatureSheet({ visible, onSaved, onClose }) {
           <SignaturePad ref={padRef} caption={t('signature.caption')} onChange={setHasSignature} />
         </View>
       }
-      footer={
-        <Button label={t('signature.use')} disabled={!hasSignature} onPress={saveSignature} />
-      }
+      footer={<Button label={t('signature.use')} disabled={!hasSignature} onPress={saving.run} />}
       onClose={onClose}
       onClosed={() => {
         setHasSignature(false);
-        setSaveError(null);
+        saving.clearError();
       }}
     >
-      {saveError && <Notice tone="late" message={getErrorMessage(saveError)} />}
+      {saving.error && <Notice tone="late" message={getErrorMessage(saving.error)} />}
     </BottomSheet>
   );
 }

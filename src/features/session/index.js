@@ -1,6 +1,7 @@
 export { selectIsSessionExpired } from '../../sync';
 export {
   finishOnboarding,
+  selectAppLanguage,
   selectIsOnboarding,
   selectPreferences,
   selectServerConfig,

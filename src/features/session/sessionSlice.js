@@ -60,3 +60,8 @@ export const {
   selectSessionStatus,
   selectToken,
 } = sessionSlice.selectors;
+
+/** Selects the preferred language, or else that of the `locale` adapter. */
+export function selectAppLanguage(state, locale) {
+  return selectPreferences(state).language ?? locale.getLanguage();
+}

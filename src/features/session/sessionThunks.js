@@ -12,6 +12,7 @@ import {
 import {
   preferencesChanged,
   restoreFailed,
+  selectAppLanguage,
   selectPreferences,
   selectToken,
   serverConfigFetched,
@@ -23,10 +24,6 @@ import {
 const SESSION_KEY = 'session';
 const ENDED_SESSION_TOKEN_KEY = 'endedSessionToken';
 const PREFERENCES_KEY = 'preferences';
-
-function getAppLanguage(state, { locale }) {
-  return selectPreferences(state).language ?? locale.getLanguage();
-}
 
 function storeSession({ secureStore }, { token, landlordId }) {
   return secureStore.setItem(SESSION_KEY, JSON.stringify({ token, landlordId }));
@@ -70,7 +67,8 @@ export const startSession =
 export const requestSignInCode =
   (email) =>
   async (dispatch, getState, { adapters, api }) => {
-    await api.post('/auth/code/request', { email, language: getAppLanguage(getState(), adapters) });
+    const language = selectAppLanguage(getState(), adapters.locale);
+    await api.post('/auth/code/request', { email, language });
   };
 
 export const verifySignInCode =
@@ -79,7 +77,7 @@ export const verifySignInCode =
     const { data: session } = await api.post('/auth/code/verify', {
       email,
       code,
-      language: getAppLanguage(getState(), adapters),
+      language: selectAppLanguage(getState(), adapters.locale),
       timeZone: adapters.locale.getTimeZone(),
     });
     await dispatch(startSession(session));

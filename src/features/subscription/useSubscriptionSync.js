@@ -2,12 +2,10 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { ignoreFailure } from '../../hooks/ignoreFailure';
 import { useAdapters } from '../../hooks/useAdapters';
 import { retryRejectedOperations, selectIsOnline, selectSubscription } from '../../sync';
 import { refreshPurchase } from './subscriptionThunks';
-
-/** A failed attempt is repeated at the next start at the latest. */
-function ignoreFailure() {}
 
 /** Reports the store's changes to the server, and resumes refused work once a plan is active. */
 export function useSubscriptionSync() {

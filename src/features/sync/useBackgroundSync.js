@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { ignoreFailure } from '../../hooks/ignoreFailure';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import {
@@ -22,9 +23,6 @@ import {
 } from '../session';
 
 const REFRESH_INTERVAL_MS = 60_000;
-
-/** These requests are repeated at the next foreground, reconnection or refresh interval. */
-function ignoreFailure() {}
 
 function useLiveUpdates(isEnabled) {
   const dispatch = useDispatch();

@@ -7,7 +7,7 @@ import { selectRecord, selectRecords, selectToday } from '../../sync';
 import { selectRentPeriods } from '../leases/periodSelectors';
 import { selectActiveLeases } from '../records/selectors';
 
-/** Leaves out an id whose tenant was deleted on another phone. */
+/** Omits an id whose tenant was deleted on another phone. */
 export function selectTenants(state, tenantIds) {
   return tenantIds.map((id) => selectRecord(state, 'tenants', id)).filter(Boolean);
 }
@@ -17,7 +17,7 @@ export const selectSortedTenants = createSelector(
   (tenants) => sortByText(tenants, getTenantName),
 );
 
-/** Selects the labels of the properties that the tenant rents, as one text. */
+/** Selects the labels of the properties that the tenant rents, as one string. */
 export function selectRentedPropertyLabels(state, tenantId) {
   return selectActiveLeases(state, 'tenants', tenantId)
     .map((lease) => selectRecord(state, 'properties', lease.propertyId)?.label)

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildErrorReply, createScriptedApi, LOST_REPLY } from '../../../test/createScriptedApi';
+import { pressButtonTwice } from '../../../test/formActions';
 import { renderWithStore } from '../../../test/renderApp';
 import { CodeSignInScreen } from './CodeSignInScreen';
 
@@ -78,6 +79,15 @@ describe('a new code', () => {
     advanceTo(adapters, '2027-04-03T10:00:29Z');
 
     expect(screen.getByRole('button', { name: 'Send a new code in 1 s' })).toBeDisabled();
+  });
+
+  test('is requested once on a double tap', async () => {
+    const { api, adapters } = await renderScreen();
+    advanceTo(adapters, '2027-04-03T10:00:30Z');
+
+    await pressButtonTwice('Send a new code');
+
+    expect(api.getWrites()).toHaveLength(1);
   });
 
   test('requested after 30 seconds starts the delay again', async () => {

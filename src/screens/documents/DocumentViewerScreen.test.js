@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { buildReceiptedRental } from '../../../test/documentFactories';
 import { buildSendLog } from '../../../test/factories';
-import { pressButton } from '../../../test/formActions';
+import { pressButton, pressButtonTwice } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { selectOperations } from '../../sync';
 
@@ -61,6 +61,14 @@ test('a malformed address queues nothing', async () => {
 
   expect(await screen.findByText('Enter an address like name@example.com.')).toBeOnTheScreen();
   expect(listQueuedBodies()).toEqual([]);
+});
+
+test('a double tap on Share opens one share sheet', async () => {
+  const { adapters } = await renderViewer();
+
+  await pressButtonTwice('Share');
+
+  await waitFor(() => expect(adapters.sharing.shareFile).toHaveBeenCalledTimes(1));
 });
 
 test('Share is the alternative to a missing address', async () => {
