@@ -8,8 +8,9 @@ from uuid import uuid4
 
 from PIL import Image, ImageDraw, ImageFilter
 
-from quitus.files.models import FileExtension, StoredFile
+from quitus.files.models import StoredFile
 from quitus.files.service import store_file
+from quitus.files.types import FileExtension
 from quitus.landlords.models import Landlord
 
 Point = tuple[float, float]

@@ -1,32 +1,18 @@
 import logging
-from typing import Any
 
 from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
 from pydantic import ValidationError
-from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError, SQLAlchemyError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from quitus.api.schemas import ErrorReply
-from quitus.errors import ApiError, FieldValueError
+from quitus.errors import ApiError
+from quitus.validation_errors import convert_validation_error
 
 logger = logging.getLogger(__name__)
 
-MAX_REPORTED_ERROR_COUNT = 50
 CODES_BY_STATUS = {404: "not_found", 405: "method_not_allowed", 413: "payload_too_large"}
-
-FIELD_CODES_BY_ERROR_TYPE = {
-    "missing": "required",
-    "string_too_short": "required",
-    "too_short": "required",
-    "string_too_long": "too_long",
-    "too_long": "too_many",
-    "greater_than": "too_small",
-    "greater_than_equal": "too_small",
-    "less_than": "too_large",
-    "less_than_equal": "too_large",
-}
 
 
 def register_error_handlers(app: APIFlask) -> None:
@@ -35,23 +21,6 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(RecursionError, handle_deep_nesting)
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(PoolTimeoutError, handle_database_outage)
-
-
-def convert_validation_error(error: ValidationError) -> ApiError:
-    details = {
-        ".".join(map(str, detail["loc"])) or "body": detail
-        for detail in error.errors(include_url=False)[:MAX_REPORTED_ERROR_COUNT]
-    }
-    message = "; ".join(f"{field}: {detail['msg']}" for field, detail in details.items())
-    fields = {field: get_field_code(detail) for field, detail in details.items()}
-    return ApiError(422, "validation_failed", message, fields)
-
-
-def get_field_code(detail: ErrorDetails) -> str:
-    cause: Any = detail.get("ctx", {}).get("error")
-    if isinstance(cause, FieldValueError):
-        return cause.code
-    return FIELD_CODES_BY_ERROR_TYPE.get(detail["type"], "invalid")
 
 
 def handle_http_error(error: HTTPError) -> Response:

@@ -1,17 +1,8 @@
-from typing import Literal
-
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped
 
 from quitus.database import OwnedRecord
-
-FileExtension = Literal["jpg", "png", "pdf"]
-
-MIME_TYPES: dict[FileExtension, str] = {
-    "jpg": "image/jpeg",
-    "png": "image/png",
-    "pdf": "application/pdf",
-}
+from quitus.files.types import MIME_TYPES, FileExtension
 
 
 class StoredFile(OwnedRecord):

@@ -7,8 +7,9 @@ from flask import Response, request, send_file
 from quitus.api.request_cycle import get_current_landlord, self_locking
 from quitus.documents.models import Document
 from quitus.files import service
-from quitus.files.models import MIME_TYPES, StoredFile
+from quitus.files.models import StoredFile
 from quitus.files.schemas import FileReply, FileUpload
+from quitus.files.types import MIME_TYPES
 from quitus.files.validation import MAX_PDF_BYTES, UnsupportedFileError, identify_file
 from quitus.records import get_record
 from quitus.sync.versions import lock_landlord
@@ -24,7 +25,7 @@ blueprint = APIBlueprint("files", __name__, url_prefix="/files")
 
 
 @blueprint.before_request
-def raise_body_limit() -> None:
+def set_upload_size_limit() -> None:
     request.max_content_length = MAX_PDF_BYTES + MULTIPART_OVERHEAD_BYTES
 
 

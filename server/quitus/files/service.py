@@ -1,36 +1,36 @@
 import hashlib
-from typing import IO
+import os
+from io import BufferedIOBase
+from typing import IO, cast
 from uuid import UUID, uuid4
 
 from quitus.context import get_adapters
 from quitus.documents.models import Document
 from quitus.errors import ConflictError, NotFoundError
-from quitus.files.models import FileExtension, StoredFile
+from quitus.files.models import StoredFile
+from quitus.files.types import FileExtension
 from quitus.landlords.models import Landlord
 from quitus.records import add_record, find_record
-
-CHUNK_BYTE_COUNT = 256 * 1024
 
 
 def store_file(
     landlord: Landlord, file_id: UUID | None, extension: FileExtension, source: IO[bytes]
 ) -> StoredFile:
     """Store `source` unchanged. Storing the same content again under `file_id` is harmless."""
-    digest = hashlib.sha256()
     source.seek(0)
-    while chunk := source.read(CHUNK_BYTE_COUNT):
-        digest.update(chunk)
+    # `IO` does not declare `readinto`, which every binary file has.
+    sha256 = hashlib.file_digest(cast(BufferedIOBase, source), "sha256").hexdigest()
     existing_file = find_record(landlord, StoredFile, file_id) if file_id else None
     if existing_file is not None:
-        if existing_file.sha256 != digest.hexdigest():
+        if existing_file.sha256 != sha256:
             raise ConflictError("file_id_in_use", f"File {file_id} has different content")
         return existing_file
     stored_file = StoredFile(
         id=file_id or uuid4(),
         landlord_id=landlord.id,
         extension=extension,
-        sha256=digest.hexdigest(),
-        byte_count=source.tell(),
+        sha256=sha256,
+        byte_count=source.seek(0, os.SEEK_END),
     )
     source.seek(0)
     get_adapters().file_storage.write_file(landlord.id, stored_file.name, source)

@@ -7,7 +7,7 @@ from typing import IO
 from PIL import Image
 
 from quitus.errors import ApiError
-from quitus.files.models import FileExtension
+from quitus.files.types import FileExtension
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_IMAGE_PIXELS = 40_000_000

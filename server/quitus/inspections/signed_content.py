@@ -10,7 +10,6 @@ from uuid import UUID
 from pydantic import ConfigDict, Field, StringConstraints, ValidationError, model_validator
 from pydantic_core import from_json
 
-from quitus.api.error_handlers import convert_validation_error
 from quitus.api.fields import MAX_NAME_LENGTH, CalendarDate, FileUrl, Flag, Language
 from quitus.api.schemas import Schema
 from quitus.errors import InvalidFieldError
@@ -32,6 +31,7 @@ from quitus.inspections.models import InspectionFormat, InspectionKind
 from quitus.leases.schemas import MAX_TENANT_COUNT
 from quitus.properties.models import PropertyType
 from quitus.properties.schemas import SurfaceM2
+from quitus.validation_errors import convert_validation_error
 
 # An exit report also prints photos of the entry report.
 MAX_PRINTED_PHOTO_COUNT = 2 * MAX_PHOTO_COUNT

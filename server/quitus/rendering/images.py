@@ -7,11 +7,12 @@ from io import BytesIO
 
 from PIL import Image, ImageOps
 
+from quitus.files.types import MIME_TYPES
+
 FileLoader = Callable[[str], bytes]
 
 # User text cannot match: its quotation marks are escaped.
 IMAGE_SOURCE_PATTERN = re.compile(r'src="(/files/[\w-]+\.(jpg|png))(?:\?maxDimension=(\d+))?"')
-MIME_TYPES = {"jpg": "image/jpeg", "png": "image/png"}
 JPEG_QUALITY = 60
 
 

@@ -4,12 +4,6 @@ import pytest
 
 from tests.inspections.reports import Report, load_report
 from tests.rent_api import Record, RentApi, get_json
-from tests.support import ApiClient
-
-
-@pytest.fixture
-def api(client: ApiClient) -> RentApi:
-    return RentApi(client)
 
 
 @pytest.fixture

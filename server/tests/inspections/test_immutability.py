@@ -19,7 +19,7 @@ def test_signed_report_cannot_be_saved(entry: Report, signed_record: Record) -> 
     assert get_error(response) == LOCKED
 
 
-def test_stale_save_leaves_the_signed_report_alone(entry: Report, signed_record: Record) -> None:
+def test_stale_save_does_not_modify_the_signed_report(entry: Report, signed_record: Record) -> None:
     second_draft = entry.patch_draft(remarks="Edited offline on another phone").json
 
     assert second_draft["status"] == "draft"
@@ -57,7 +57,7 @@ def test_signed_photo_cannot_be_replaced(api: RentApi, entry: Report) -> None:
     assert hash_bytes(api.client.get(photo["url"]).data) == photo["sha256"]
 
 
-def test_lease_and_tenant_edits_leave_the_document_alone(
+def test_lease_and_tenant_edits_do_not_modify_the_document(
     api: RentApi, lease: Record, entry: Report
 ) -> None:
     document = entry.get_document()
