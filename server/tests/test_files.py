@@ -8,10 +8,11 @@ import pytest
 from PIL import Image
 
 from quitus.files.storage import DirectoryFileStorage
+from tests.pdfs import build_pdf
 from tests.support import ApiClient
 
 MEGABYTE = 1024 * 1024
-PDF = b"%PDF-1.7\n%%EOF\n"
+PDF = build_pdf()
 
 
 def build_image(image_format: str, size: tuple[int, int] = (64, 48)) -> bytes:
@@ -64,10 +65,25 @@ def test_file_is_served_only_to_its_owner(client: ApiClient, other_client: ApiCl
 
 @pytest.mark.parametrize(
     "content",
-    [b"", b"<svg/>", build_image("GIF"), build_image("JPEG")[:-20], b"%PDF-1.7\n"],
+    [b"", b"<svg/>", build_image("GIF"), build_image("JPEG")[:-20], PDF[:-20]],
     ids=["empty", "svg", "gif", "truncated jpeg", "truncated pdf"],
 )
 def test_unsupported_content_is_refused(client: ApiClient, content: bytes) -> None:
+    assert upload_file(client, content).json["code"] == "unsupported_file"
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        b"%PDF-%%EOF",
+        PDF.replace(b"/Pages", b"/Other"),
+        build_pdf(page_count=0),
+        build_pdf(password="secret"),
+        build_pdf(password=""),
+    ],
+    ids=["markers only", "no page tree", "no page", "encrypted", "encrypted without a password"],
+)
+def test_unreadable_pdf_is_refused(client: ApiClient, content: bytes) -> None:
     assert upload_file(client, content).json["code"] == "unsupported_file"
 
 
@@ -89,7 +105,7 @@ def test_image_over_40_megapixels_is_refused(client: ApiClient) -> None:
 
 @pytest.mark.parametrize(("megabytes", "expected_status"), [(11, 201), (61, 413)])
 def test_pdf_limit_is_60_megabytes(client: ApiClient, megabytes: int, expected_status: int) -> None:
-    content = PDF + bytes(megabytes * MEGABYTE) + PDF
+    content = build_pdf(padding_bytes=megabytes * MEGABYTE)
 
     assert upload_file(client, content).status_code == expected_status
 

@@ -2,7 +2,7 @@
 
 import subprocess
 import sys
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from io import BytesIO
 from pathlib import Path
 from typing import Any
@@ -12,6 +12,12 @@ from PIL import Image
 
 from tests.http_client import HttpClient
 from tests.inspections.reports import Report
+from tests.pdfs import (
+    add_header_and_footer,
+    build_pdf,
+    build_xref_streams_pdf,
+    build_xref_table_pdf,
+)
 from tests.rent_api import Record, RentApi, generate_id, get_error, get_json
 from tests.sending.support import create_receipt, post_send
 
@@ -84,6 +90,31 @@ def test_pdf_over_60_megabytes_is_refused(api: RentApi) -> None:
     content = b"%PDF-1.7\n" + bytes(60 * MEGABYTE) + b"%%EOF"
 
     assert get_error(upload_file(api, content)) == (413, "file_too_large")
+
+
+def test_pdf_of_59_megabytes_is_accepted(api: RentApi) -> None:
+    assert upload_file(api, build_pdf(padding_bytes=59 * MEGABYTE)).status_code == 201
+
+
+@pytest.mark.parametrize(
+    ("build_content", "expected_reason"),
+    [
+        (lambda: b"%PDF-" + bytes(59 * MEGABYTE) + b"%%EOF", "structure exceeds"),
+        (lambda: add_header_and_footer(b" " * 59 * MEGABYTE), "structure exceeds"),
+        (lambda: build_xref_table_pdf(entry_count=3_000_000), "structure exceeds"),
+        (lambda: build_xref_streams_pdf(1, decoded_bytes=70 * MEGABYTE), "decompressing"),
+        (lambda: build_xref_streams_pdf(1_000, decoded_bytes=500_000), "structure streams"),
+        (lambda: build_pdf(page_count=2_001), "page tree"),
+    ],
+    ids=["one line", "white space", "objects", "stream size", "stream count", "pages"],
+)
+def test_pdf_with_an_oversized_structure_is_refused(
+    api: RentApi, build_content: Callable[[], bytes], expected_reason: str
+) -> None:
+    response = upload_file(api, build_content())
+
+    assert get_error(response) == (422, "unsupported_file")
+    assert expected_reason in response.json["message"]
 
 
 def test_name_over_200_characters_is_refused(api: RentApi) -> None:

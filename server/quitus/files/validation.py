@@ -7,12 +7,12 @@ from typing import IO
 from PIL import Image
 
 from quitus.errors import ApiError
+from quitus.files.pdf_parsing import count_pdf_pages
 from quitus.files.types import FileExtension
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_IMAGE_PIXELS = 40_000_000
 MAX_PDF_BYTES = 60 * 1024 * 1024
-PDF_TRAILER_BYTES = 1024
 
 # The upload pixel limit is lower than the one that this warning reports.
 warnings.simplefilter("ignore", Image.DecompressionBombWarning)
@@ -35,11 +35,17 @@ def identify_file(source: IO[bytes]) -> FileExtension:
     max_byte_count = MAX_PDF_BYTES if is_pdf else MAX_IMAGE_BYTES
     if byte_count > max_byte_count:
         raise FileTooLargeError(f"file has {byte_count} bytes; the limit is {max_byte_count}")
-    if not is_pdf:
-        return identify_image(source)
-    source.seek(max(byte_count - PDF_TRAILER_BYTES, 0))
-    if b"%%EOF" not in source.read():
-        raise UnsupportedFileError("file is a truncated PDF")
+    return identify_pdf(source) if is_pdf else identify_image(source)
+
+
+def identify_pdf(source: IO[bytes]) -> FileExtension:
+    try:
+        page_count = count_pdf_pages(source)
+    # On malformed input, pypdf raises built-in exceptions such as KeyError as well as its own.
+    except Exception as error:
+        raise UnsupportedFileError(f"file is not a readable PDF: {error!s:.200}") from error
+    if page_count == 0:
+        raise UnsupportedFileError("file is a PDF without a page")
     return "pdf"
 
 
