@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, insert, select
 from quitus.database import db
 from quitus.errors import ApiError
 from quitus.landlords.models import Landlord
+from quitus.sync.echoed_fields import omit_echoed_fields, restore_echoed_fields
 from quitus.sync.models import IdempotentReply
 
 MAX_KEY_LENGTH = 200
@@ -37,7 +38,8 @@ def find_stored_response(landlord: Landlord, key: str) -> Response | None:
     if reply.request_line != get_request_line():
         message = f"Idempotency-Key was already used for {reply.request_line}"
         raise ApiError(409, "idempotency_key_reused", message)
-    return Response(reply.body, reply.status_code, mimetype="application/json")
+    body = restore_echoed_fields(reply.body)
+    return Response(body, reply.status_code, mimetype="application/json")
 
 
 def store_response(landlord: Landlord, key: str, response: Response) -> None:
@@ -46,6 +48,6 @@ def store_response(landlord: Landlord, key: str, response: Response) -> None:
         "key": key,
         "request_line": get_request_line(),
         "status_code": response.status_code,
-        "body": response.get_data(),
+        "body": omit_echoed_fields(response.get_data()),
     }
     db.session.connection().execute(INSERT_REPLY, values)
