@@ -10,6 +10,7 @@ from quitus.inspections import service, signing
 from quitus.inspections.models import Inspection
 from quitus.inspections.schemas import (
     InspectionCreate,
+    InspectionDeleteQuery,
     InspectionPage,
     InspectionQuery,
     InspectionReply,
@@ -51,10 +52,12 @@ def save_inspection(inspection_id: UUID, json_data: InspectionSave) -> Inspectio
 
 
 @blueprint.delete("/<uuid:inspection_id>")
+@blueprint.input(InspectionDeleteQuery, location="query")
 @blueprint.doc(responses=NO_CONTENT)
-def delete_inspection(inspection_id: UUID) -> Response:
-    """Delete a draft."""
-    service.delete_inspection(get_record(get_current_landlord(), Inspection, inspection_id))
+def delete_inspection(inspection_id: UUID, query_data: InspectionDeleteQuery) -> Response:
+    """Delete a draft. A stale baseVersion gives 409 draft_changed."""
+    inspection = get_record(get_current_landlord(), Inspection, inspection_id)
+    service.delete_inspection(inspection, query_data.base_version)
     return Response(status=204)
 
 

@@ -54,6 +54,12 @@ class InspectionQuery(PageQuery):
         return match_fields(Inspection, lease_id=self.lease_id)
 
 
+class InspectionDeleteQuery(Schema):
+    base_version: UUID | None = Field(
+        default=None, description="The version that the phone saw. Without it, any is deleted."
+    )
+
+
 class InspectionWrite(InspectionDraft):
     version: UUID = Field(description="A new UUID for each save.")
     format: InspectionFormat = "full"

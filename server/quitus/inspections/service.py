@@ -59,8 +59,11 @@ def save_inspection(landlord: Landlord, inspection_id: UUID, fields: InspectionS
     return add_record(second_draft)
 
 
-def delete_inspection(inspection: Inspection) -> None:
+def delete_inspection(inspection: Inspection, base_version: UUID | None) -> None:
     reject_signed(inspection)
+    if base_version is not None and base_version != inspection.version:
+        message = f"baseVersion is {base_version}, but the draft has version {inspection.version}"
+        raise ConflictError("draft_changed", message)
     delete_record(inspection)
 
 

@@ -73,6 +73,29 @@ def test_save_of_a_deleted_draft_is_kept(api: RentApi, entry: Report) -> None:
     assert api.list_records("/inspections") == [restored_draft]
 
 
+def test_delete_with_the_current_version_removes_the_draft(api: RentApi, entry: Report) -> None:
+    api.client.delete(entry.path, query_string={"baseVersion": entry.draft["version"]})
+
+    assert api.list_records("/inspections") == []
+
+
+def test_delete_with_a_stale_version_keeps_the_draft(api: RentApi, entry: Report) -> None:
+    entry.patch_draft(remarks="Second phone")
+
+    response = api.client.delete(entry.path, query_string={"baseVersion": entry.draft["version"]})
+
+    assert get_error(response) == (409, "draft_changed")
+    assert entry.get_stored_record()["remarks"] == "Second phone"
+
+
+def test_delete_without_a_version_removes_the_draft(api: RentApi, entry: Report) -> None:
+    entry.patch_draft(remarks="Second phone")
+
+    api.client.delete(entry.path)
+
+    assert api.list_records("/inspections") == []
+
+
 def test_save_of_an_unknown_draft_is_not_found(api: RentApi, lease: Record) -> None:
     assert get_error(load_report(api, "entry", lease).patch_draft()) == (404, "not_found")
 
