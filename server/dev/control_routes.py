@@ -13,6 +13,7 @@ from quitus.api.request_cycle import public
 from quitus.api.schemas import Schema
 from quitus.database import db
 from quitus.schedules.models import Schedule
+from quitus.subscriptions.models import StorePurchase
 
 
 class ClockSetting(Schema):
@@ -37,6 +38,8 @@ def create_control_blueprint(clock: OffsetClock, job_loop: JobLoop, push: FakePu
             clock.set_now(json_data.now)
             # After a move backwards, runs would otherwise wait for their former time.
             db.session.execute(update(Schedule).values(next_run_at=clock.get_now()))
+            # Likewise, every store response would count as stale.
+            db.session.execute(update(StorePurchase).values(verified_at=clock.get_now()))
             db.session.commit()
         return ClockSetting(now=clock.get_now())
 

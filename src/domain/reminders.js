@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
-import { addDaysToDate, addMonthsToMonth, getLater, getMonth, listMonths } from './dates';
+import { addDaysToDate, addMonthsToMonth, getMonth, listMonths } from './dates';
+import { getLastOnTimeDate } from './rentPeriods';
 
 const LATE_REMINDER_DAY = 3;
 const HORIZON_MONTH_COUNT = 12;
@@ -8,12 +9,12 @@ const HORIZON_MONTH_COUNT = 12;
 /** iOS keeps 64 scheduled notifications for an app and drops the rest. */
 const MAX_REMINDER_DAY_COUNT = 60;
 
-/** The kinds of reminder, the most pressing first. */
+/** The kinds of reminder, in descending priority. */
 export const REMINDER_KINDS = ['rentLate', 'rentDueToday', 'rentDueTomorrow', 'revisionDue'];
 
 /** Lists the `{date, kind}` of each reminder that `landlord` has enabled for an unpaid period. */
 export function listPeriodReminders({ dueDate, graceEndDate }, landlord) {
-  const lastOnTimeDate = getLater(dueDate, graceEndDate ?? dueDate);
+  const lastOnTimeDate = getLastOnTimeDate({ dueDate, graceEndDate });
   return [
     landlord.remindDayBefore && { date: addDaysToDate(dueDate, -1), kind: 'rentDueTomorrow' },
     landlord.remindOnDueDate && { date: dueDate, kind: 'rentDueToday' },

@@ -110,10 +110,15 @@ export function buildRentPeriodRecord(lease, month) {
   };
 }
 
+/** Returns the last date on which an unpaid period is not late. */
+export function getLastOnTimeDate({ dueDate, graceEndDate }) {
+  return getLater(dueDate, graceEndDate ?? dueDate);
+}
+
 /** Returns "paid", "late", "partial" or "due". Late wins over partial. */
 export function getRentPeriodStatus(period, today) {
   if (period.paidCents >= period.totalCents) return 'paid';
-  if (today > getLater(period.dueDate, period.graceEndDate ?? period.dueDate)) return 'late';
+  if (today > getLastOnTimeDate(period)) return 'late';
   return period.paidCents > 0 ? 'partial' : 'due';
 }
 

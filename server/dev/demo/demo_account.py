@@ -54,11 +54,11 @@ def list_events(landlord: Landlord, leases: DemoLeases, today: date) -> list[Eve
     def build_event(day: date, action: RentAction, lease: Lease, month: str) -> Event:
         return Event(day, lambda: action(landlord, ensure_period(landlord, lease, month)))
 
-    def build_notice(action: RentAction, lease: Lease, month: str) -> Event:
+    def build_notice_event(action: RentAction, lease: Lease, month: str) -> Event:
         notice_date = lease.schedule.get_notice_date(lease.schedule.get_due_date(month))
         return build_event(min(notice_date, today), action, lease, month)
 
-    def build_payment(action: RentAction, lease: Lease, month: str) -> Event:
+    def build_payment_event(action: RentAction, lease: Lease, month: str) -> Event:
         return build_event(min(lease.schedule.get_due_date(month), today), action, lease, month)
 
     events = [
@@ -67,18 +67,20 @@ def list_events(landlord: Landlord, leases: DemoLeases, today: date) -> list[Eve
         Event(leases.ended.start_date, partial(sign_entry_report, landlord, leases.ended)),
         Event(move_out_date, partial(sign_exit_report, landlord, leases.ended)),
         Event(today, partial(start_exit_report, landlord, leases.due)),
-        build_notice(rent_actions.send_bouncing_notice, leases.late, current_month),
-        build_notice(rent_actions.send_notice, leases.partial, current_month),
-        build_payment(rent_actions.pay_in_part, leases.partial, current_month),
-        build_payment(rent_actions.pay_in_full, leases.paid, current_month),
+        build_notice_event(rent_actions.send_bouncing_notice, leases.late, current_month),
+        build_notice_event(rent_actions.send_notice, leases.partial, current_month),
+        build_payment_event(rent_actions.pay_in_part, leases.partial, current_month),
+        build_payment_event(rent_actions.pay_in_full, leases.paid, current_month),
     ]
     for lease in vars(leases).values():
         for month in lease.schedule.list_scheduled_months(today):
             if month >= current_month:
                 break
             if lease is leases.partial and month > lease.first_month:
-                events.append(build_notice(rent_actions.send_notice, lease, month))
+                events.append(build_notice_event(rent_actions.send_notice, lease, month))
             is_corrected = lease is leases.late and month == previous_month
-            pay = rent_actions.pay_and_correct_method if is_corrected else rent_actions.pay_in_full
-            events.append(build_payment(pay, lease, month))
+            action = (
+                rent_actions.pay_and_correct_method if is_corrected else rent_actions.pay_in_full
+            )
+            events.append(build_payment_event(action, lease, month))
     return events

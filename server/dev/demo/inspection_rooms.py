@@ -5,7 +5,7 @@ from uuid import uuid4
 from quitus.api.fields import Language
 from quitus.inspections.draft import InspectionItem, InspectionRoom, RoomType
 
-Text = tuple[str, str]
+LocalizedText = tuple[str, str]
 
 SURFACES = [("Walls", "Murs"), ("Floor", "Sol"), ("Ceiling", "Plafond")]
 WINDOWS = ("Windows and shutters", "Fenêtres et volets")
@@ -13,7 +13,7 @@ SOCKETS = ("Sockets and switches", "Prises et interrupteurs")
 HEATING = ("Heating", "Chauffage")
 DOOR = ("Door", "Porte")
 
-ROOMS: dict[RoomType, tuple[Text, list[Text]]] = {
+ROOMS: dict[RoomType, tuple[LocalizedText, list[LocalizedText]]] = {
     "entrance": (("Entrance", "Entrée"), [DOOR, SOCKETS, ("Smoke alarm", "Détecteur de fumée")]),
     "livingRoom": (("Living room", "Séjour"), [WINDOWS, DOOR, SOCKETS, HEATING]),
     "kitchen": (
@@ -35,7 +35,7 @@ SCRATCH_COMMENT = (
 HANDLE_COMMENT = ("Loose handle.", "Poignée desserrée.")
 
 
-def translate_text(text: Text, language: Language) -> str:
+def translate_text(text: LocalizedText, language: Language) -> str:
     english, french = text
     return french if language == "fr" else english
 

@@ -1,4 +1,4 @@
-"""The demo landlord's inspection visits, at the clock's present."""
+"""The demo landlord's inspections, at the clock's current time."""
 
 import hashlib
 import json

@@ -1,4 +1,4 @@
-"""What the demo landlord does about one month's rent, at the clock's present."""
+"""The demo landlord's actions on one rent period, at the clock's current time."""
 
 from uuid import uuid4
 
@@ -27,7 +27,7 @@ def pay_in_part(landlord: Landlord, period: RentPeriod) -> None:
 
 
 def pay_and_correct_method(landlord: Landlord, period: RentPeriod) -> None:
-    """Leave a void receipt and its replacement."""
+    """Create a void receipt and its replacement."""
     payment = record_transfer(landlord, period, period.total_cents)
     issue_rent_document(landlord, period, "receipt")
     update_payment(landlord, payment, PaymentPatch(method="cheque"))

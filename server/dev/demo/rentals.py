@@ -38,10 +38,12 @@ def create_demo_leases(landlord: Landlord, today: date) -> DemoLeases:
         values = {"label": label, "address": f"{street}\n33000 Bordeaux", "type": "flat", **fields}
         return add_record(Property(landlord_id=landlord.id, **values)).id
 
-    def add_tenant(first_name: str, last_name: str, mailbox: str, phone: str | None = None) -> UUID:
+    def add_tenant(
+        first_name: str, last_name: str, local_part: str, phone: str | None = None
+    ) -> UUID:
         names = {"first_name": first_name, "last_name": last_name}
         tenant = Tenant(
-            landlord_id=landlord.id, email=f"{mailbox}@example.com", phone=phone, **names
+            landlord_id=landlord.id, email=f"{local_part}@example.com", phone=phone, **names
         )
         return add_record(tenant).id
 

@@ -28,7 +28,7 @@ def create_demo_blueprint(clock: OffsetClock) -> APIBlueprint:
     @blueprint.input(DemoRequest)
     @blueprint.output(SignInReply)
     def create_demo_landlord(json_data: DemoRequest) -> SignInReply:
-        """Sign in to a new account whose history ends at the clock's present."""
+        """Sign in to a new account whose history ends at the clock's current time."""
         landlord = create_landlord(
             f"claire.{uuid4().hex[:8]}@example.com", language=json_data.language
         )

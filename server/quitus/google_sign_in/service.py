@@ -70,7 +70,7 @@ def issue_code(query: GoogleCallbackQuery) -> str:
 
 
 def consume_code(code: str, code_verifier: str) -> str:
-    """Return the verified address that `code` stands for."""
+    """Return the verified address that `code` was issued for."""
     email = db.session.scalar(
         delete(GoogleSignInCode)
         .where(
@@ -81,7 +81,9 @@ def consume_code(code: str, code_verifier: str) -> str:
         .returning(GoogleSignInCode.email)
     )
     if email is None:
-        raise ApiError(400, "google_failed", "code is used, expired or not of this codeVerifier")
+        raise ApiError(
+            400, "google_failed", "code is used, expired or issued for another codeVerifier"
+        )
     return email
 
 

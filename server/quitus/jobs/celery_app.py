@@ -9,8 +9,8 @@ from quitus.jobs.runner import Job, get_jobs, run_job
 TASK_NAME = "run_job"
 # A worker yields after this long, so that a backlog of one job does not starve the others.
 TIME_SLICE_SECONDS = 10
-# Ticks that no worker took within this many intervals are dropped instead of piling up.
-TICK_LIFETIME_INTERVALS = 6
+# A task message expires after this many intervals, which bounds the length of the queue.
+TASK_EXPIRY_INTERVALS = 6
 
 
 def create_celery(app: Flask, broker_url: str) -> Celery:
@@ -38,5 +38,5 @@ def build_beat_entry(job: Job) -> dict[str, object]:
         "task": TASK_NAME,
         "args": [job.name],
         "schedule": job.interval,
-        "options": {"expires": job.interval.total_seconds() * TICK_LIFETIME_INTERVALS},
+        "options": {"expires": job.interval.total_seconds() * TASK_EXPIRY_INTERVALS},
     }

@@ -6,7 +6,7 @@ from typing import Any, Protocol
 
 IMAP_TIMEOUT_SECONDS = 20
 MAX_MESSAGES_PER_READ = 200
-# A report's status part precedes the returned message, which can weigh megabytes.
+# A report's status part precedes the returned message, which can be several megabytes long.
 MAX_MESSAGE_BYTES = 256 * 1024
 
 # Receives a raw message and returns whether to delete it.

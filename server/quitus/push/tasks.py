@@ -27,9 +27,9 @@ def push_notification_group(notification_id: UUID) -> None:
 
     A push is attempted once: the notification list is the durable record.
     """
-    claimed = db.session.get_one(Notification, notification_id)
-    landlord = lock_landlord(claimed.landlord_id)
-    notifications = take_pending_notifications(landlord, claimed)
+    claimed_notification = db.session.get_one(Notification, notification_id)
+    landlord = lock_landlord(claimed_notification.landlord_id)
+    notifications = take_pending_notifications(landlord, claimed_notification)
     # Columns, because a record would reload after the commit and may be deleted by then.
     devices = db.session.execute(
         select(Device.push_token, Device.platform).where(Device.landlord_id == landlord.id)
@@ -44,13 +44,15 @@ def push_notification_group(notification_id: UUID) -> None:
         push_to_device(push, push_token, platform, message)
 
 
-def take_pending_notifications(landlord: Landlord, claimed: Notification) -> list[Notification]:
+def take_pending_notifications(
+    landlord: Landlord, claimed_notification: Notification
+) -> list[Notification]:
     # A bulk update, because phones do not see push_due_at and need no new version.
     statement = (
         update(Notification)
         .where(
             Notification.landlord_id == landlord.id,
-            Notification.kind == claimed.kind,
+            Notification.kind == claimed_notification.kind,
             Notification.push_due_at.is_not(None),
         )
         .values(push_due_at=None)

@@ -92,6 +92,7 @@ def build_period(lease: Lease, month: str) -> RentPeriod:
         month=month,
         adjustments=[],
         total_cents=values.rent_cents + values.charges_cents,
+        paid_cents=0,
         **asdict(values),
     )
 

@@ -68,12 +68,16 @@ def build_period_values(
     )
 
 
+def get_last_on_time_date(due_date: date, grace_end_date: date | None) -> date:
+    return max(due_date, grace_end_date or due_date)
+
+
 def get_rent_period_status(
     *, total_cents: int, paid_cents: int, due_date: date, grace_end_date: date | None, today: date
 ) -> RentPeriodStatus:
     if paid_cents >= total_cents:
         return "paid"
-    if today > max(due_date, grace_end_date or due_date):
+    if today > get_last_on_time_date(due_date, grace_end_date):
         return "late"
     return "partial" if paid_cents > 0 else "due"
 

@@ -9,10 +9,10 @@ from quitus.notifications.service import notify_once_about_period, notify_once_a
 from quitus.records import find_record, list_records
 from quitus.rent_periods.creation import build_period
 from quitus.rent_periods.models import RentPeriod
-from quitus.rent_periods.rules import get_rent_period_id
+from quitus.rent_periods.rules import get_last_on_time_date, get_rent_period_id
 
 LATE_REMINDER_DAY = 3
-# After an outage, "late" is still true and worth saying; "due today" no longer is.
+# A rentLate reminder missed in an outage is created up to this day. The other kinds expire.
 LAST_LATE_REMINDER_DAY = 10
 # A period's grace ends within the month of its due date.
 MAX_GRACE_DAYS = 31
@@ -47,7 +47,7 @@ def get_reminder_kind(
     landlord: Landlord, period: RentPeriod, today: date
 ) -> NotificationKind | None:
     days_until_due = (period.due_date - today).days
-    days_late = (today - max(period.due_date, period.grace_end_date or period.due_date)).days
+    days_late = (today - get_last_on_time_date(period.due_date, period.grace_end_date)).days
     if days_until_due == 1 and landlord.remind_day_before:
         return "rentDueTomorrow"
     if days_until_due == 0 and landlord.remind_on_due_date:
@@ -60,15 +60,15 @@ def get_reminder_kind(
 def build_unstored_periods(
     landlord: Landlord, leases: list[Lease], due_date: date
 ) -> list[RentPeriod]:
-    """With due day 1 and no lead time, the period does not exist yet on the day before."""
+    """With due day 1 and no lead time, the period does not exist yet on the day before.
+
+    The results have the ids of the future rows, and are never added to the session.
+    """
     month = get_month(due_date)
-    periods = [
+    return [
         build_period(lease, month)
         for lease in leases
         if lease.schedule.includes_month(month)
         and lease.schedule.get_due_date(month) == due_date
         and find_record(landlord, RentPeriod, get_rent_period_id(lease.id, month)) is None
     ]
-    for period in periods:
-        period.paid_cents = 0
-    return periods

@@ -1,4 +1,4 @@
-"""Stamps each ORM write with the landlord's next sync version, and records deletions.
+"""Assigns the landlord's next sync version to each ORM write, and records deletions.
 
 Bulk UPDATE and DELETE statements and ON DELETE CASCADE bypass these listeners, so phones
 would not see their effect: change synced records through the session.
@@ -60,7 +60,7 @@ def allocate_version(session: Session, landlord_id: UUID) -> int:
 
 
 @event.listens_for(db.session, "before_flush")
-def stamp_changes(session: Session, *_: Any) -> None:
+def set_changed_versions(session: Session, *_: Any) -> None:
     for record in session.new:
         if isinstance(record, Landlord):
             record.sync_version = record.changed_version = 1
@@ -85,7 +85,7 @@ def build_tombstone(record: SyncedRecord, version: int) -> Tombstone:
 
 
 @event.listens_for(db.session, "after_commit")
-def announce_versions(session: Session) -> None:
+def publish_versions(session: Session) -> None:
     if not session.in_nested_transaction():
         for landlord_id, version in get_allocated_versions(session).items():
             get_adapters().change_publisher.publish_change(landlord_id, version)

@@ -10,9 +10,9 @@ from typing import Any
 
 from PIL import Image
 
+from tests.contract import read_contract_file
 from tests.rent_api import Record, RentApi, generate_id, get_json
 
-CONTRACT_DIRECTORY = Path(__file__).parents[3] / "contract"
 SAMPLE_ID = re.compile(r"00000000-0000-4000-8000-\d{12}")
 
 
@@ -85,7 +85,7 @@ class Report:
 
 def load_report(api: RentApi, name: str, lease: Record, entry: Report | None = None) -> Report:
     """Load contract/inspection-<name>.json under new ids, and upload its images."""
-    text = (CONTRACT_DIRECTORY / f"inspection-{name}.json").read_text(encoding="utf-8")
+    text = read_contract_file(f"inspection-{name}")
     sample = json.loads(text)
     new_ids = {sample_id: generate_id() for sample_id in SAMPLE_ID.findall(text)}
     new_ids[sample["draft"]["leaseId"]] = lease["id"]

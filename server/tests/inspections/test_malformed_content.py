@@ -12,8 +12,8 @@ from quitus.inspections.signed_content import parse_signed_content
 from quitus.rendering.document import DocumentContent
 from quitus.rendering.emails import render_email
 from quitus.rendering.templating import render_html
+from tests.contract import load_cases
 from tests.inspections.reports import Report
-from tests.rendering.support import load_cases
 from tests.rent_api import Record, RentApi, get_error
 
 REPLACEMENTS: list[Any] = [None, True, False, -1, 1e300, "", "x", "2027-13-45", [], [None], {}]

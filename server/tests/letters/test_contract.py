@@ -7,7 +7,8 @@ from quitus.letters import rules, snapshots
 from quitus.rendering.document import DocumentContent
 from quitus.rendering.emails import render_email
 from quitus.rendering.templating import render_html
-from tests.rendering.support import extract_html_text, get_case_name, load_cases, read_rendered_pdf
+from tests.contract import get_case_name, load_cases
+from tests.rendering.support import extract_html_text, read_rendered_pdf
 
 Case = dict[str, Any]
 

@@ -1,10 +1,8 @@
 import html
-import json
 import re
 from dataclasses import replace
 from datetime import date
 from io import BytesIO
-from pathlib import Path
 from typing import Any
 
 from PIL import Image
@@ -12,16 +10,7 @@ from pypdf import PdfReader
 
 from quitus.rendering.document import DocumentContent
 from quitus.rendering.pdf import render_pdf
-
-CONTRACT_DIRECTORY = Path(__file__).parents[3] / "contract"
-
-
-def load_cases(name: str) -> Any:
-    return json.loads((CONTRACT_DIRECTORY / f"{name}.json").read_text(encoding="utf-8"))
-
-
-def get_case_name(case: dict[str, Any]) -> str:
-    return str(case["name"])
+from tests.contract import load_cases
 
 
 def parse_content(document: dict[str, Any]) -> DocumentContent:

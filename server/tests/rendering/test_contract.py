@@ -5,7 +5,8 @@ import pytest
 from quitus.documents.snapshots import build_rent_snapshot
 from quitus.rendering.file_names import build_file_name
 from quitus.rendering.templating import compile_label, render_html
-from tests.rendering.support import extract_html_text, get_case_name, load_cases, parse_content
+from tests.contract import get_case_name, load_cases
+from tests.rendering.support import extract_html_text, parse_content
 
 
 @pytest.mark.parametrize("case", load_cases("snapshots"), ids=get_case_name)

@@ -1,10 +1,8 @@
 """The pure rules, against the cases that the app's tests also run."""
 
-import json
 from dataclasses import asdict
 from datetime import date, timedelta
 from decimal import ROUND_HALF_UP, Decimal
-from pathlib import Path
 from typing import Any
 from uuid import NAMESPACE_OID, UUID, uuid5
 
@@ -18,15 +16,13 @@ from quitus.leases.schedule import LeaseSchedule
 from quitus.leases.terms import LeaseTerm, apply_term_change, move_terms_start
 from quitus.months import get_month
 from quitus.rent_periods.rules import build_period_values, get_rent_period_status, prorate_cents
-
-CONTRACT_DIRECTORY = Path(__file__).parents[3] / "contract"
+from tests.contract import get_case_name, load_cases
 
 Case = dict[str, Any]
 
 
-def parametrize_cases(file_name: str) -> pytest.MarkDecorator:
-    cases = json.loads((CONTRACT_DIRECTORY / file_name).read_text(encoding="utf-8"))
-    return pytest.mark.parametrize("case", cases, ids=[case["name"] for case in cases])
+def parametrize_cases(name: str) -> pytest.MarkDecorator:
+    return pytest.mark.parametrize("case", load_cases(name), ids=get_case_name)
 
 
 def parse_optional_date(text: str | None) -> date | None:
@@ -64,12 +60,12 @@ def build_period_json(lease: Case, month: str, field_names: Case | None) -> Case
     return {name: period[name] for name in field_names or period}
 
 
-@parametrize_cases("rent-periods.json")
+@parametrize_cases("rent-periods")
 def test_period_dates_and_amounts(case: Case) -> None:
     assert build_period_json(case["lease"], case["month"], case["expected"]) == case["expected"]
 
 
-@parametrize_cases("rent-period-terms.json")
+@parametrize_cases("rent-period-terms")
 def test_period_follows_the_terms(case: Case) -> None:
     tenant_ids = to_jsonable_python(convert_tenant_ids(case["expected"]["tenantIds"]))
     expected = case["expected"] | {"tenantIds": tenant_ids}
@@ -77,7 +73,7 @@ def test_period_follows_the_terms(case: Case) -> None:
     assert build_period_json(case["lease"], case["month"], expected) == expected
 
 
-@parametrize_cases("rent-period-status.json")
+@parametrize_cases("rent-period-status")
 def test_period_status(case: Case) -> None:
     period = case["period"]
 
@@ -92,7 +88,7 @@ def test_period_status(case: Case) -> None:
     assert status == case["expected"]
 
 
-@parametrize_cases("rent-schedule.json")
+@parametrize_cases("rent-schedule")
 def test_scheduled_months(case: Case) -> None:
     schedule = parse_schedule(case["lease"])
 
@@ -101,7 +97,7 @@ def test_scheduled_months(case: Case) -> None:
     assert {"firstMonth": schedule.get_first_month(), "months": months} == case["expected"]
 
 
-@parametrize_cases("lease-term-changes.json")
+@parametrize_cases("lease-term-changes")
 def test_term_change(case: Case) -> None:
     (changed_term,) = parse_terms([case["terms"][0] | case["change"]])
     changes = {name: value for name, value in changed_term if to_camel(name) in case["change"]}
@@ -111,7 +107,7 @@ def test_term_change(case: Case) -> None:
     assert terms == parse_terms(case["expected"])
 
 
-@parametrize_cases("lease-start-changes.json")
+@parametrize_cases("lease-start-changes")
 def test_start_date_change(case: Case) -> None:
     terms = move_terms_start(parse_terms(case["terms"]), date.fromisoformat(case["startDate"]))
 

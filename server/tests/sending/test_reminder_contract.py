@@ -8,7 +8,7 @@ from quitus.schedules.reminders import get_reminder_kind
 from tests.rent.test_rules import Case, parametrize_cases, parse_optional_date
 
 
-@parametrize_cases("reminder-dates.json")
+@parametrize_cases("reminder-dates")
 def test_first_date_of_each_reminder(case: Case) -> None:
     landlord = Landlord(**{to_snake(name): value for name, value in case["landlord"].items()})
     period = RentPeriod(
