@@ -30,6 +30,8 @@ jest.mock('@react-native-community/netinfo', () => ({
   },
 }));
 
+jest.useFakeTimers();
+
 const [App] = registerRootComponent.mock.lastCall;
 
 afterEach(() => AsyncStorage.clear());

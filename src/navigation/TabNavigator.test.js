@@ -4,10 +4,12 @@ import { buildRental } from '../../test/factories';
 import { renderApp } from '../../test/renderApp';
 import { saveTenant } from '../features/tenants';
 
+jest.useFakeTimers();
+
 async function openTab(name) {
   fireEvent.press(screen.getByRole('tab', { name }));
   // react-native-screens freezes the previous tab in a timer.
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 async function renameTenantOnAnotherTab() {

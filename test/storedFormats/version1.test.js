@@ -15,6 +15,8 @@ import { createScriptedApi } from '../createScriptedApi';
 import { createTestAdapters } from '../createTestAdapters';
 import sample from './version1.json';
 
+jest.useFakeTimers();
+
 let api;
 let adapters;
 let store;

@@ -5,6 +5,8 @@ import { renderWithStore } from '../../../test/renderApp';
 import { Button } from '../Button';
 import { useConfirm } from './ConfirmProvider';
 
+jest.useFakeTimers();
+
 function DoubleRequestButton({ onSecondAnswer }) {
   const confirm = useConfirm();
 

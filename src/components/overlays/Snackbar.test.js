@@ -5,6 +5,8 @@ import Toast from 'react-native-toast-message';
 import { renderApp, renderWithStore } from '../../../test/renderApp';
 import { showSnackbar } from './Snackbar';
 
+jest.useFakeTimers();
+
 test('an action keeps the touch when the finger moves during the tap', async () => {
   await renderWithStore(null);
   act(() => showSnackbar({ title: 'Saved', actions: [{ label: 'Undo', onPress: jest.fn() }] }));

@@ -7,6 +7,8 @@ import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { BillingError } from '../../adapters/BillingError';
 
+jest.useFakeTimers();
+
 const PURCHASE_ROUTE = 'POST /subscription/purchases';
 
 async function renderPaywall(billingOverrides) {

@@ -7,6 +7,8 @@ import { renderApp } from '../../../test/renderApp';
 import { selectPreferences, selectSessionStatus } from '../../features/session';
 import { selectOperations } from '../../sync';
 
+jest.useFakeTimers();
+
 const renderSettings = (options) => renderApp({ route: ['Settings'], ...options });
 const getQueuedBodies = (store) => selectOperations(store.getState()).map(({ body }) => body);
 

@@ -8,6 +8,8 @@ import { deleteAccount } from '../../features/accountData/deleteAccount';
 import { selectSessionStatus } from '../../features/session';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
+jest.useFakeTimers();
+
 async function getSessionStatusAfterDeletion(reply) {
   const api = createScriptedApi();
   api.scriptReply('DELETE /landlord', reply);

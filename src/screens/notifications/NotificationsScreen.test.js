@@ -6,6 +6,8 @@ import { renderApp } from '../../../test/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 import { selectOperations, selectPendingItems } from '../../sync';
 
+jest.useFakeTimers();
+
 const { records, lease, tenant, rentPeriod } = buildRental({ tenant: { email: null } });
 
 const renderList = (notifications, otherRecords) =>
