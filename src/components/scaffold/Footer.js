@@ -34,6 +34,7 @@ export function Footer({ onLayout, children }) {
   );
 }
 
+/** Each button grows from its label's width, and they stack when their labels overflow one row. */
 export function FooterActions({ hint, children }) {
   return (
     <View className="gap-2.5">
@@ -42,10 +43,10 @@ export function FooterActions({ hint, children }) {
           {hint}
         </Text>
       )}
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         {Children.toArray(children).map((child) => (
-          <View key={child.key} className="flex-1 flex-row">
-            <View className="flex-1 justify-center">{child}</View>
+          <View key={child.key} className="max-w-full grow basis-auto">
+            {child}
           </View>
         ))}
       </View>
