@@ -20,6 +20,7 @@ function RestoreFailure() {
   return (
     <View className="flex-1 justify-center">
       <ErrorState
+        illustration="phoneFailure"
         title={t('restoreFailed.title')}
         message={t('restoreFailed.message')}
         onRetry={() => dispatch(restoreSession())}

@@ -9,7 +9,7 @@ function CrashScreen({ onRestart }) {
   return (
     <View className="flex-1 justify-center bg-background">
       <EmptyState
-        illustration="offline"
+        illustration="phoneFailure"
         title={t('crash.title')}
         message={t('crash.message')}
         actionLabel={t('crash.restart')}

@@ -29,11 +29,11 @@ export function EmptyState({ illustration, title, message, actionLabel, actionIc
   );
 }
 
-export function ErrorState({ title, message, onRetry }) {
+export function ErrorState({ illustration = 'offline', title, message, onRetry }) {
   const { t } = useTranslation();
   return (
     <EmptyState
-      illustration="offline"
+      illustration={illustration}
       title={title ?? t('loadFailed.title')}
       message={message ?? t('loadFailed.message')}
       actionLabel={t('actions.retry')}

@@ -1,6 +1,6 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { CheckBadge, Ground, Line, Page, Person } from './shapes';
+import { AlertBadge, CheckBadge, Ground, Line, Page, Person } from './shapes';
 
 const WINDOWS = [99, 131, 163].flatMap((x) => [77, 117].map((y) => ({ x, y })));
 
@@ -120,8 +120,19 @@ function OfflineScene({ colors }) {
         stroke={colors['art-line']}
       />
       <Line d="M118 104h56M118 122h36" color={colors['art-line']} width={7} />
-      <Circle cx={204} cy={152} r={28} fill={colors['art-orange']} />
-      <Line d="M204 138v16M204 166v.1" color={colors.white} width={7} />
+      <AlertBadge colors={colors} transform="translate(204 152)" />
+    </>
+  );
+}
+
+function PhoneFailureScene({ colors }) {
+  return (
+    <>
+      <Rect x={100} y={30} width={94} height={160} rx={16} fill={colors['art-outline']} />
+      <Rect x={107} y={37} width={80} height={146} rx={10} fill={colors.white} />
+      <Line d="M138 47h18" color={colors['art-outline']} />
+      <Line d="M122 80h50M122 98h36M122 116h44" color={colors['art-line']} width={7} />
+      <AlertBadge colors={colors} transform="translate(198 156)" />
     </>
   );
 }
@@ -151,4 +162,5 @@ export const SCENES = {
   done: DoneScene,
   notifications: NotificationsScene,
   offline: OfflineScene,
+  phoneFailure: PhoneFailureScene,
 };

@@ -26,6 +26,15 @@ export function CheckBadge({ colors, transform }) {
   );
 }
 
+export function AlertBadge({ colors, transform }) {
+  return (
+    <G transform={transform}>
+      <Circle r={28} fill={colors['art-orange']} />
+      <Line d="M0-14v16M0 14v.1" color={colors.white} width={7} />
+    </G>
+  );
+}
+
 /** A document of 86 by 108 units, whose origin is its top left corner. */
 export function Page({ colors, transform }) {
   return (
