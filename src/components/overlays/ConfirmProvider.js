@@ -37,9 +37,9 @@ function ConfirmDialog({
       animationOut="fadeOut"
       onClose={() => recordAnswer(false)}
       onClosed={() => onAnswered(answer)}
-      className="items-center justify-center px-6 py-16"
+      className="items-center justify-center px-4 py-16"
     >
-      <View className="w-full max-w-sm shrink gap-2 rounded-sheet bg-surface p-5">
+      <View className="w-full max-w-[342px] shrink gap-2 rounded-sheet bg-surface p-5">
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2">
           <Text role="heading" variant="heading">
             {title}

@@ -43,7 +43,7 @@ function SnackbarAction({ label, icon, primary, onPress }) {
         hideSnackbar();
         onPress();
       }}
-      className={`min-h-11 flex-row items-center gap-1.5 rounded-control active:opacity-70 ${primary ? 'bg-action px-3.5' : 'px-2.5'}`}
+      className={`min-h-11 flex-row items-center gap-1.5 rounded-control active:opacity-70 ${primary ? 'bg-action px-3' : 'px-2.5'}`}
     >
       {icon && <Icon name={icon} size={18} color="white" />}
       <Text variant="label" color="white">
@@ -61,7 +61,7 @@ function Snackbar({ title, message, tone = 'success', actions = [] }) {
         className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-1 rounded-card bg-inverse py-2.5 pl-3.5 pr-2.5"
         style={shadows.floating}
       >
-        <View className="min-w-36 flex-1 flex-row items-center gap-2.5">
+        <View className="min-w-36 flex-1 flex-row items-center gap-2">
           <Icon {...TONE_ICONS[tone]} />
           <View className="flex-1">
             <Text variant="label" color="white">
