@@ -1,10 +1,10 @@
 import { Text as NativeText } from 'react-native';
 
 import { useColors } from '../theme/ThemeProvider';
-import { maxFontScale } from '../theme/tokens';
+import { maxAmountFontScale, maxFontScale } from '../theme/tokens';
 
 const VARIANTS = {
-  display: { size: 'text-display', weight: 'bold' },
+  display: { size: 'text-display', weight: 'bold', maxFontScale: maxAmountFontScale },
   title: { size: 'text-title', weight: 'bold' },
   heading: { size: 'text-heading', weight: 'bold' },
   row: { size: 'text-row', weight: 'semibold' },
@@ -30,7 +30,7 @@ export function Text({ variant = 'body', color, weight, className = '', style, .
     <NativeText
       className={`${defaults.size} ${WEIGHTS[weight ?? defaults.weight]} ${className}`}
       style={[{ color: colors[color ?? defaults.color ?? 'text'] }, style]}
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={defaults.maxFontScale ?? maxFontScale}
       {...textProps}
     />
   );

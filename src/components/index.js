@@ -37,3 +37,4 @@ export { SignaturePad } from './signature/SignaturePad';
 export { SeparatedTexts } from './SeparatedTexts';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { Text } from './Text';
+export { WrappingPairs } from './WrappingPairs';

@@ -97,4 +97,7 @@ module.exports = {
     floating: { boxShadow: '0 8px 24px rgba(17, 24, 39, 0.3)' },
   },
   maxFontScale: 1.6,
+  // Text that is already large grows less, so that an amount or a screen's title fits one line.
+  maxAmountFontScale: 1.3,
+  maxHeaderFontScale: 1.1,
 };

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard, Pressable, TextInput, View } from 'react-native';
 
 import { useColors } from '../../theme/ThemeProvider';
-import { fontFamilies, maxFontScale, typeScale } from '../../theme/tokens';
+import { fontFamilies, maxAmountFontScale, maxFontScale, typeScale } from '../../theme/tokens';
 import { useChangeAnnouncement } from '../announcements';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -61,7 +61,7 @@ export function BareInput({ large = false, multiline = false, style, ...inputPro
       multiline={multiline}
       placeholderTextColor={colors.muted}
       cursorColor={colors.brand}
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={large ? maxAmountFontScale : maxFontScale}
       style={[baseStyle, style]}
       {...inputProps}
     />

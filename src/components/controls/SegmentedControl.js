@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { shadows } from '../../theme/tokens';
 import { TONES } from '../../theme/tones';
 import { Text } from '../Text';
+import { WrappingPairs } from '../WrappingPairs';
 
 function Segment({ option, isSelected, isSuggested, disabled, onPress }) {
   const tone = TONES[option.tone];
@@ -15,7 +16,7 @@ function Segment({ option, isSelected, isSuggested, disabled, onPress }) {
       aria-checked={isSelected}
       disabled={disabled}
       onPress={onPress}
-      className="min-h-11 grow basis-auto py-[3px] active:opacity-60"
+      className="min-h-11 min-w-11 grow basis-auto py-[3px] active:opacity-60"
     >
       <View
         className={`grow items-center justify-center rounded-[9px] border px-1 ${border} ${isSelected ? selectedBackground : 'bg-transparent'}`}
@@ -37,10 +38,10 @@ function Segment({ option, isSelected, isSuggested, disabled, onPress }) {
 export function SegmentedControl({ label, options, value, suggestedValue, disabled, onChange }) {
   const hasValue = options.some((option) => option.value === value);
   return (
-    <View
+    <WrappingPairs
       role="radiogroup"
       aria-label={label}
-      className="flex-row flex-wrap rounded-control bg-inset px-[3px]"
+      className="rounded-control bg-inset px-[3px]"
     >
       {options.map((option) => (
         <Segment
@@ -52,6 +53,6 @@ export function SegmentedControl({ label, options, value, suggestedValue, disabl
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </WrappingPairs>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { maxHeaderFontScale } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { ActionMenu } from '../overlays/ActionMenu';
 import { Text } from '../Text';
@@ -40,7 +41,7 @@ export function HeaderTextButton({ label, onPress }) {
       onPress={onPress}
       className="min-h-11 min-w-11 justify-center px-0.5 active:opacity-60"
     >
-      <Text variant="heading" color="white">
+      <Text variant="heading" color="white" maxFontSizeMultiplier={maxHeaderFontScale}>
         {label}
       </Text>
     </Pressable>
@@ -108,6 +109,7 @@ export function Band({
               role="heading"
               variant={large ? 'title' : 'heading'}
               color="white"
+              maxFontSizeMultiplier={maxHeaderFontScale}
               numberOfLines={large ? 1 : 2}
             >
               {title}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card, Row, RowGroup, SectionHeader, Text, ValueRow } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getPropertyIcon } from '../properties';
 
 function IncomeRow({ totals, basis, ...rowProps }) {
@@ -44,6 +45,7 @@ export function IncomeTotalsCard({ totals, basis }) {
 
 export function IncomeByProperty({ properties, basis, onSelect }) {
   const { t } = useTranslation('income');
+  const isNarrow = useIsNarrow();
   return (
     <>
       <SectionHeader title={t('byProperty')} />
@@ -51,7 +53,7 @@ export function IncomeByProperty({ properties, basis, onSelect }) {
         {properties.map(({ property, ...totals }) => (
           <IncomeRow
             key={property.id}
-            icon={getPropertyIcon(property.type)}
+            icon={isNarrow ? undefined : getPropertyIcon(property.type)}
             title={property.label}
             totals={totals}
             basis={basis}

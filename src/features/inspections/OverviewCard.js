@@ -37,9 +37,9 @@ export function OverviewCard({ inspection, chip, children }) {
 
   return (
     <Card raised className="gap-2.5">
-      <View>
-        <View className="flex-row items-start gap-3">
-          <Text variant="row" className="flex-1">
+      <View className="gap-0.5">
+        <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1">
+          <Text variant="row" className="max-w-full grow">
             {label}
           </Text>
           {chip}

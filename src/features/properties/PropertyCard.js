@@ -17,8 +17,8 @@ function CardFooter({ text, children }) {
   return (
     <>
       <Divider />
-      <View className="min-h-12 flex-row items-center gap-3">
-        <Text variant="secondary" numberOfLines={1} className="flex-1">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3 py-3">
+        <Text variant="secondary" numberOfLines={1} className="grow basis-32">
           {text}
         </Text>
         {children}

@@ -14,6 +14,7 @@ import { PurchaseButton } from '../../features/subscription/PurchaseButton';
 import { useStoreActions } from '../../features/subscription/useStoreActions';
 import { useStorePlans } from '../../features/subscription/useStorePlans';
 import { useSubscriptionSummary } from '../../features/subscription/useSubscriptionSummary';
+import { useIsShort } from '../../hooks/useIsShort';
 import { requestSync } from '../../sync';
 
 function PaywallFrame({ title, ...screenProps }) {
@@ -47,6 +48,8 @@ function PlanOffer({ state }) {
   const { outcome, hasPayment } = storeActions;
   const [pickedPlan, setPickedPlan] = useState(null);
   const selectedPlan = pickedPlan ?? plans?.[0].plan ?? 'yearly';
+  // The price must be in view whenever the purchase button is.
+  const arePlansFirst = useIsShort() && !hasFailed && !hasPayment;
 
   const footer = (
     <>
@@ -57,7 +60,7 @@ function PlanOffer({ state }) {
   );
   return (
     <PaywallFrame title={t(`paywall.titles.${state}`)} footer={footer}>
-      <BenefitsCard raised />
+      {!arePlansFirst && <BenefitsCard raised />}
       {hasPayment ? (
         <OutcomeNotice outcome={outcome} />
       ) : (
@@ -68,6 +71,7 @@ function PlanOffer({ state }) {
           onChange={setPickedPlan}
         />
       )}
+      {arePlansFirst && <BenefitsCard />}
       <Text variant="secondary" className="px-4 pt-1 text-center">
         {t('paywall.documentsStay')}
       </Text>

@@ -7,8 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Illustration, Logo, Text } from '../../components';
 import { GoogleSignInButton } from '../../features/auth/GoogleSignInButton';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useIsShort } from '../../hooks/useIsShort';
 
-function WelcomeHero() {
+function WelcomeHero({ hasIllustration }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -21,9 +22,11 @@ function WelcomeHero() {
         <Logo size={36} />
         <Text variant="title">{t('appName')}</Text>
       </View>
-      <View className="grow items-center justify-center pt-3">
-        <Illustration name="property" width={Math.min(width - 72, height * 0.38, 340)} />
-      </View>
+      {hasIllustration && (
+        <View className="grow items-center justify-center pt-3">
+          <Illustration name="property" width={Math.min(width - 72, height * 0.38, 340)} />
+        </View>
+      )}
     </View>
   );
 }
@@ -33,12 +36,13 @@ export function WelcomeScreen({ navigation }) {
   const { WelcomeAccessory } = useAdapters();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isShort = useIsShort();
   return (
     <ScrollView className="flex-1 bg-surface" contentContainerClassName="grow" bounces={false}>
       {isFocused && <StatusBar style="auto" />}
-      <WelcomeHero />
+      <WelcomeHero hasIllustration={!isShort} />
       <View className="gap-3 px-6 pt-7" style={{ paddingBottom: insets.bottom + 28 }}>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isShort ? 'title' : 'display'}>
           {t('welcome.title')}
         </Text>
         <Text variant="row" weight="regular" color="muted" className="mb-3">

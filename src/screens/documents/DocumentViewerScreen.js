@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Card, MissingRecordScreen, Row, Screen } from '../../components';
+import { Card, MissingRecordScreen, Row, Screen, Text } from '../../components';
 import { DocumentFooter } from '../../features/documents/DocumentFooter';
 import { DocumentMenu } from '../../features/documents/DocumentMenu';
 import { DocumentNotice } from '../../features/documents/DocumentNotice';
@@ -13,6 +13,30 @@ import { selectDocument } from '../../features/documents/selectors';
 import { SendHistorySheet } from '../../features/documents/SendHistorySheet';
 import { SendStateChip } from '../../features/documents/SendStateChip';
 import { useDocumentActions } from '../../features/documents/useDocumentActions';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+
+function SummaryRow({ document, onPress }) {
+  const { t } = useTranslation('documents');
+  const isNarrow = useIsNarrow();
+  const chip = <SendStateChip documentId={document.id} />;
+  return (
+    <Row
+      title={summarizeDocumentTenants(document)}
+      subtitle={
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Text variant="secondary" className="max-w-full">
+            {document.number ?? t('numberPending')}
+          </Text>
+          {isNarrow && chip}
+        </View>
+      }
+      trailing={!isNarrow && chip}
+      chevron
+      accessibilityHint={t('history.title')}
+      onPress={onPress}
+    />
+  );
+}
 
 function DocumentViewer({ document }) {
   const { t } = useTranslation('documents');
@@ -36,14 +60,7 @@ function DocumentViewer({ document }) {
     >
       <View className="gap-2.5 px-4 pb-2.5 pt-3">
         <Card padded={false} className="pl-4 pr-2.5">
-          <Row
-            title={summarizeDocumentTenants(document)}
-            subtitle={document.number ?? t('numberPending')}
-            trailing={<SendStateChip documentId={document.id} />}
-            chevron
-            accessibilityHint={t('history.title')}
-            onPress={showHistory}
-          />
+          <SummaryRow document={document} onPress={showHistory} />
         </Card>
         <DocumentNotice document={document} />
       </View>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { Card, Icon, Text } from '../../../components';
+import { Card, Icon, Text, WrappingPairs } from '../../../components';
 import { MAIN_METER_KINDS } from '../../../domain/inspections/readings';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { ICON_BY_METER_KIND } from '../appearance';
@@ -32,24 +32,26 @@ export function MetersCard({ meters, keysCount, onOpen }) {
   const { t } = useTranslation('inspections');
   const { formatNumber } = useFormatters();
   return (
-    <Card padded={false} className="flex-row flex-wrap px-2 py-0.5">
-      {MAIN_METER_KINDS.map((kind) => (
+    <Card padded={false} className="px-2 py-0.5">
+      <WrappingPairs>
+        {MAIN_METER_KINDS.map((kind) => (
+          <Tile
+            key={kind}
+            icon={ICON_BY_METER_KIND[kind]}
+            label={t(`meters.kinds.${kind}`)}
+            value={typeof meters[kind] === 'number' ? formatNumber(meters[kind]) : null}
+            caption={t(`meters.captions.${kind}`)}
+            onPress={() => onOpen(kind)}
+          />
+        ))}
         <Tile
-          key={kind}
-          icon={ICON_BY_METER_KIND[kind]}
-          label={t(`meters.kinds.${kind}`)}
-          value={typeof meters[kind] === 'number' ? formatNumber(meters[kind]) : null}
-          caption={t(`meters.captions.${kind}`)}
-          onPress={() => onOpen(kind)}
+          icon="key-outline"
+          label={t('keys.title')}
+          value={keysCount === 0 ? null : formatNumber(keysCount)}
+          caption={t('keys.caption', { count: keysCount === 1 ? 1 : 2 })}
+          onPress={() => onOpen('keys')}
         />
-      ))}
-      <Tile
-        icon="key-outline"
-        label={t('keys.title')}
-        value={keysCount === 0 ? null : formatNumber(keysCount)}
-        caption={t('keys.caption', { count: keysCount === 1 ? 1 : 2 })}
-        onPress={() => onOpen('keys')}
-      />
+      </WrappingPairs>
     </Card>
   );
 }

@@ -18,6 +18,7 @@ import {
 import { isInventory } from '../../../domain/inspections/presets';
 import { getProgress } from '../../../domain/inspections/progress';
 import { joinDetails } from '../../../domain/text';
+import { useIsShort } from '../../../hooks/useIsShort';
 import { useSheet } from '../useSheet';
 import { RepresentativeSheet } from './RepresentativeSheet';
 
@@ -27,19 +28,21 @@ const MIN_REGULAR_HEIGHT = 780;
 function ReadReportCard({ inspection }) {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
+  const isShort = useIsShort();
   const { itemCount, changedCount } = getProgress(inspection);
   const counts = joinDetails([
     t('counts.rooms', { count: inspection.rooms.filter((room) => !isInventory(room)).length }),
     t('counts.items', { count: itemCount }),
     changedCount > 0 && t('counts.changes', { count: changedCount }),
   ]);
+  const subtitle = itemCount > 0 ? counts : t('types.addendum');
 
   return (
     <RowGroup>
       <Row
-        icon="file-eye-outline"
+        icon={isShort ? undefined : 'file-eye-outline'}
         title={t('signature.read')}
-        subtitle={itemCount > 0 ? counts : t('types.addendum')}
+        subtitle={isShort ? undefined : subtitle}
         chevron
         onPress={() =>
           navigation.push('InspectionSummary', { inspectionId: inspection.id, isReadOnly: true })

@@ -8,6 +8,7 @@ import { AmountField, DateField, LinkButton, SegmentedField, Text } from '../../
 import { PAYMENT_METHODS } from '../../../domain/payments';
 import { getTenantName } from '../../../domain/tenants';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useToday } from '../../../hooks/useToday';
 import { selectTenants } from '../../tenants/selectors';
 import { SuggestedTextField } from './SuggestedTextField';
@@ -45,6 +46,7 @@ export function PaymentFields({ period, isFullBalance = false }) {
   const { t } = useTranslation('rent');
   const { formatDate } = useFormatters();
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const paidOn = useWatch({ name: 'paidOn' });
 
   return (
@@ -56,7 +58,9 @@ export function PaymentFields({ period, isFullBalance = false }) {
         label={t('payment.amount')}
         suffix={
           <>
-            {isFullBalance && <Text variant="secondary">{t('payment.fullBalance')}</Text>}
+            {isFullBalance && !isNarrow && (
+              <Text variant="secondary">{t('payment.fullBalance')}</Text>
+            )}
             <Text variant="heading" color="muted">
               €
             </Text>
