@@ -6,6 +6,7 @@ import { i18n } from '../../src/i18n';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { tabs } from '../../src/navigation/routes';
 import { refreshToday, synchronize } from '../../src/sync';
+import { setFontScale } from './fontScale';
 
 function createBridge(store) {
   return {
@@ -21,6 +22,7 @@ function createBridge(store) {
       routeName in tabs
         ? navigationRef.navigate('Tabs', { screen: routeName, params }, { pop: true })
         : navigationRef.navigate(routeName, params),
+    setFontScale,
     async changeLanguage(language) {
       await i18n.changeLanguage(language);
     },

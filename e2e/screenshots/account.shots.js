@@ -33,14 +33,14 @@ test('settings with no profile, and signing out', async ({ page, app, server, ca
   await app.navigate('Settings');
   await capture('account/settings-no-profile');
   await pressButton(page, 'Sign out');
-  await capture('account/sign-out', ['fr']);
+  await capture('account/sign-out');
   await pressButton(page, 'Cancel');
 
   await app.goOffline();
   await page.getByRole('button', { name: /^Document language/ }).click();
   await page.getByRole('radio', { name: 'Français' }).click();
   await pressButton(page, 'Sign out');
-  await capture('account/sign-out-pending', ['fr-narrow']);
+  await capture('account/sign-out-pending');
 });
 
 test('trial', async ({ app, landlord, capture }) => {

@@ -1,5 +1,6 @@
-const { expect, test } = require('../support');
+const { dragRight, expect, test } = require('../support');
 const { addRefusedTenant } = require('../support/rejections');
+const { getRentRow, getSnackbar } = require('../support/rent');
 
 const TAB_NAMES = ['Properties', 'Tenants', 'Documents'];
 
@@ -15,6 +16,35 @@ test('tabs before the first pull', async ({ app, landlord, capture }) => {
     await app.navigate(tabName);
     await capture(`${tabName.toLowerCase()}/load-failed`);
   }
+});
+
+test('storage that cannot be read', async ({ page, app, landlord, capture }) => {
+  await app.open(landlord);
+  await page.addInitScript(() => {
+    IDBObjectStore.prototype.get = () => {
+      throw new DOMException('The test refuses every read.', 'UnknownError');
+    };
+  });
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await capture('app/storage-unreadable', ['dark', 'fr-narrow-large']);
+});
+
+test('storage that is full', async ({ page, app, landlord, capture }) => {
+  await landlord.createRental();
+  await app.open(landlord);
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The test refuses every write.', 'QuotaExceededError');
+    };
+  });
+  await landlord.createTenant();
+  await app.synchronize();
+  await dragRight(getRentRow(page));
+  await expect(getSnackbar(page)).toContainText('Free up some space');
+  await capture('app/storage-full');
+  await app.navigate('PendingItems');
+  await capture('sync/storage-full', ['fr-narrow']);
 });
 
 test('a tenant that the server refused', async ({ page, app, landlord, capture }) => {

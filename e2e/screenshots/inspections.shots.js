@@ -119,7 +119,7 @@ test('inspections: furnished, long names and sheets', async ({ page, app, landlo
   await app.updateSettings({ isCameraDenied: true });
   await flow.press('Add a photo: Hob');
   await flow.chooseAction('Take a photo');
-  await capture('inspections/camera-denied', ['fr-narrow']);
+  await capture('inspections/camera-denied');
   await flow.press('Go on without a photo');
   await flow.press('Back');
   await flow.openSignatures();

@@ -65,6 +65,12 @@ test('empty', async ({ app, landlord, capture }) => {
   await capture('notifications/empty', ['dark', 'fr-narrow']);
 });
 
+test('first load', async ({ app, landlord, capture }) => {
+  await app.openBeforeFirstPull(landlord);
+  await app.navigate('Notifications');
+  await capture('notifications/loading', ['dark']);
+});
+
 test('first load fails', async ({ page, app, server, landlord, capture }) => {
   await page.route(`${server.url}/sync*`, (route) => route.abort());
   await app.open(landlord);

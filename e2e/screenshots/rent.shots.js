@@ -68,7 +68,7 @@ test('home and the swipe', async ({ page, app, landlord, capture }) => {
   await dragRight(getRentRow(page, /Hugo/));
   await capture('rent/offline-swipe', ['dark']);
   await pressButton(page, 'Send 2 receipts');
-  await capture('rent/send-all', ['fr']);
+  await capture('rent/send-all');
 });
 
 test('home of the demo account', async ({ app, server, capture }) => {

@@ -3,6 +3,7 @@ const path = require('node:path');
 const { AxeBuilder } = require('@axe-core/playwright');
 const { expect } = require('@playwright/test');
 
+const { setFontScale } = require('./fontScale');
 const { screenshotDirectory } = require('./paths');
 
 // Transitions are driven from JavaScript, so Playwright can neither disable nor await them.
@@ -11,6 +12,9 @@ const BLOCKING_IMPACTS = ['serious', 'critical'];
 
 // react-native-web leaves aria-modal on a modal that another one covers, but removes its role.
 const COVERED_MODAL_SELECTOR = '[aria-modal]:not([role])';
+
+// A snackbar keeps the language in which it opened: french-overlays.shots.js captures the French.
+const HIDDEN_SNACKBAR_STYLE = '[role="status"] { visibility: hidden; }';
 
 const setLanguage = (page, language) =>
   page.evaluate((value) => window.preview.changeLanguage(value), language);
@@ -29,13 +33,23 @@ const VARIANTS = {
     apply: (page) => page.setViewportSize({ width: 320, height: 693 }),
     revert: (page) => page.setViewportSize({ width: 390, height: 844 }),
   },
+  large: {
+    apply: (page) => setFontScale(page, 1.3),
+    revert: (page) => setFontScale(page, 1),
+  },
   tall: {
-    apply: (page) => page.setViewportSize({ width: 390, height: 1800 }),
+    apply: (page) => page.setViewportSize({ width: page.viewportSize().width, height: 1800 }),
     revert: (page) => page.setViewportSize({ width: 390, height: 844 }),
   },
 };
 
 const MAIN_VARIANTS = ['fr', 'dark', 'fr-narrow'];
+
+const parseVariant = (variantName) => variantName.split('-').map((key) => VARIANTS[key]);
+
+async function applyVariant(page, variantName) {
+  for (const part of parseVariant(variantName)) await part.apply(page);
+}
 
 async function checkAccessibility(page, name) {
   // The legacy mode analyses in the page itself instead of opening another one.
@@ -50,9 +64,9 @@ async function checkAccessibility(page, name) {
   expect.soft(findings, `axe findings in ${name}`).toEqual([]);
 }
 
-async function saveScreenshot(page, name) {
+async function saveScreenshot(page, name, style) {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
-  await page.screenshot({ path: path.join(screenshotDirectory, `${name}.png`) });
+  await page.screenshot({ path: path.join(screenshotDirectory, `${name}.png`), style });
 }
 
 /**
@@ -64,16 +78,17 @@ async function captureScreen(page, name, variants = []) {
   await checkAccessibility(page, name);
 
   for (const variantName of variants) {
-    const parts = variantName.split('-').map((key) => VARIANTS[key]);
-    await Promise.all(parts.map((part) => part.apply(page)));
-    await saveScreenshot(page, `${name}.${variantName}`);
+    const parts = parseVariant(variantName);
+    await applyVariant(page, variantName);
+    const style = parts.includes(VARIANTS.fr) ? HIDDEN_SNACKBAR_STYLE : undefined;
+    await saveScreenshot(page, `${name}.${variantName}`, style);
     if (parts.includes(VARIANTS.dark)) {
       await checkAccessibility(page, `${name}.${variantName}`);
     }
-    await Promise.all(parts.map((part) => part.revert(page)));
+    for (const part of parts) await part.revert(page);
     // react-native-web misses a change of colour scheme that arrives during another render.
     await page.waitForTimeout(TRANSITION_DURATION_MS);
   }
 }
 
-module.exports = { captureScreen, MAIN_VARIANTS };
+module.exports = { applyVariant, captureScreen, MAIN_VARIANTS };
