@@ -57,7 +57,7 @@ test.each([
   await expect(buyYearlyPlan(billing)).rejects.toMatchObject({ code });
 });
 
-test('Cancel renewal tells the app that the purchase changed', async () => {
+test('Cancel renewal notifies the app that the purchase changed', async () => {
   const { billing } = await renderControls();
   await pressButton('Yearly');
   const onChange = jest.fn();

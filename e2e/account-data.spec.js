@@ -53,7 +53,11 @@ test('deleting the account signs out and erases it', async ({ page, app, server,
   expect(await newLandlord.getRecords('tenants')).toEqual([]);
 });
 
-test('a deletion whose reply was lost ends at the second try', async ({ page, app, landlord }) => {
+test('a deletion whose reply was lost completes on the second attempt', async ({
+  page,
+  app,
+  landlord,
+}) => {
   await app.open(landlord);
   await app.navigate('DeleteAccount');
   await app.dropNextReply('DELETE', '/landlord');

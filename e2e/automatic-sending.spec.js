@@ -35,7 +35,7 @@ async function createSharedReceipt(landlord) {
   return createRentDocument(landlord, { tenant, lease: { tenantIds: [lea.id, noe.id] } });
 }
 
-test('with lead time 5 and due day 10, the notice leaves on the 5th at 09:00', async ({
+test('with lead time 5 and due day 10, the notice is sent on the 5th at 09:00', async ({
   page,
   app,
   landlord,

@@ -152,7 +152,7 @@ test('typing a comment makes one request', async ({ page, app, landlord, flow })
   await expect.poll(() => savedRemarks).toEqual(['Very clean']);
 });
 
-test('a deleted draft leaves the server', async ({ app, landlord, flow }) => {
+test('a deleted draft is removed from the server', async ({ app, landlord, flow }) => {
   await flow.start(await flow.openRental(landlord));
   await app.synchronize();
 

@@ -18,7 +18,7 @@ test('Welcome links to the captured emails', async ({ page, app, server }) => {
   await expect(await inboxPromise).toHaveURL(`${server.url}/dev/inbox`);
 });
 
-test('offline mode outlasts a restart and blocks the API', async ({ page, app, server }) => {
+test('offline mode persists after a restart and blocks the API', async ({ page, app, server }) => {
   const fetchHealth = () =>
     page.evaluate((url) => fetch(url).then(({ ok }) => ok), `${server.url}/health`);
   await app.open();

@@ -164,7 +164,7 @@ test.describe('the dev menu', () => {
     await expect(page.getByText('1 pending')).toBeVisible();
   });
 
-  test('hands the reminders from the phone to the server', async ({ page }) => {
+  test('moves the reminders from the phone to the server', async ({ page }) => {
     await pollFirstFireTime(page).toBeDefined();
 
     await page.getByRole('switch', { name: /Remote push/ }).click();

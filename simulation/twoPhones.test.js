@@ -46,7 +46,7 @@ async function runRandomStep(random) {
 
 const seeds = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
 
-test.each(seeds)('nothing is lost or doubled under the faults of seed %i', async (seed) => {
+test.each(seeds)('nothing is lost or duplicated under the faults of seed %i', async (seed) => {
   const random = createRandom(seed);
   await simulation.start(LEASES);
   simulation.phones.forEach((phone, index) => injectFaults(phone, createRandom(-2 * seed - index)));

@@ -19,7 +19,7 @@ const HIDDEN_SNACKBAR_STYLE = '[role="status"] { visibility: hidden; }';
 const setLanguage = (page, language) =>
   page.evaluate((value) => window.preview.changeLanguage(value), language);
 
-// A variant is applied to the screen as it stands and then reverted, so a script runs only once.
+// A variant is applied to the current screen and then reverted, so a script runs only once.
 const VARIANTS = {
   fr: {
     apply: (page) => setLanguage(page, 'fr'),

@@ -7,7 +7,7 @@ async function getVisibleBox(locator) {
   return locator.boundingBox();
 }
 
-/** Drags from near the left edge of `locator` by `distance` points, then lets go unless told not to. */
+/** Drags from near the left edge of `locator` by `distance` points, and by default releases. */
 async function dragRight(locator, { distance = 260, release = true } = {}) {
   const { mouse } = locator.page();
   const box = await getVisibleBox(locator);

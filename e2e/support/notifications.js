@@ -1,6 +1,6 @@
 const RETRY_INSTANTS = ['2027-04-03T10:02:00Z', '2027-04-03T10:13:00Z', '2027-04-03T11:14:00Z'];
 
-/** Moves both clocks and runs what the server owes by then. */
+/** Moves both clocks and runs the server's due jobs. */
 async function runJobsAt(app, now) {
   await app.setClock(now);
   await app.server.runJobs();
@@ -29,7 +29,7 @@ function getBell(page) {
   return page.getByRole('button', { name: /^Notifications/ });
 }
 
-/** Resolves to the requests that wait in the simulated phone, soonest first. */
+/** Resolves to the requests scheduled in the simulated phone, soonest first. */
 async function listScheduledReminders(page) {
   const json = await page.evaluate(() => localStorage.getItem('scheduledNotifications'));
   return (JSON.parse(json) ?? []).sort((first, second) =>

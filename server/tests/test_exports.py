@@ -131,7 +131,7 @@ def test_every_inspection_photo_is_included(api: RentApi) -> None:
     assert paths[-1] == "Studio-Canal/2024/2024-09-01_Move-in-inspection/002_Sejour_Sol.jpg"
 
 
-def test_signed_content_matches_its_fingerprint(api: RentApi) -> None:
+def test_signed_content_matches_its_hash(api: RentApi) -> None:
     report = load_entry_report(api)
     report.create_and_sign()
 
@@ -167,7 +167,7 @@ def test_export_holds_nothing_of_another_landlord(api: RentApi, other_client: Ap
 
 
 @pytest.mark.parametrize("step_limit", [("RENDER_BATCH_SIZE", 1), ("RENDER_STEP_SECONDS", 0)])
-def test_progress_rises_with_each_step(
+def test_progress_increases_with_each_step(
     api: RentApi, monkeypatch: pytest.MonkeyPatch, step_limit: tuple[str, int]
 ) -> None:
     monkeypatch.setattr(building, *step_limit)

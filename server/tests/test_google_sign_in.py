@@ -111,7 +111,7 @@ def test_workspace_address_reaches_its_existing_account(flow: GoogleFlow) -> Non
     "claims",
     [{"email_verified": False}, {"email_verified": "false"}, {"email": "claire@example.com"}],
 )
-def test_address_that_google_does_not_prove_gets_no_code(
+def test_address_that_google_has_not_verified_gets_no_code(
     flow: GoogleFlow, claims: dict[str, Any]
 ) -> None:
     assert flow.authorize(**claims) == {"error": "google_email_unverified"}

@@ -1,4 +1,4 @@
-"""The IMAP adapter against a local stand-in that speaks only the commands that it uses."""
+"""The IMAP adapter against a local stand-in that implements only the commands that it uses."""
 
 import imaplib
 import ssl

@@ -17,7 +17,7 @@ def list_events(socket: Any) -> list[tuple[str, Any]]:
     return [(event["name"], event["args"][0]) for event in socket.get_received()]
 
 
-def test_request_announces_its_version(
+def test_request_publishes_its_version(
     app: APIFlask, socketio: SocketIO, client: ApiClient
 ) -> None:
     socket = connect_socket(app, socketio, client.token)
@@ -27,7 +27,7 @@ def test_request_announces_its_version(
     assert list_events(socket) == [("changed", {"version": 2})]
 
 
-def test_commit_outside_a_request_is_announced(
+def test_commit_outside_a_request_is_published(
     app: APIFlask, socketio: SocketIO, client: ApiClient, landlord: Landlord
 ) -> None:
     socket = connect_socket(app, socketio, client.token)

@@ -109,7 +109,7 @@ def test_repeated_purchase_changes_nothing(client: ApiClient, buy_plan: BuyPlan)
     assert second_response.headers["Sync-Version"] == first_response.headers["Sync-Version"]
 
 
-def test_purchase_serves_one_account(
+def test_purchase_belongs_to_one_account(
     client: ApiClient, other_client: ApiClient, buy_plan: BuyPlan
 ) -> None:
     token = buy_plan()

@@ -1,4 +1,4 @@
-"""A throwaway certificate authority for the test servers on loopback."""
+"""A temporary certificate authority for the test servers on loopback."""
 
 import ssl
 

@@ -26,7 +26,7 @@ describe('buildLedger', () => {
     expect(getRunningBalances({ '2027-02': 90000, '2027-03': 85000 })).toEqual([-5000, -5000]);
   });
 
-  test('leaves an upcoming period out of the balance', () => {
+  test('excludes an upcoming period from the balance', () => {
     expect(getRunningBalances({ '2027-03': 85000, '2027-04': 0 })).toEqual([0, 0]);
   });
 });

@@ -38,7 +38,7 @@ test('next month’s period is not owed yet', () => {
   expect(sumOwedCents(periods, TODAY)).toBe(130_000);
 });
 
-test('older arrears outrank a paid current month', () => {
+test('older arrears take priority over a paid current month', () => {
   const periods = [
     { month: '2027-03', status: 'late' },
     { month: '2027-04', status: 'paid' },

@@ -12,7 +12,7 @@ test('lists only late periods', () => {
   expect(listReminderPeriods(periods[1], periods)).toEqual([periods[1]]);
 });
 
-test('leaves out a month from before a tenant moved in', () => {
+test('omits a month from before a tenant moved in', () => {
   const periods = [buildPeriod('2027-02', 'late'), buildPeriod('2027-03', 'late', ['lea', 'noe'])];
 
   expect(listReminderPeriods(periods[1], periods)).toEqual([periods[1]]);

@@ -96,7 +96,7 @@ describe('a photo that cannot be downloaded', () => {
     return phone;
   }
 
-  test('is left out of a copy without a number', async () => {
+  test('is omitted from a copy without a number', async () => {
     const { readPdf } = createPhoneWithoutPhotos();
 
     expect(await readPdf({ ...report, number: null })).not.toContain('image/jpeg');

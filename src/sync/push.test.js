@@ -219,7 +219,7 @@ describe('operations with one mergeKey', () => {
     ]);
   });
 
-  test('stay apart once the first was attempted', async () => {
+  test('are not merged once the first was attempted', async () => {
     phone.api.scriptReply('PATCH /inspections/draft-1', LOST_REPLY);
     await phone.dispatch(queueSave('v1', 'v2'));
     await phone.dispatch(synchronize());

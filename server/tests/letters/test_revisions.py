@@ -48,7 +48,7 @@ def test_revision_issues_a_numbered_letter(api: RentApi) -> None:
     assert "€800.00 to €809.22" in api.get_pdf_text(letter)
 
 
-def test_revision_moves_the_revision_date_on_by_a_year(api: RentApi) -> None:
+def test_revision_advances_the_revision_date_by_a_year(api: RentApi) -> None:
     lease = create_lease(api, revisionDate="2027-02-01")
 
     get_json(post_revision(api, lease, effectiveDate="2027-05-01"))

@@ -53,7 +53,7 @@ def restoration(
         yield Restoration(account, restored_api, lost_version)
 
 
-def test_restore_brings_back_every_record(restoration: Restoration) -> None:
+def test_restore_recovers_every_record(restoration: Restoration) -> None:
     records = get_json(restoration.restored_api.client.get("/sync"))["records"]
 
     def list_ids(records: dict[str, list[dict[str, str]]]) -> dict[str, set[str]]:
@@ -62,7 +62,7 @@ def test_restore_brings_back_every_record(restoration: Restoration) -> None:
     assert list_ids(records) == list_ids(restoration.account.records)
 
 
-def test_restore_brings_back_photos_and_pdfs(restoration: Restoration) -> None:
+def test_restore_recovers_photos_and_pdfs(restoration: Restoration) -> None:
     account = restoration.account
     urls = [file["url"] for file in account.signed_report.content["files"]]
     urls += [document["pdfUrl"] for document in account.records["documents"]]

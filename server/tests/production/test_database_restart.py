@@ -75,7 +75,9 @@ class Load:
         wait_until(lambda: len(self.acknowledged_ids) >= expected_count)
 
 
-def test_crashes_under_load_lose_and_double_nothing(api: RentApi, cluster: PostgresCluster) -> None:
+def test_crashes_under_load_lose_and_duplicate_nothing(
+    api: RentApi, cluster: PostgresCluster
+) -> None:
     load = Load(api)
 
     with ThreadPoolExecutor(WRITER_COUNT) as executor:
@@ -109,7 +111,7 @@ def test_crash_before_the_commit_is_reported_as_an_outage(
     assert api.list_records("/tenants") == []
 
 
-def test_crash_during_the_smtp_exchange_does_not_double_the_email(
+def test_crash_during_the_smtp_exchange_does_not_duplicate_the_email(
     api: RentApi,
     clock: FrozenClock,
     cluster: PostgresCluster,

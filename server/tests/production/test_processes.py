@@ -83,7 +83,7 @@ def make_waiting_sends_due() -> None:
     db.session.commit()
 
 
-def test_worker_emails_a_receipt_and_prompts_the_phone(
+def test_worker_emails_a_receipt_and_notifies_the_phone(
     deployment: Deployment, api: RentApi
 ) -> None:
     _, token = sign_in(deployment)
@@ -119,7 +119,7 @@ def test_killed_workers_lose_no_send(deployment: Deployment, api: RentApi) -> No
     assert 1 <= len(message_ids) - SEND_COUNT <= len(WORKER_NAMES)
 
 
-def test_send_accepted_while_the_broker_is_down_leaves_once(
+def test_send_accepted_while_the_broker_is_down_is_delivered_once(
     deployment: Deployment, api: RentApi
 ) -> None:
     _, token = sign_in(deployment)
@@ -134,7 +134,7 @@ def test_send_accepted_while_the_broker_is_down_leaves_once(
     assert (response.status_code, len(sink.emails)) == (200, 1)
 
 
-def test_send_leaves_once_after_the_mail_server_returns(
+def test_send_is_delivered_once_after_the_mail_server_recovers(
     deployment: Deployment, api: RentApi
 ) -> None:
     post_send(api, create_receipt(api))

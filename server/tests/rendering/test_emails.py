@@ -37,7 +37,7 @@ def test_notice_gives_the_payment_instructions() -> None:
     assert "IBAN FR76" in render_email(build_content("a French notice")).text
 
 
-def test_empty_paragraphs_are_left_out() -> None:
+def test_empty_paragraphs_are_omitted() -> None:
     assert "\n\n\n" not in render_email(build_content("an English notice without arrears")).text
 
 

@@ -37,7 +37,7 @@ def test_last_page_holds_the_signatures_and_the_hash() -> None:
     assert report.snapshot["contentHash"] in text
 
 
-def test_every_page_carries_the_number() -> None:
+def test_every_page_prints_the_number() -> None:
     pages = read_rendered_pdf(build_report("exit")).pages
 
     assert all("E-2027-0002" in page.extract_text() for page in pages)

@@ -73,7 +73,7 @@ def test_voiding_twice_keeps_the_first_time(
         ("notice", 85_000, "period_already_paid"),
     ],
 )
-def test_kind_must_suit_the_amount_paid(
+def test_kind_must_match_the_amount_paid(
     api: RentApi, kind: str, paid_cents: int, expected_code: str
 ) -> None:
     period = api.create_period()
@@ -171,7 +171,7 @@ def test_other_landlord_gets_not_found(
     assert get_error(response) == (404, "not_found")
 
 
-def test_notice_leaves_out_a_former_tenants_debt(api: RentApi) -> None:
+def test_notice_is_sent_out_a_former_tenants_debt(api: RentApi) -> None:
     lease = api.create_lease()
     api.patch_lease(lease, tenantIds=[api.create_tenant()["id"]], effectiveDate="2027-05-01")
 

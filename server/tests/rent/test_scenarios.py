@@ -1,4 +1,4 @@
-"""Situations that landlords meet over a year, end to end through the API."""
+"""Rent scenarios over a year, end to end through the API."""
 
 from io import BytesIO
 
@@ -131,7 +131,7 @@ def test_receipt_for_four_tenants_and_six_payments_is_one_page(api: RentApi) -> 
     assert len(PdfReader(BytesIO(pdf)).pages) == 1
 
 
-def test_document_carries_the_propertys_owner(api: RentApi) -> None:
+def test_document_names_the_propertys_owner(api: RentApi) -> None:
     rented_property = api.create_property(
         ownerName="SCI des Tilleuls", ownerAddress="2 place du Palais"
     )

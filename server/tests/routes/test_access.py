@@ -1,4 +1,4 @@
-"""Walks every route of the OpenAPI file."""
+"""Requests every route of the OpenAPI file."""
 
 import json
 import re

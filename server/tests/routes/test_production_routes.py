@@ -1,4 +1,4 @@
-"""The production app has none of the dev entry's shortcuts."""
+"""The production app has none of the dev entry's routes or stand-ins."""
 
 import subprocess
 import sys

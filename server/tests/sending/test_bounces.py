@@ -122,7 +122,7 @@ def test_report_without_the_sends_token_is_ignored(api: RentApi, smtp_sink: Smtp
     assert reload_send(api, send)["state"] == "sent"
 
 
-def test_damaged_report_never_blocks_the_mailbox(api: RentApi, smtp_sink: SmtpSink) -> None:
+def test_malformed_report_never_blocks_the_mailbox(api: RentApi, smtp_sink: SmtpSink) -> None:
     send_and_run_jobs(api, create_receipt(api))
     report = build_delivery_report(smtp_sink.emails[0].envelope_sender, "lea@example.com")
 

@@ -81,7 +81,7 @@ def test_ten_sends_share_a_connection(api: RentApi, smtp_sink: SmtpSink) -> None
     [(0, ["queued", "sent"]), (1, ["sent", "sent"])],
     ids=["new connection", "reused connection"],
 )
-def test_closed_connection_costs_an_attempt_only_when_new(
+def test_closed_connection_counts_as_an_attempt_only_when_new(
     app: APIFlask, adapters: Adapters, api: RentApi, failure_index: int, expected_states: list[str]
 ) -> None:
     receipt = create_receipt(api)

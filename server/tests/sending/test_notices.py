@@ -31,7 +31,7 @@ def read_attachment_text(smtp_sink: SmtpSink) -> str:
     return extract_pdf_text(pdf)
 
 
-def test_notice_leaves_at_0900_on_its_day(
+def test_notice_is_sent_at_0900_on_its_day(
     api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
 ) -> None:
     api.create_lease(**DUE_ON_DAY_10)
@@ -43,7 +43,7 @@ def test_notice_leaves_at_0900_on_its_day(
     assert "A-2027-0001" in read_attachment_text(smtp_sink)
 
 
-def test_notice_leaves_once(api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink) -> None:
+def test_notice_is_sent_once(api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink) -> None:
     api.create_lease(**DUE_ON_DAY_10)
 
     assert count_emails_at(clock, smtp_sink, "2027-04-05T07:00Z", "2027-04-06T07:00Z") == [1, 1]
@@ -55,7 +55,7 @@ def test_notices_are_off_by_default(api: RentApi, clock: FrozenClock, smtp_sink:
     assert count_emails_at(clock, smtp_sink, "2027-04-05T07:00Z") == [0]
 
 
-def test_notice_for_the_1st_leaves_in_the_previous_month(
+def test_notice_for_the_1st_is_sent_in_the_previous_month(
     app: APIFlask, clock: FrozenClock, smtp_sink: SmtpSink
 ) -> None:
     api = sign_up_at(app, clock, "2027-02-15T12:00Z")
@@ -96,7 +96,7 @@ def test_0900_is_in_the_landlords_time_zone(
     ("restart_instant", "expected_count"),
     [("2027-04-07T03:00+02:00", 1), ("2027-04-10T23:59+02:00", 1), ("2027-04-11T00:00+02:00", 0)],
 )
-def test_missed_notice_leaves_at_once_until_the_due_date(
+def test_missed_notice_is_sent_immediately_until_the_due_date(
     api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink, restart_instant: str, expected_count: int
 ) -> None:
     api.create_lease(**DUE_ON_DAY_10)
@@ -148,7 +148,7 @@ def test_notice_asks_only_for_the_balance(
     assert "€95.00" in read_attachment_text(smtp_sink)
 
 
-def test_notice_sent_by_hand_replaces_the_automatic_one(
+def test_notice_sent_manually_replaces_the_automatic_one(
     api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
 ) -> None:
     send_and_run_jobs(api, api.create_document(api.create_period(**DUE_ON_DAY_10), "notice"))
@@ -188,7 +188,7 @@ def test_next_cause_of_a_blocked_notice_is_notified(api: RentApi, clock: FrozenC
     assert {item["tenantId"] for item in api.list_records("/notifications")} == set(tenant_ids)
 
 
-def test_notices_beyond_the_daily_limit_leave_the_next_day(
+def test_notices_beyond_the_daily_limit_are_sent_the_next_day(
     api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink, monkeypatch: pytest.MonkeyPatch
 ) -> None:
     monkeypatch.setattr("quitus.sends.blockers.DAILY_LIMIT_WITHOUT_PLAN", 2)
@@ -243,7 +243,7 @@ def test_notice_lists_the_arrears_of_its_own_lease(api: RentApi, clock: FrozenCl
     assert sorted(notice["snapshot"]["amountDueCents"] for notice in notices) == [130_000, 150_000]
 
 
-def test_notice_leaves_out_a_former_tenants_debt(api: RentApi, clock: FrozenClock) -> None:
+def test_notice_is_sent_out_a_former_tenants_debt(api: RentApi, clock: FrozenClock) -> None:
     lease = api.create_lease(startDate="2027-03-01", **DUE_ON_DAY_10)
     api.ensure_period(lease, "2027-03")
     api.patch_lease(lease, tenantIds=[api.create_tenant()["id"]], effectiveDate="2027-04-01")

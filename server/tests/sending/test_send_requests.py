@@ -161,7 +161,7 @@ def test_trial_allows_100_emails_a_local_day(api: RentApi, clock: FrozenClock) -
     assert post_send(api, receipt, resend=True).status_code == 200
 
 
-def test_plan_lifts_the_trial_limit(
+def test_plan_removes_the_trial_limit(
     api: RentApi, landlord: Landlord, monkeypatch: pytest.MonkeyPatch
 ) -> None:
     monkeypatch.setattr("quitus.sends.blockers.DAILY_LIMIT_WITHOUT_PLAN", 0)

@@ -45,7 +45,7 @@ test.each([
   expect(buildSampleContent(sample.draft, sources)).toEqual(sample.content);
 });
 
-test('leaves out the profile signature', () => {
+test('omits the profile signature', () => {
   expect(JSON.stringify(buildExitContent())).not.toContain('/files/profile.png');
 });
 

@@ -64,7 +64,7 @@ describe('an entry draft', () => {
     ]);
   });
 
-  test('leaves out the items that the last report found missing', () => {
+  test('omits the items that the last report found missing', () => {
     const items = [buildCheckedItem(), buildCheckedItem({ name: 'Lamp', condition: 'missing' })];
     const lastReport = buildTestInspection({ rooms: [buildTestRoom({ items })] });
 

@@ -59,7 +59,7 @@ test('a duplicated room takes the next free number', () => {
   ]);
 });
 
-test('a new room goes ahead of the inventory', () => {
+test('a new room is inserted before the inventory', () => {
   const draft = buildTestInspection({ rooms: [buildTestRoom({ type: 'inventory' })] });
 
   expect(edits.addRoom(draft, buildTestRoom({ id: 'new' })).rooms[0].id).toBe('new');

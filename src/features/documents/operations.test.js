@@ -110,7 +110,7 @@ describe('sending', () => {
 });
 
 describe('voiding', () => {
-  test('drops a send that has not left the phone', async () => {
+  test('drops a send that was never attempted', async () => {
     const { store, receipt } = createStoreWithReceipt();
     await store.dispatch(sendDocument({ documentId: receipt.id }));
 

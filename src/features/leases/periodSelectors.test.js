@@ -99,7 +99,7 @@ describe('buildEnsurePeriodOperations', () => {
   });
 });
 
-test('leaves out a period whose lease was deleted', () => {
+test('omits a period whose lease was deleted', () => {
   const state = createStore({ leases: [] }).getState();
 
   expect(selectMonthPeriods(state, '2027-01')).toEqual([]);

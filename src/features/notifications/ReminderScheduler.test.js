@@ -34,7 +34,7 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-test('a change is rescheduled after a delay, off the path of the gesture', async () => {
+test('a change is rescheduled after a delay, outside the gesture handler', async () => {
   const { store, notifications } = await renderScheduler();
   await advanceToReschedule();
 

@@ -100,7 +100,7 @@ describe('local reminders', () => {
     });
   });
 
-  test('the most pressing kind of a day gives the title', async () => {
+  test('the highest-priority kind of a day gives the title', async () => {
     const records = mergeRecords(buildRental().records, buildHugoRental({ dueDay: 4 }).records);
 
     const [request] = await createPhone(records).scheduleRequests();

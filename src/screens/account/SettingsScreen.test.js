@@ -18,7 +18,7 @@ async function chooseOption(rowName, optionName) {
   await act(async () => fireEvent.press(option));
 }
 
-test('the document language is queued alone', async () => {
+test('the document language is the only field queued', async () => {
   const { store } = await renderSettings();
 
   await chooseOption(/Document language/, 'Français');

@@ -44,7 +44,7 @@ test('typing after a refused code starts a new one', async () => {
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('9');
 });
 
-test('an incomplete code does not use up a guess', async () => {
+test('an incomplete code does not count as a guess', async () => {
   const { api } = await renderScreen();
   enterCode('123');
 

@@ -40,7 +40,7 @@ test('a row names its period when it was issued in another month', async () => {
   expect(screen.getByRole('button', { name: /Hugo Marchand/ })).toHaveTextContent(/For April 2027/);
 });
 
-test('typing narrows the list', async () => {
+test('typing filters the list', async () => {
   await renderHistory();
 
   await userEvent.type(screen.getByPlaceholderText('Search by tenant or number'), 'lea');

@@ -178,7 +178,7 @@ describe('sending the receipts of the month', () => {
     );
   });
 
-  test('leaves out receipts that were sent and tenants without an email', async () => {
+  test('omits receipts that were sent and tenants without an email', async () => {
     const unsent = buildReceiptedRental();
     const sent = buildReceiptedRental({ tenant: HUGO });
     const unreachable = buildReceiptedRental({ tenant: { firstName: 'Noé', email: null } });
