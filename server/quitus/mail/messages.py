@@ -19,6 +19,9 @@ class CachingHeaderRegistry(HeaderRegistry):
 
 # 7-bit bodies pass through relays that lack the 8BITMIME extension.
 MESSAGE_POLICY = SMTP.clone(cte_type="7bit", header_factory=CachingHeaderRegistry())
+# "=_" cannot occur in quoted-printable or base64 (RFC 2045, 6.7), so no body needs searching.
+ALTERNATIVE_BOUNDARY = "=_alternative"
+MIXED_BOUNDARY = "=_mixed"
 ADDRESS_DELIMITERS = set('"(),:;<>@[\\]')
 
 
@@ -35,8 +38,9 @@ def build_message(
     message["Subject"] = escape_encoded_words(subject)
     message["Date"] = format_datetime(get_now())
     message["Message-ID"] = build_message_id(unique_id)
-    message.set_content(text)
-    message.add_alternative(html, subtype="html")
+    message.set_content(text, cte="quoted-printable")
+    message.make_alternative(ALTERNATIVE_BOUNDARY)
+    message.add_alternative(html, subtype="html", cte="quoted-printable")
     return message
 
 

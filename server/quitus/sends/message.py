@@ -3,7 +3,7 @@ from email.headerregistry import Address
 from email.message import EmailMessage
 from uuid import UUID
 
-from quitus.mail.messages import build_message
+from quitus.mail.messages import MIXED_BOUNDARY, build_message
 from quitus.rendering.document import DocumentContent
 from quitus.rendering.emails import render_email
 
@@ -38,5 +38,6 @@ def build_document_message(email: DocumentEmail) -> EmailMessage:
     message["Cc"] = message["Reply-To"] = Address(addr_spec=email.landlord_email)
     if email.automatic:
         message["Auto-Submitted"] = "auto-generated"
+    message.make_mixed(MIXED_BOUNDARY)
     message.add_attachment(email.pdf, "application", "pdf", filename=rendered_email.attachment_name)
     return message

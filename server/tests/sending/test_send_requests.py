@@ -6,6 +6,7 @@ from quitus.database import db
 from quitus.documents.models import Document
 from quitus.jobs.runner import run_due_jobs
 from quitus.landlords.models import Landlord
+from quitus.mail.messages import ALTERNATIVE_BOUNDARY
 from quitus.sends.service import build_send
 from tests.factories import subscribe_landlord
 from tests.rent_api import RentApi, extract_pdf_text, get_error
@@ -58,6 +59,14 @@ def test_landlord_name_stays_text_in_the_from_header(
     assert sender.addr_spec == "documents@quitus.example"
     # The parser keeps the space that folding puts between two encoded words.
     assert sender.display_name.replace(" ", "") == name.replace(" ", "")
+
+
+def test_mime_boundary_in_a_name_stays_text(api: RentApi, smtp_sink: SmtpSink) -> None:
+    api.client.patch("/landlord", json={"fullName": f"--{ALTERNATIVE_BOUNDARY}--"})
+
+    send_and_run_jobs(api, create_receipt(api))
+
+    assert "\n--=_alternative--\n" in smtp_sink.emails[0].get_body()
 
 
 def test_encoded_word_in_a_name_adds_no_header(api: RentApi, smtp_sink: SmtpSink) -> None:
