@@ -11,7 +11,13 @@ from quitus.mail.mailer import MailSession, MailTransportError
 from quitus.sends.blockers import find_document_blocker
 from quitus.sends.bounce_address import build_envelope_sender
 from quitus.sends.message import DocumentEmail, build_document_message
-from quitus.sends.outcomes import MAX_ATTEMPTS, Attempt, fail_send, record_attempt
+from quitus.sends.outcomes import (
+    MAX_ATTEMPTS,
+    Attempt,
+    fail_send,
+    record_attempt,
+    record_skipped_tenants,
+)
 from quitus.sends.recipients import list_usable_emails
 from quitus.sends.records import SendRecords, load_send_records, lock_send
 from quitus.sends.service import cancel_send
@@ -57,10 +63,12 @@ def prepare_email(records: SendRecords, rendered_pdf: bytes) -> DocumentEmail | 
     if is_paused or find_document_blocker(document, period) is not None:
         cancel_send(send)
         return None
-    to_emails = list_usable_emails(load_tenants(document.landlord_id, document.tenant_ids))
+    tenants = load_tenants(document.landlord_id, document.tenant_ids)
+    to_emails = list_usable_emails(tenants)
     if not to_emails:
         fail_send(send, document, "No tenant has a usable email address")
         return None
+    record_skipped_tenants(send, document, tenants)
     addresses = dict.fromkeys([*to_emails, landlord.email])
     return DocumentEmail(
         send_id=send.id,

@@ -10,6 +10,7 @@ from quitus.mail.messages import build_message_id
 from quitus.notifications.service import notify_about_document
 from quitus.sends.models import SendLog, SendState
 from quitus.tenants.loading import load_tenants
+from quitus.tenants.models import Tenant
 
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=10), timedelta(hours=1))
 MAX_ATTEMPTS = len(RETRY_DELAYS) + 1
@@ -72,6 +73,13 @@ def record_late_bounce(send: SendLog, document: Document, email: str, status: st
         send.last_error = clean_error(status)
         if send.state == "sent":
             send.state = "bounced"
+
+
+def record_skipped_tenants(send: SendLog, document: Document, tenants: list[Tenant]) -> None:
+    """Count an address that another send flagged as a bounce, unless `send` already reached it."""
+    for tenant in tenants:
+        if tenant.email and tenant.email_suspect and tenant.email not in send.accepted_emails:
+            record_bounce(send, document, tenant.email)
 
 
 def fail_send(send: SendLog, document: Document, error: str) -> None:

@@ -15,6 +15,7 @@ from tests.sending.support import (
     send_and_run_jobs,
 )
 from tests.smtp_sink import SmtpSink
+from tests.support import FrozenClock
 
 BOUNCING_EMAILS = pytest.mark.parametrize(
     "email", ["refuse@example.com", "bounce@example.com"], ids=["immediate", "late"]
@@ -43,6 +44,17 @@ def test_only_the_tenant_who_bounced_is_flagged(
     assert (send["state"], send["bouncedEmails"]) == ("bounced", [email])
     assert list_suspect_emails(api) == [email]
     assert "lea@example.com" in smtp_sink.emails[0].recipients
+
+
+def test_send_that_skips_a_flagged_tenant_is_bounced(api: RentApi, clock: FrozenClock) -> None:
+    receipt = create_receipt(api, "lea@example.com", "refuse@example.com")
+    post_send(api, receipt)
+    clock.advance(seconds=1)
+
+    second_send = send_and_run_jobs(api, receipt, resend=True)
+
+    assert second_send["state"] == "bounced"
+    assert second_send["bouncedEmails"] == ["refuse@example.com"]
 
 
 @BOUNCING_EMAILS
