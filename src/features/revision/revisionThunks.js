@@ -1,8 +1,10 @@
 import { getTermOn } from '../../domain/leaseTerms';
 import { addYearsToDate, calculateRevisedRent } from '../../domain/rentRevision';
 import { buildRevisionSnapshot } from '../../domain/snapshots/letters';
+import { enqueueOperations } from '../../sync';
 import { selectSnapshotParties } from '../documents';
-import { selectLease } from '../leases/leaseSelectors';
+import { buildVoidOperation } from '../documents/voiding';
+import { selectLease, selectLeaseSubject } from '../leases/leaseSelectors';
 import { buildLeaseUpdateOperation } from '../leases/leaseThunks';
 import { enqueueLetter } from '../letters/issuing';
 
@@ -37,3 +39,29 @@ export function applyRevision({ replacedOperationId, ...request }) {
     replacedOperationId,
   });
 }
+
+/** Returns the lease fields that undoing the revision of `letter` changes. */
+export function buildUndoChanges({ snapshot: { previousRentCents, effectiveDate, revisionDate } }) {
+  return { rentCents: previousRentCents, effectiveDate, revisionDate };
+}
+
+/** Restores the previous rent and voids `letter`, as one group. */
+export const revertRevision =
+  ({ letter, voidDocumentIds }) =>
+  (dispatch, getState, { adapters: { clock } }) =>
+    dispatch(
+      enqueueOperations((state) => {
+        const { leaseId } = letter;
+        const now = clock.now();
+        const update = { leaseId, changes: buildUndoChanges(letter), voidDocumentIds, now };
+        const operations = [
+          buildLeaseUpdateOperation(state, update),
+          buildVoidOperation(state, letter.id, now),
+        ];
+        return {
+          subject: selectLeaseSubject(state, selectLease(state, leaseId)),
+          // Both requests follow the revision, and the void follows the update even once merged.
+          operations: operations.map((operation) => ({ ...operation, inputIds: [leaseId] })),
+        };
+      }),
+    );

@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux';
 import { showErrorSnackbar, useConfirm } from '../../components';
 import { addYearsToDate } from '../../domain/rentRevision';
 import { useFormatters } from '../../hooks/useFormatters';
-import { voidDocument } from '../documents';
-import { useLeaseUpdate } from '../leases/useLeaseUpdate';
+import { useCorrectionApproval, useLeaseUpdate } from '../leases/useLeaseUpdate';
+import { buildUndoChanges, revertRevision } from './revisionThunks';
 
 /** Returns the confirmed actions on a lease's revision. Each resolves to whether it was saved. */
 export function useRevisionActions(leaseId) {
@@ -14,6 +14,7 @@ export function useRevisionActions(leaseId) {
   const confirm = useConfirm();
   const { formatCents, formatDate } = useFormatters();
   const saveLeaseChanges = useLeaseUpdate(leaseId);
+  const approveCorrections = useCorrectionApproval(leaseId);
 
   async function confirmAndRun(actionName, values, runAction) {
     const isConfirmed = await confirm({
@@ -45,12 +46,12 @@ export function useRevisionActions(leaseId) {
   }
 
   function undoRevision(letter) {
-    const { previousRentCents, effectiveDate, revisionDate } = letter.snapshot;
-    return confirmAndRun('undo', { amount: formatCents(previousRentCents) }, async () => {
-      const changes = { rentCents: previousRentCents, effectiveDate, revisionDate };
-      const isSaved = await saveLeaseChanges(changes);
-      if (isSaved) await dispatch(voidDocument(letter.id));
-      return isSaved;
+    const amount = formatCents(letter.snapshot.previousRentCents);
+    return confirmAndRun('undo', { amount }, async () => {
+      const voidDocumentIds = await approveCorrections(buildUndoChanges(letter));
+      if (!voidDocumentIds) return false;
+      await dispatch(revertRevision({ letter, voidDocumentIds }));
+      return true;
     });
   }
 

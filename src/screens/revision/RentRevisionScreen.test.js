@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildRental, buildSubscription } from '../../../test/factories';
+import { buildDocument, buildRental, buildSubscription } from '../../../test/factories';
 import { fillField, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { selectOperations } from '../../sync';
@@ -74,6 +74,34 @@ test('queues nothing after the trial', async () => {
   await pressButton('Apply and create the letter');
 
   expect(selectOperations(store.getState())).toEqual([]);
+});
+
+test('undoing a revision queues the rent and the void as one group', async () => {
+  const { lease, records } = buildRevisableRental({ lease: { revisionDate: '2028-05-01' } });
+  const letter = buildDocument(lease, {
+    kind: 'rentRevision',
+    snapshot: {
+      tenantNames: ['Léa Fontaine'],
+      previousRentCents: 79_000,
+      effectiveDate: '2027-05-01',
+      revisionDate: '2027-05-01',
+    },
+  });
+  const { store } = await renderApp({
+    records: { ...records, documents: [letter] },
+    route: ['LeaseDetail', { leaseId: lease.id }],
+  });
+
+  await pressButton('Manage');
+  await pressButton(/Undo the last revision/);
+  await pressButton('Undo the revision');
+
+  await waitFor(() => expect(selectOperations(store.getState())).not.toEqual([]));
+  const [{ groupId }] = selectOperations(store.getState());
+  expect(selectOperations(store.getState())).toMatchObject([
+    { url: `/leases/${lease.id}`, body: { rentCents: 79_000 }, groupId },
+    { url: `/documents/${letter.id}/void`, groupId },
+  ]);
 });
 
 test('Home shows no revision more than a month ahead', async () => {
