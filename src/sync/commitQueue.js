@@ -13,7 +13,7 @@ export const commitQueue = (transform) => (dispatch, getState) => {
     }
     const update = transform(getState());
     if (!update) return false;
-    await account.queueStorage.save(update.operations);
+    await account.queueStorage.save({ ...getState().sync, ...update });
     dispatch(queueChanged(update));
     return true;
   });

@@ -22,21 +22,39 @@ function dependsOn(operation, prerequisite) {
   );
 }
 
-/** Returns the operations that match `isRoot`, and every later one that depends on them. */
-export function findWithDependants(operations, isRoot) {
+/** Whether the earlier `writer` changes a record that the result of `operation` is computed from. */
+function readsChangeOf({ body, inputIds = [] }, writer) {
+  return writer.changes.some(({ id }) => id === body?.rentPeriodId || inputIds.includes(id));
+}
+
+function waitsFor(operation, earlier) {
+  return dependsOn(operation, earlier) || readsChangeOf(operation, earlier);
+}
+
+function findWithRelated(operations, isRoot, isRelated) {
   const found = [];
   for (const operation of operations) {
     if (operation.state === 'confirmed') continue;
-    if (isRoot(operation) || found.some((earlier) => dependsOn(operation, earlier))) {
+    if (isRoot(operation) || found.some((earlier) => isRelated(operation, earlier))) {
       found.push(operation);
     }
   }
   return found;
 }
 
-/** Returns the next operation to send, passing over rejected ones and their dependants. */
+/** Returns the operations that match `isRoot`, and every later one that is invalid without them. */
+export function findWithDependants(operations, isRoot) {
+  return findWithRelated(operations, isRoot, dependsOn);
+}
+
+/** Returns the operations that match `isRoot`, and every later one that must not precede them. */
+export function findWithBlocked(operations, isRoot) {
+  return findWithRelated(operations, isRoot, waitsFor);
+}
+
+/** Returns the next operation to send, skipping rejected ones and those that they block. */
 export function findNextOperation(operations) {
-  const blocked = findWithDependants(operations, ({ state }) => state === 'rejected');
+  const blocked = findWithBlocked(operations, ({ state }) => state === 'rejected');
   return operations.find(
     (operation) => operation.state !== 'confirmed' && !blocked.includes(operation),
   );

@@ -16,10 +16,13 @@ export {
   buildUpdateOperation,
   buildUploadOperation,
   getChangedFields,
+  getSendUrl,
+  isRecovered,
   removeRecord,
   upsertRecord,
 } from './operations';
 export {
+  acknowledgeLostOperations,
   cancelGroup,
   discardOperation,
   enqueueOperations,
@@ -58,9 +61,4 @@ export {
 export { writeOrThrow } from './StorageError';
 export { getAccountKeyPrefix, parseStoredJson } from './storageKeys';
 export { refreshToday, requestSync, synchronize } from './syncLoop';
-export {
-  lostOperationsAcknowledged,
-  networkChanged,
-  syncErrorCleared,
-  syncReducer,
-} from './syncSlice';
+export { networkChanged, syncErrorCleared, syncReducer } from './syncSlice';

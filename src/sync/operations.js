@@ -14,10 +14,16 @@
  * @property {object} [body]
  * @property {string} [fileUrl] The local file to upload.
  * @property {string} [mergeKey]
+ * @property {string[]} [inputIds] The records that the server reads to perform the request, besides
+ *   `body.rentPeriodId`. The operation is never sent before an earlier change of one of them.
  * @property {Change[]} changes
  * @property {'queued' | 'attempted' | 'confirmed' | 'rejected'} state
  * @property {{code: string, fields: object}} [rejection]
+ * @property {number} [serverErrorCount] The 500 replies received since the last rejection.
  */
+
+export const QUEUE_RECOVERED = 'queue_recovered';
+const FAILING_ERROR_COUNT = 5;
 
 function getCollectionUrl(collection) {
   return collection === 'rentPeriods' ? '/rent-periods' : `/${collection}`;
@@ -25,6 +31,10 @@ function getCollectionUrl(collection) {
 
 function getRecordUrl(collection, id) {
   return collection === 'landlords' ? '/landlord' : `${getCollectionUrl(collection)}/${id}`;
+}
+
+export function getSendUrl(documentId) {
+  return `/documents/${documentId}/send`;
 }
 
 export function upsertRecord(collection, fields) {
@@ -78,6 +88,16 @@ export function getChangedFields(record, values) {
 /** Returns the URL of the record that `operation` creates, or else the URL that it calls. */
 export function getTargetUrl({ method, url, body }) {
   return method === 'POST' && body?.id ? `${url}/${body.id}` : url;
+}
+
+/** Whether `operation` was flagged for review by the phone, so the server may have applied it. */
+export function isRecovered({ rejection }) {
+  return rejection?.code === QUEUE_RECOVERED;
+}
+
+/** Whether the server has replied 500 to `operation` so often that the landlord may discard it. */
+export function isFailing({ state, serverErrorCount }) {
+  return state === 'attempted' && serverErrorCount >= FAILING_ERROR_COUNT;
 }
 
 /** Returns the id that the reply to `operation` is expected to carry, if it has one. */

@@ -62,7 +62,7 @@ export const pullChanges =
       const update = hasChanged ? { ...copy } : {};
       if (operations.some(({ state }) => state === 'confirmed')) {
         update.operations = operations.filter(({ state }) => state !== 'confirmed');
-        await account.queueStorage.save(update.operations);
+        await account.queueStorage.save({ ...getState().sync, ...update });
       }
       dispatch(pullApplied(update));
     });

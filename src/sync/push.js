@@ -74,7 +74,13 @@ const recordRejection = (operation, { code, fields }) =>
     operations: updateOperation(sync.operations, operation.id, {
       state: 'rejected',
       rejection: { code, fields },
+      serverErrorCount: undefined,
     }),
+  }));
+
+const recordServerError = ({ id, serverErrorCount = 0 }) =>
+  commitQueue(({ sync }) => ({
+    operations: updateOperation(sync.operations, id, { serverErrorCount: serverErrorCount + 1 }),
   }));
 
 /** Rejects at the first operation that must be tried again later. */
@@ -85,6 +91,8 @@ export const pushOperations = () => async (dispatch) => {
       const reply = await dispatch(sendRequest(operation));
       await dispatch(recordConfirmation(operation, reply));
     } catch (error) {
+      // Any other 5xx is an outage, which says nothing about this operation.
+      if (error.status === 500) await dispatch(recordServerError(operation));
       if (!isRejection(error)) throw error;
       await dispatch(recordRejection(operation, error));
     }

@@ -1,6 +1,6 @@
 /** Pure transitions of the operation queue. */
-import { findWithDependants } from './dependencies';
-import { getExpectedReplyId, getTargetUrl, replaceId } from './operations';
+import { findWithBlocked, findWithDependants } from './dependencies';
+import { getExpectedReplyId, getSendUrl, getTargetUrl, isRecovered, replaceId } from './operations';
 
 function excludeOperations(operations, excluded) {
   return operations.filter((operation) => !excluded.includes(operation));
@@ -20,10 +20,22 @@ function mergeChanges(changes) {
   return [...changesById.values()];
 }
 
+function mergeIds(earlierIds, laterIds) {
+  return earlierIds && laterIds
+    ? [...new Set([...earlierIds, ...laterIds])]
+    : (earlierIds ?? laterIds);
+}
+
 function mergeRequests(earlier, later) {
   return {
-    // The server has seen neither request, so it still holds the earlier base version.
-    body: { ...earlier.body, ...later.body, baseVersion: earlier.body.baseVersion },
+    body: {
+      ...earlier.body,
+      ...later.body,
+      // The server has applied neither request, so it still holds the earlier base version.
+      baseVersion: earlier.body.baseVersion,
+      voidDocumentIds: mergeIds(earlier.body.voidDocumentIds, later.body.voidDocumentIds),
+    },
+    inputIds: mergeIds(earlier.inputIds, later.inputIds),
     changes: mergeChanges([...earlier.changes, ...later.changes]),
   };
 }
@@ -33,14 +45,16 @@ function canCorrect(operation, earlier) {
     operation.method === 'PATCH' &&
     earlier.method !== 'DELETE' &&
     operation.url === getTargetUrl(earlier) &&
+    // A restore must follow the queued archive that it reverses.
+    operation.body.archived === undefined &&
     // Lease changes with different effective dates are separate facts.
     operation.body.effectiveDate === earlier.body.effectiveDate
   );
 }
 
-/** Folds `correction` into `rejected`, and moves it and its dependants to the end of the queue. */
+/** Folds `correction` into `rejected`, and moves it and what it blocks to the end of the queue. */
 function appendCorrection(operations, rejected, correction) {
-  const blocked = findWithDependants(operations, (operation) => operation === rejected);
+  const blocked = findWithBlocked(operations, (operation) => operation === rejected);
   const edits = blocked.slice(1).filter((operation) => canCorrect(operation, rejected));
   const corrected = [...edits, correction].reduce(
     (merged, edit) => ({ ...merged, ...mergeRequests(merged, edit) }),
@@ -53,14 +67,28 @@ function appendCorrection(operations, rejected, correction) {
   ];
 }
 
-export function appendOperation(operations, operation) {
+/** Whether `operation` deletes the record of `rejected`, on which no other subject depends. */
+function canSupersede(operations, operation, rejected) {
+  // An archive is a DELETE too, but removes no record.
+  const isRemoval = operation.changes.some(({ fields }) => fields === null);
+  return (
+    operation.method === 'DELETE' &&
+    operation.url === getTargetUrl(rejected) &&
+    isRemoval &&
+    findWithDependants(operations, ({ id }) => id === rejected.id).every(
+      ({ subject }) => subject.id === rejected.subject.id,
+    )
+  );
+}
+
+function mergeOrAppend(operations, operation) {
   const rejectedOperations = operations.filter(({ state }) => state === 'rejected');
 
   const corrected = rejectedOperations.find((rejected) => canCorrect(operation, rejected));
   if (corrected) return appendCorrection(operations, corrected, operation);
 
-  const superseded = rejectedOperations.find(
-    (rejected) => operation.method === 'DELETE' && operation.url === getTargetUrl(rejected),
+  const superseded = rejectedOperations.find((rejected) =>
+    canSupersede(operations, operation, rejected),
   );
   if (superseded) {
     const remaining = removeWithDependants(operations, superseded.id);
@@ -83,6 +111,35 @@ export function appendOperation(operations, operation) {
     ];
   }
   return [...operations, operation];
+}
+
+/**
+ * Removes the sends of the documents that `operation` voids: the server could email one before it
+ * receives the void. An attempted send goes too, since the void cancels it if the server has it.
+ */
+function removeVoidedSends(operations, operation) {
+  const sendUrls = operation.changes
+    .filter(({ collection, fields }) => collection === 'documents' && fields?.voidedAt)
+    .map(({ id }) => getSendUrl(id));
+  return operations.filter(({ url, state }) => state === 'confirmed' || !sendUrls.includes(url));
+}
+
+/** Returns the queue with each rejected operation that matches `isMatch` ready to be sent again. */
+export function requeueOperations(operations, isMatch) {
+  return operations.map((operation) => {
+    if (operation.state !== 'rejected' || !isMatch(operation)) return operation;
+    const state = isRecovered(operation) ? 'attempted' : 'queued';
+    return { ...operation, state, rejection: undefined };
+  });
+}
+
+export function appendOperation(operations, operation) {
+  // The server may hold a reply under a recovered operation's key, and would ignore a merged edit.
+  const requeued = requeueOperations(
+    operations,
+    (earlier) => isRecovered(earlier) && operation.url === getTargetUrl(earlier),
+  );
+  return mergeOrAppend(removeVoidedSends(requeued, operation), operation);
 }
 
 export function updateOperation(operations, operationId, fields) {

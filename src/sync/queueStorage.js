@@ -3,6 +3,7 @@
  * lists the current keys. Writing the index is the commit, so a crash leaves the old or the new
  * queue whole without needing a multi-key transaction, which iOS does not have.
  */
+import { QUEUE_RECOVERED } from './operations';
 import { writeOrThrow } from './StorageError';
 import {
   getAccountKeyPrefix,
@@ -32,8 +33,8 @@ export function createQueueStorage(storage, landlordId) {
 
   /** Without an index the order is unknown, so the landlord reviews each operation before it is sent. */
   function flagForReview(operation) {
-    if (operation.state === 'confirmed') return operation;
-    return { ...operation, state: 'rejected', rejection: { code: 'queue_recovered', fields: {} } };
+    if (['confirmed', 'rejected'].includes(operation.state)) return operation;
+    return { ...operation, state: 'rejected', rejection: { code: QUEUE_RECOVERED, fields: {} } };
   }
 
   async function load() {
@@ -60,11 +61,11 @@ export function createQueueStorage(storage, landlordId) {
     ];
     return {
       operations: isIndexCorrupt ? operations.map(flagForReview) : operations,
-      hasLostOperations: entries.length < keys.length,
+      hasLostOperations: Boolean(index?.hasLostOperations) || entries.length < keys.length,
     };
   }
 
-  async function save(operations) {
+  async function save({ operations, hasLostOperations }) {
     const nextKeys = new Map(
       operations.map((operation) => [
         operation,
@@ -74,7 +75,11 @@ export function createQueueStorage(storage, landlordId) {
     const newEntries = [...nextKeys]
       .filter(([operation]) => !keysByOperation.has(operation))
       .map(([operation, key]) => [key, JSON.stringify(operation)]);
-    const index = { formatVersion: STORAGE_FORMAT_VERSION, keys: [...nextKeys.values()] };
+    const index = {
+      formatVersion: STORAGE_FORMAT_VERSION,
+      keys: [...nextKeys.values()],
+      hasLostOperations,
+    };
 
     await writeOrThrow(indexKey, async () => {
       if (newEntries.length > 0) await storage.multiSet(newEntries);

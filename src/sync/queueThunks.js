@@ -1,6 +1,11 @@
 import { commitQueue } from './commitQueue';
-import { replaceId } from './operations';
-import { appendOperation, removeUnsentGroup, removeWithDependants } from './queue';
+import { isFailing, replaceId } from './operations';
+import {
+  appendOperation,
+  removeUnsentGroup,
+  removeWithDependants,
+  requeueOperations,
+} from './queue';
 import { selectRecord } from './recordSelectors';
 import { getAccountRuntime } from './runtime';
 import { requestSync } from './syncLoop';
@@ -96,16 +101,10 @@ export const cancelGroup = (groupId) => async (dispatch) => {
 };
 
 const requeueRejected = (isMatch) => async (dispatch) => {
-  const shouldRequeue = (operation) => operation.state === 'rejected' && isMatch(operation);
   const isRequeued = await dispatch(
-    commitQueue(({ sync }) => {
-      if (!sync.operations.some(shouldRequeue)) return null;
-      const operations = sync.operations.map((operation) =>
-        shouldRequeue(operation)
-          ? { ...operation, state: 'queued', rejection: undefined }
-          : operation,
-      );
-      return { operations };
+    commitQueue(({ sync: { operations } }) => {
+      const hasMatch = operations.some((each) => each.state === 'rejected' && isMatch(each));
+      return hasMatch ? { operations: requeueOperations(operations, isMatch) } : null;
     }),
   );
   if (isRequeued) dispatch(requestSync());
@@ -116,13 +115,17 @@ export const retryOperation = (operationId) => requeueRejected(({ id }) => id ==
 export const retryRejectedOperations = (code) =>
   requeueRejected(({ rejection }) => rejection.code === code);
 
-/** Drops a rejected operation and the operations that wait on it. */
+/** Drops a rejected or failing operation and its dependants. Those that it only blocked are sent. */
 export const discardOperation = (operationId) => async (dispatch) => {
   await dispatch(
-    commitQueue((state) => {
-      const nextState = omitRejectedOperation(state, operationId);
-      return nextState === state ? null : { operations: nextState.sync.operations };
+    commitQueue(({ sync: { operations } }) => {
+      const operation = operations.find(({ id }) => id === operationId);
+      const canDiscard = operation && (operation.state === 'rejected' || isFailing(operation));
+      return canDiscard ? { operations: removeWithDependants(operations, operationId) } : null;
     }),
   );
   dispatch(requestSync());
 };
+
+export const acknowledgeLostOperations = () =>
+  commitQueue(({ sync }) => ({ operations: sync.operations, hasLostOperations: false }));

@@ -11,6 +11,7 @@ import {
   selectRecordRejection,
   selectRecordSyncState,
   synchronize,
+  upsertRecord,
 } from '.';
 
 const tenant = buildTenant({ email: 'lea@example' });
@@ -66,8 +67,40 @@ test('discarding removes the operation and its dependants', async () => {
   expect(phone.select(selectRecord, 'leases', 'lease-1')).toBeUndefined();
 });
 
-test('deleting a record whose create was rejected leaves nothing to send', async () => {
-  await phone.dispatch(queueAction(tenant.id, [buildDeleteOperation('tenants', tenant.id)]));
+describe('deleting a record whose create was rejected', () => {
+  const queueDelete = (id) => queueAction(id, [buildDeleteOperation('tenants', id)]);
 
-  expect(phone.select(selectPendingItems)).toEqual([]);
+  test('leaves nothing to send', async () => {
+    phone.api.scriptReply('POST /tenants', buildErrorReply(422, 'validation_failed'));
+    await phone.dispatch(queueCreate('tenants', { id: 'tenant-2' }));
+    await phone.dispatch(synchronize());
+
+    await phone.dispatch(queueDelete('tenant-2'));
+
+    expect(phone.select(selectRecordSyncState, 'tenant-2')).toBe('synced');
+  });
+
+  test('keeps the other records that depend on it', async () => {
+    await phone.dispatch(queueDelete(tenant.id));
+
+    expect(phone.select(selectRecordSyncState, 'lease-1')).toBe('pending');
+  });
+});
+
+describe('archiving a record whose create was rejected', () => {
+  beforeEach(() => {
+    const changes = [upsertRecord('tenants', { id: tenant.id, archived: true })];
+    const operation = { ...buildDeleteOperation('tenants', tenant.id), changes };
+    return phone.dispatch(queueAction(tenant.id, [operation]));
+  });
+
+  test('keeps its dependants', () => {
+    expect(phone.select(selectRecordSyncState, 'lease-1')).toBe('pending');
+  });
+
+  test('can be undone', async () => {
+    await phone.dispatch(queueUpdate('tenants', tenant.id, { archived: false }));
+
+    expect(phone.select(selectRecord, 'tenants', tenant.id).archived).toBe(false);
+  });
 });

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isFailing } from './operations';
+
 export const selectLandlordId = (state) => state.sync.landlordId;
 export const selectOperations = (state) => state.sync.operations;
 export const selectToday = (state) => state.sync.today;
@@ -23,7 +25,7 @@ const selectUnconfirmedOperations = createSelector([selectOperations], (operatio
 
 /**
  * Groups the unconfirmed operations by the record that the user acted on.
- * @returns {{subject: object, operations: object[], rejectedOperation?: object}[]}
+ * @returns {{subject: object, operations: object[], rejectedOperation?: object, failingOperation?: object}[]}
  */
 export const selectPendingItems = createSelector([selectUnconfirmedOperations], (operations) => {
   const itemsBySubjectId = new Map();
@@ -34,6 +36,7 @@ export const selectPendingItems = createSelector([selectUnconfirmedOperations], 
     const item = itemsBySubjectId.get(subject.id) ?? { subject, operations: [] };
     item.operations.push(operation);
     if (operation.state === 'rejected') item.rejectedOperation ??= operation;
+    if (isFailing(operation)) item.failingOperation = operation;
     itemsBySubjectId.set(subject.id, item);
   }
   return [...itemsBySubjectId.values()];

@@ -1,7 +1,12 @@
+import { buildErrorReply, LOST_REPLY } from '../../test/createScriptedApi';
 import { buildTenant } from '../../test/factories';
-import { queueCreate } from '../../test/queueActions';
+import { queueAction, queueCreate, queueUpdate } from '../../test/queueActions';
 import { startPhone } from '../../test/startPhone';
 import {
+  acknowledgeLostOperations,
+  buildDeleteOperation,
+  cancelGroup,
+  retryOperation,
   selectHasLostOperations,
   selectRecordRejection,
   selectRecords,
@@ -77,6 +82,77 @@ test('a corrupt queue index keeps the operations for review', async () => {
   await phone.restart();
 
   expect(phone.select(selectRecordRejection, lea.id).rejection.code).toBe('queue_recovered');
+});
+
+test('a corrupt queue index keeps the reason of a rejected operation', async () => {
+  phone.api.scriptReply('POST /tenants', buildErrorReply(422, 'validation_failed'));
+  await phone.dispatch(queueCreate('tenants', lea));
+  await phone.dispatch(synchronize());
+  corruptValue(/:queue$/);
+
+  await phone.restart();
+
+  expect(phone.select(selectRecordRejection, lea.id).rejection.code).toBe('validation_failed');
+});
+
+describe('a recovered create, which the server may have applied', () => {
+  let groupId;
+  beforeEach(async () => {
+    phone.api.scriptReply('POST /tenants', LOST_REPLY);
+    groupId = await phone.dispatch(queueCreate('tenants', lea));
+    await phone.dispatch(synchronize());
+    corruptValue(/:queue$/);
+    await phone.restart();
+  });
+
+  test('is repeated unchanged before an edit of its record', async () => {
+    await phone.dispatch(queueUpdate('tenants', lea.id, { firstName: 'Zoé' }));
+
+    await phone.dispatch(synchronize());
+
+    expect(phone.api.getWrites().slice(1)).toMatchObject([
+      { route: 'POST /tenants', body: lea },
+      { route: `PATCH /tenants/${lea.id}`, body: { firstName: 'Zoé' } },
+    ]);
+  });
+
+  test('is followed by the DELETE of its record', async () => {
+    await phone.dispatch(queueAction(lea.id, [buildDeleteOperation('tenants', lea.id)]));
+
+    await phone.dispatch(synchronize());
+
+    expect(phone.api.getWrites().at(-1).route).toBe(`DELETE /tenants/${lea.id}`);
+  });
+
+  test('cannot be cancelled after Retry', async () => {
+    await phone.dispatch(retryOperation(groupId));
+
+    expect(await phone.dispatch(cancelGroup(groupId))).toBe(false);
+  });
+});
+
+describe('the report of a corrupt operation', () => {
+  beforeEach(async () => {
+    await phone.dispatch(queueCreate('tenants', lea));
+    corruptValue(/:queue:/);
+    await phone.restart();
+  });
+
+  test('survives a save and a restart', async () => {
+    await phone.dispatch(queueCreate('tenants', hugo));
+
+    await phone.restart();
+
+    expect(phone.select(selectHasLostOperations)).toBe(true);
+  });
+
+  test('does not return once acknowledged', async () => {
+    await phone.dispatch(acknowledgeLostOperations());
+
+    await phone.restart();
+
+    expect(phone.select(selectHasLostOperations)).toBe(false);
+  });
 });
 
 test('a corrupt operation is reported and the others are kept', async () => {

@@ -26,13 +26,23 @@ export const refreshToday =
     if (today !== selectToday(getState())) dispatch(todayChanged(today));
   };
 
+const pushAndPull = () => async (dispatch) => {
+  try {
+    await dispatch(pushOperations());
+  } catch (error) {
+    // The fault can be specific to one write, which must not stop the pulls.
+    if (error.status >= 500) await dispatch(pullChanges());
+    throw error;
+  }
+  await dispatch(pullChanges());
+};
+
 const runSyncLoop = (account) => async (dispatch) => {
   clearTimeout(account.retryTimer);
   try {
     while (account.isSyncRequested) {
       account.isSyncRequested = false;
-      await dispatch(pushOperations());
-      await dispatch(pullChanges());
+      await dispatch(pushAndPull());
     }
     account.failureCount = 0;
   } catch (error) {

@@ -9,7 +9,6 @@ export const syncErrorCleared = createAction('sync/syncErrorCleared');
 export const networkChanged = createAction('sync/networkChanged');
 export const todayChanged = createAction('sync/todayChanged');
 export const uploadProgressed = createAction('sync/uploadProgressed');
-export const lostOperationsAcknowledged = createAction('sync/lostOperationsAcknowledged');
 
 const ACCOUNT_STATE = {
   landlordId: null,
@@ -51,8 +50,6 @@ export function syncReducer(state = INITIAL_SYNC_STATE, { type, payload } = {}) 
       return { ...state, today: payload };
     case uploadProgressed.type:
       return { ...state, upload: payload };
-    case lostOperationsAcknowledged.type:
-      return { ...state, hasLostOperations: false };
     default:
       return state;
   }

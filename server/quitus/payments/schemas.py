@@ -52,5 +52,7 @@ class PaymentPatch(PatchSchema):
     method: PaymentMethod = build_omittable_field()
     payer_name: OptionalName = build_omittable_field()
     reissued_document_id: UUID | None = Field(
-        default=None, description="The id of the document that replaces the voided ones."
+        default=None,
+        description="The id of the document that replaces the voided ones. It is unused when no "
+        "field changes or a live receipt exists; POST /documents with it returns the document.",
     )

@@ -13,9 +13,10 @@ import {
   selectRentPeriod,
 } from '../leases/periodSelectors';
 import { selectTenants } from '../tenants/selectors';
+import { selectDocumentInputIds } from './inputIds';
 import { buildDocumentSubject } from './kinds';
 import { selectDocument, selectLiveReceipt } from './selectors';
-import { buildVoidOperation, cancelUnsentSends } from './voiding';
+import { buildVoidOperation } from './voiding';
 
 /** Selects the records that `buildPartiesSnapshot` takes. */
 export function selectSnapshotParties(state, leaseId, tenantIds) {
@@ -74,7 +75,10 @@ export function buildIssueOperation(state, options) {
     paymentIds,
     snapshot,
   });
-  return buildCreateOperation('documents', body, document);
+  return {
+    ...buildCreateOperation('documents', body, document),
+    inputIds: selectDocumentInputIds(state, document),
+  };
 }
 
 /** Queues the issue after the operations of `buildPrerequisites(state)`; null queues nothing. */
@@ -121,7 +125,6 @@ export const reissueDocument =
   async (dispatch, getState, { adapters: { clock } }) => {
     const document = selectDocument(getState(), documentId);
     if (document.voidedAt) return dispatch(issueRentDocument(document));
-    await dispatch(cancelUnsentSends(document.id));
     return dispatch(
       enqueueIssue(document, (state) => [buildVoidOperation(state, document.id, clock.now())]),
     );

@@ -1,11 +1,14 @@
-import { enqueueOperations, releaseGroup, selectOperations, upsertRecord } from '../../sync';
+import {
+  enqueueOperations,
+  getSendUrl,
+  releaseGroup,
+  selectLandlordId,
+  selectOperations,
+  upsertRecord,
+} from '../../sync';
 import { selectTenants } from '../tenants/selectors';
 import { buildDocumentSubject } from './kinds';
 import { selectDocument, selectLatestSendLog } from './selectors';
-
-export function getSendUrl(documentId) {
-  return `/documents/${documentId}/send`;
-}
 
 function buildSendOperation(state, document, { id, resend, now }) {
   const sendLog = {
@@ -24,6 +27,7 @@ function buildSendOperation(state, document, { id, resend, now }) {
     method: 'POST',
     url: getSendUrl(document.id),
     body: { id, resend },
+    inputIds: [selectLandlordId(state), ...document.tenantIds],
     changes: [upsertRecord('sendLogs', sendLog)],
   };
 }
@@ -35,7 +39,7 @@ function selectIssuingSubject(state, document) {
   return selectOperations(state).find(isIssuing)?.subject;
 }
 
-/** Queues an email of the document, unless one is on its way or, without resend, has left. */
+/** Queues an email of the document, unless one is queued or, without `resend`, was requested. */
 export const sendDocument =
   ({ documentId, groupId, resend = false }) =>
   async (dispatch, getState, { adapters: { clock, crypto } }) => {

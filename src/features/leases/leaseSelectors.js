@@ -12,6 +12,7 @@ import { getTermOn } from '../../domain/leaseTerms';
 import { summarizeTenantNames } from '../../domain/tenants';
 import { joinDetails } from '../../domain/text';
 import {
+  isRecovered,
   selectOperations,
   selectRecord,
   selectRecordsBy,
@@ -76,9 +77,10 @@ export function selectDefaultEffectiveDate(state, lease) {
     : selectCurrentTerm(state, lease.id)?.effectiveDate;
 }
 
+/** Selects a rejected operation that the queue would merge an edit into. */
 function selectRejectedOperation(state, isMatch) {
   return selectOperations(state).find(
-    (operation) => operation.state === 'rejected' && isMatch(operation),
+    (operation) => operation.state === 'rejected' && !isRecovered(operation) && isMatch(operation),
   );
 }
 

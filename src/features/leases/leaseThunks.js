@@ -63,12 +63,8 @@ function buildUpdateBody(state, leaseId, changes, voidDocumentIds) {
     const { effectiveDate, ...createFields } = changes;
     return createFields;
   }
-  const rejectedBody = selectRejectedUpdate(state, leaseId)?.body;
-  return {
-    effectiveDate: rejectedBody?.effectiveDate,
-    ...changes,
-    voidDocumentIds: [...(rejectedBody?.voidDocumentIds ?? []), ...voidDocumentIds],
-  };
+  const effectiveDate = selectRejectedUpdate(state, leaseId)?.body.effectiveDate;
+  return { effectiveDate, ...changes, voidDocumentIds };
 }
 
 /** Builds `PATCH /leases/{id}` with the record changes that the server will make. */

@@ -71,6 +71,10 @@ export function planLeaseUpdate(state, leaseId, changes) {
     ...periodChanges,
   ]);
 
+  // An unnumbered document waits for the rejected update, so only a further change invalidates it.
+  const isInvalidated = ({ number, rentPeriodId }) =>
+    number !== null || periodChanges.some(({ id }) => id === rentPeriodId);
+
   return {
     recordChanges: [
       upsertRecord('leases', { id: leaseId, ...getChangedFields(lease, updatedLease) }),
@@ -79,6 +83,6 @@ export function planLeaseUpdate(state, leaseId, changes) {
     correctedPeriods,
     documentsToVoid: correctedPeriods
       .flatMap(({ id }) => selectPeriodDocuments(state, id))
-      .filter((document) => !document.voidedAt),
+      .filter((document) => !document.voidedAt && isInvalidated(document)),
   };
 }

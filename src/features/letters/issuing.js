@@ -1,5 +1,6 @@
 import { enqueueOperations, upsertRecord } from '../../sync';
 import { buildLocalDocument } from '../documents';
+import { selectDocumentInputIds } from '../documents/inputIds';
 import { buildDocumentSubject } from '../documents/kinds';
 
 function buildLetterAction(state, request, { id, now }) {
@@ -9,6 +10,7 @@ function buildLetterAction(state, request, { id, now }) {
     method: 'POST',
     url,
     body: { ...body, id },
+    inputIds: selectDocumentInputIds(state, document),
     changes: [upsertRecord('documents', document), ...changes],
   };
   return {

@@ -14,6 +14,7 @@ export const saveAdjustments =
         const totalCents = rentCents + chargesCents + sumCents(adjustments, 'amountCents');
         const operation = {
           ...buildUpdateOperation('rentPeriods', id, { adjustments, voidDocumentIds }),
+          inputIds: [id],
           changes: [
             upsertRecord('rentPeriods', { id, adjustments, totalCents }),
             ...buildVoidChanges(state, voidDocumentIds, clock.now()),

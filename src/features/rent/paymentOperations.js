@@ -15,11 +15,9 @@ function buildPaymentVoidChanges(state, payment, now) {
 /** Records the payment `body` on `period`, then issues its receipt when `receiptId` is given. */
 export function buildPaymentOperations(state, { period, body, receiptId, now }) {
   const localFields = { createdAt: now.toISOString() };
-  const operations = [
-    ...buildEnsurePeriodOperations(state, period),
-    buildCreateOperation('payments', body, localFields),
-  ];
-  if (!receiptId) return operations;
+  const periodOperations = buildEnsurePeriodOperations(state, period);
+  const paymentOperation = buildCreateOperation('payments', body, localFields);
+  if (!receiptId) return [...periodOperations, paymentOperation];
 
   const receiptOperation = buildIssueOperation(state, {
     id: receiptId,
@@ -29,7 +27,9 @@ export function buildPaymentOperations(state, { period, body, receiptId, now }) 
     now,
     extraPayments: [{ ...body, ...localFields }],
   });
-  return [...operations, receiptOperation];
+  // With auto-send, the server issues and emails the receipt when it records the payment.
+  const { inputIds } = receiptOperation;
+  return [...periodOperations, { ...paymentOperation, inputIds }, receiptOperation];
 }
 
 export function buildPaymentDeletion(state, { payment, now }) {
@@ -46,12 +46,12 @@ export function buildPaymentCorrection(state, { payment, changedFields, reissued
     buildUpdateOperation('payments', payment.id, changedFields),
     voidChanges,
   );
-  if (voidChanges.length === 0 || !selectCanIssueDocuments(state, now)) return operation;
+  if (voidChanges.length === 0 || !selectCanIssueDocuments(state, now)) return [operation];
 
   const period = selectRentPeriod(state, payment.rentPeriodId);
   const correctedPayment = { ...payment, ...changedFields };
   const paidCents = period.paidCents - payment.amountCents + correctedPayment.amountCents;
-  const { changes } = buildIssueOperation(state, {
+  const issueOperation = buildIssueOperation(state, {
     id: reissuedDocumentId,
     kind: paidCents >= period.totalCents ? 'receipt' : 'acknowledgment',
     rentPeriodId: period.id,
@@ -59,5 +59,8 @@ export function buildPaymentCorrection(state, { payment, changedFields, reissued
     extraPayments: [correctedPayment],
     excludedPaymentIds: [payment.id],
   });
-  return addChanges({ ...operation, body: { ...changedFields, reissuedDocumentId } }, changes);
+  const body = { ...changedFields, reissuedDocumentId };
+  // The PATCH issues the document, unless another phone has made the same correction or holds the
+  // live receipt. The POST replies with the document in every case, which resolves its id.
+  return [{ ...operation, body, inputIds: issueOperation.inputIds }, issueOperation];
 }

@@ -2,6 +2,7 @@ import {
   cancelGroup,
   enqueueOperations,
   getChangedFields,
+  selectOperations,
   selectRecord,
   selectToday,
 } from '../../sync';
@@ -98,14 +99,14 @@ export const addPayment =
     return payments.map(({ receiptId }) => receiptId).filter(Boolean);
   };
 
-/** Queues `buildOperation(state, payment)`, unless the payment was deleted or the result is null. */
-const changePayment = (paymentId, buildOperation) =>
+/** Queues `buildOperations(state, payment)`, unless the payment was deleted or the result is null. */
+const changePayment = (paymentId, buildOperations) =>
   enqueueOperations((state) => {
     const payment = selectRecord(state, 'payments', paymentId);
-    const operation = payment && buildOperation(state, payment);
-    if (!operation) return null;
+    const operations = payment && buildOperations(state, payment);
+    if (!operations) return null;
     const period = selectRentPeriod(state, payment.rentPeriodId);
-    return { subject: selectPeriodSubject(state, period), operations: [operation] };
+    return { subject: selectPeriodSubject(state, period), operations };
   });
 
 /** Resolves to the reissued document, or to undefined when the correction reissues none. */
@@ -124,14 +125,31 @@ export const correctPayment =
     return selectRecord(getState(), 'documents', reissuedDocumentId);
   };
 
+/** Selects the queued group that records only `paymentId`, if the server would email its receipt. */
+function selectAutoSendingGroupId(state, paymentId) {
+  const creations = selectOperations(state).filter(({ url }) => url === '/payments');
+  const creation = creations.find(({ body }) => body.id === paymentId);
+  if (!creation) return null;
+  const isSplit = creations.some(
+    (other) => other !== creation && other.groupId === creation.groupId,
+  );
+  const period = selectRentPeriod(state, creation.body.rentPeriodId);
+  return !isSplit && selectIsReceiptAutomatic(state, period) ? creation.groupId : null;
+}
+
+/** Resolves to false when the payment does not exist. */
 export const deletePayment =
   (paymentId) =>
-  (dispatch, getState, { adapters: { clock } }) =>
-    dispatch(
-      changePayment(paymentId, (state, payment) =>
-        buildPaymentDeletion(state, { payment, now: clock.now() }),
-      ),
-    );
+  async (dispatch, getState, { adapters: { clock } }) => {
+    // The automatic email could be sent between the payment's POST and its DELETE.
+    const groupId = selectAutoSendingGroupId(getState(), paymentId);
+    if (groupId && (await dispatch(cancelGroup(groupId)))) return true;
+
+    const buildOperations = (state, payment) => [
+      buildPaymentDeletion(state, { payment, now: clock.now() }),
+    ];
+    return Boolean(await dispatch(changePayment(paymentId, buildOperations)));
+  };
 
 /**
  * Reverses `settlePeriod`. A receipt that reached the server keeps its number and is voided.
@@ -141,5 +159,5 @@ export const undoSettlement =
   ({ groupId, paymentId }) =>
   async (dispatch) => {
     const isCancelled = await dispatch(cancelGroup(groupId));
-    return isCancelled || Boolean(await dispatch(deletePayment(paymentId)));
+    return isCancelled || dispatch(deletePayment(paymentId));
   };

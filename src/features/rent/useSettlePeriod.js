@@ -9,7 +9,7 @@ import { settlePeriod, UNDO_DURATION_MS, undoSettlement } from './paymentThunks'
 import { selectWillSendReceipt } from './selectors';
 import { buildSendAction } from './sendAction';
 
-/** Returns `settle(period)`: pays the balance, issues the receipt, then offers Undo and Send. */
+/** Returns `markPeriodPaid(period)`: pays the balance, issues the receipt, offers Undo and Send. */
 export function useSettlePeriod() {
   const { t } = useTranslation('rent');
   const dispatch = useDispatch();
@@ -45,7 +45,7 @@ export function useSettlePeriod() {
     });
   }
 
-  return async function settle(period) {
+  return async function markPeriodPaid(period) {
     if (!(await ensureCanIssue())) return;
     try {
       const settlement = await dispatch(settlePeriod(period.id));

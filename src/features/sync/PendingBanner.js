@@ -5,7 +5,7 @@ import { Pressable } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Icon, Text } from '../../components';
-import { selectPendingCount, selectRejectedCount, selectSyncBlocker } from './selectors';
+import { selectFlaggedCount, selectPendingCount, selectSyncBlocker } from './selectors';
 
 /** Longer than the Undo hold, so that a swipe on a good connection never shows the banner. */
 const SLOW_SYNC_DELAY_MS = 10_000;
@@ -36,12 +36,12 @@ function useIsSyncSlow(hasPendingItems) {
 function useBannerContent() {
   const { t } = useTranslation('sync');
   const pendingCount = useSelector(selectPendingCount);
-  const rejectedCount = useSelector(selectRejectedCount);
+  const flaggedCount = useSelector(selectFlaggedCount);
   const blocker = useSelector(selectSyncBlocker);
   const isSyncSlow = useIsSyncSlow(pendingCount > 0);
 
-  if (rejectedCount > 0) {
-    const title = t('banner.rejected', { count: rejectedCount });
+  if (flaggedCount > 0) {
+    const title = t('banner.rejected', { count: flaggedCount });
     return { tone: 'late', icon: 'alert-circle-outline', title };
   }
   const icon = BLOCKER_ICONS[blocker] ?? 'cloud-upload-outline';
@@ -52,7 +52,7 @@ function useBannerContent() {
   return blocker && { tone: 'partial', icon, title: t(`blockers.${blocker}.title`) };
 }
 
-/** Says what has not reached the server and why. Renders nothing while all is well. */
+/** Shows the count of flagged or delayed items, or the sync blocker. Otherwise renders nothing. */
 export function PendingBanner() {
   const navigation = useNavigation();
   const content = useBannerContent();

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Notice } from '../../components';
-import { lostOperationsAcknowledged, synchronize } from '../../sync';
+import { Notice, showErrorSnackbar } from '../../components';
+import { acknowledgeLostOperations, synchronize } from '../../sync';
 import { BLOCKER_ICONS } from './PendingBanner';
 import { selectSyncBlocker } from './selectors';
 
@@ -18,7 +18,10 @@ export function SyncBlockerNotice() {
   const retryAction = { label: t('common:actions.retry'), onPress: () => dispatch(synchronize()) };
   const actionsByBlocker = {
     lostOperations: [
-      { label: t('acknowledge'), onPress: () => dispatch(lostOperationsAcknowledged()) },
+      {
+        label: t('acknowledge'),
+        onPress: () => dispatch(acknowledgeLostOperations()).catch(showErrorSnackbar),
+      },
     ],
     sessionExpired: [
       { label: t('signInAgain'), onPress: () => navigation.navigate('EmailSignIn') },

@@ -6,19 +6,26 @@ import {
   selectSyncErrorCode,
 } from '../../sync';
 
-export function selectRejectedCount(state) {
-  return selectPendingItems(state).filter((item) => item.rejectedOperation).length;
+/** Whether the pending `item` needs a decision from the landlord. */
+export function isFlagged(item) {
+  return Boolean(item.rejectedOperation || item.failingOperation);
+}
+
+export function selectFlaggedCount(state) {
+  return selectPendingItems(state).filter(isFlagged).length;
 }
 
 export function selectPendingCount(state) {
-  return selectPendingItems(state).length - selectRejectedCount(state);
+  return selectPendingItems(state).length - selectFlaggedCount(state);
 }
 
-/** Returns the most pressing reason why the phone is not in step with the server, or null. */
+/** Returns the highest-priority reason why the phone cannot sync, or null. */
 export function selectSyncBlocker(state) {
   if (selectHasLostOperations(state)) return 'lostOperations';
   if (selectSyncErrorCode(state) === 'storage_failed') return 'storageFull';
   if (!selectIsOnline(state)) return 'offline';
   if (selectIsSessionExpired(state)) return 'sessionExpired';
-  return selectSyncErrorCode(state) ? 'unreachable' : null;
+  // A failing operation explains the error on its own card.
+  const hasFailingOperation = selectPendingItems(state).some((item) => item.failingOperation);
+  return selectSyncErrorCode(state) && !hasFailingOperation ? 'unreachable' : null;
 }

@@ -12,15 +12,15 @@ import { AmountsCard } from '../../features/rent/detail/AmountsCard';
 import { PaymentList } from '../../features/rent/detail/PaymentList';
 import { PeriodDocuments } from '../../features/rent/detail/PeriodDocuments';
 import { PeriodFooter } from '../../features/rent/detail/PeriodFooter';
+import { PeriodRejectionNotice } from '../../features/rent/detail/PeriodRejectionNotice';
 import { useSettlePeriod } from '../../features/rent/useSettlePeriod';
-import { RejectedNotice } from '../../features/sync/RejectedNotice';
 import { useFormatters } from '../../hooks/useFormatters';
 
 export function RentPeriodDetailScreen({ navigation, route }) {
   const { rentPeriodId } = route.params;
   const { t } = useTranslation('rent');
   const { formatCents, formatMonthTitle } = useFormatters();
-  const settle = useSettlePeriod();
+  const markPeriodPaid = useSettlePeriod();
   const period = useSelector((state) => selectRentPeriod(state, rentPeriodId));
   const [openSheet, setOpenSheet] = useState(null);
   if (!period) return <MissingRecordScreen title={t('detail.rent')} />;
@@ -53,7 +53,7 @@ export function RentPeriodDetailScreen({ navigation, route }) {
       }
     >
       <AmountsCard period={period} />
-      <RejectedNotice recordId={period.id} />
+      <PeriodRejectionNotice period={period} />
       {period.status === 'late' && <OverdueReminderCard period={period} />}
       {period.excessCents > 0 && (
         <Notice
@@ -64,7 +64,7 @@ export function RentPeriodDetailScreen({ navigation, route }) {
         />
       )}
       <AdjustmentList period={period} onAdd={openAdjustmentSheet} />
-      <PaymentList period={period} onMarkPaid={() => settle(period)} />
+      <PaymentList period={period} onMarkPaid={() => markPeriodPaid(period)} />
       <PeriodDocuments period={period} />
       {openSheet === 'payment' && (
         <AddPaymentSheet rentPeriodId={rentPeriodId} onClosed={closeSheet} />

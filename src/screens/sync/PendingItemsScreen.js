@@ -5,17 +5,18 @@ import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState, ListScreen } from '../../components';
 import { SyncBlockerNotice } from '../../features/sync/SyncBlockerNotice';
 import { PendingItemCard } from '../../features/sync/PendingItemCard';
+import { isFlagged } from '../../features/sync/selectors';
 import { selectPendingItems, synchronize } from '../../sync';
 
-const selectItemsRejectedFirst = createSelector([selectPendingItems], (items) => [
-  ...items.filter((item) => item.rejectedOperation),
-  ...items.filter((item) => !item.rejectedOperation),
+const selectItemsFlaggedFirst = createSelector([selectPendingItems], (items) => [
+  ...items.filter(isFlagged),
+  ...items.filter((item) => !isFlagged(item)),
 ]);
 
 export function PendingItemsScreen() {
   const { t } = useTranslation('sync');
   const dispatch = useDispatch();
-  const items = useSelector(selectItemsRejectedFirst);
+  const items = useSelector(selectItemsFlaggedFirst);
 
   return (
     <ListScreen

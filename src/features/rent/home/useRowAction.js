@@ -10,7 +10,7 @@ import { useSettlePeriod } from '../useSettlePeriod';
 export function useRowAction(period, receiptState) {
   const { t } = useTranslation('rent');
   const store = useStore();
-  const settle = useSettlePeriod();
+  const markPeriodPaid = useSettlePeriod();
   const issueDocument = useIssueDocument();
   const sendDocument = useSendDocument();
 
@@ -19,7 +19,7 @@ export function useRowAction(period, receiptState) {
       label: t('actions.markPaid'),
       icon: 'check-circle',
       className: 'bg-success-strong',
-      run: () => settle(period),
+      run: () => markPeriodPaid(period),
     };
   }
   if (receiptState === 'missing' && period.totalCents > 0) {
