@@ -2,6 +2,7 @@ import { createStore } from '../src/app/store';
 import { restoreSession, startSession } from '../src/features/session';
 import {
   closeAccount,
+  discardOperation,
   networkChanged,
   releaseAllGroups,
   selectIsSessionExpired,
@@ -11,6 +12,7 @@ import {
 import { createTestAdapters } from '../test/createTestAdapters';
 import { createCrashingStorage } from './crashingStorage';
 import { createFaultyNetwork } from './faultyNetwork';
+import { findOrderViolation } from './requestOrder';
 
 /** The app's real store and sync code, on storage that can crash and a network that can fail. */
 export class SimulatedPhone {
@@ -21,6 +23,7 @@ export class SimulatedPhone {
   /** The last status that the server gave each operation, by id. */
   serverStatuses = new Map();
   serverErrors = [];
+  orderViolations = [];
 
   constructor({ apiUrl, session, clock }) {
     this.session = session;
@@ -28,7 +31,10 @@ export class SimulatedPhone {
   }
 
   recordServerReply({ method, url, headers }, { status, data }) {
-    this.serverStatuses.set(headers.get('Idempotency-Key'), status);
+    const operationId = headers.get('Idempotency-Key');
+    const violation = findOrderViolation(this.select(selectOperations), operationId);
+    if (violation) this.orderViolations.push(violation);
+    this.serverStatuses.set(operationId, status);
     if (status >= 500) this.serverErrors.push(`${method} ${url}: ${data}`);
   }
 
@@ -88,6 +94,16 @@ export class SimulatedPhone {
     this.store.dispatch(releaseAllGroups());
     await this.store.dispatch(synchronize());
     await this.restartIfCrashed();
+  }
+
+  /** A discard releases the operations that it blocked, which the server can reject in turn. */
+  async discardRejectedOperations() {
+    const findRejected = () =>
+      this.select(selectOperations).find(({ state }) => state === 'rejected');
+    while (findRejected()) {
+      await this.perform(discardOperation(findRejected().id));
+      await this.synchronize();
+    }
   }
 
   removeFaults() {

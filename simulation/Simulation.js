@@ -1,4 +1,4 @@
-import { discardOperation, refreshToday, selectOperations } from '../src/sync';
+import { refreshToday } from '../src/sync';
 import {
   COLLECTIONS,
   expectEveryActionAppliedOrListed,
@@ -41,11 +41,13 @@ export class Simulation {
     this.phones.forEach((phone) => phone.store.dispatch(refreshToday()));
   }
 
-  /** Removes the faults, lets the phones and the workers finish, and returns the server's state. */
-  async settle() {
+  /** Removes the faults, empties both queues, and returns the server's state. */
+  async drainQueues() {
     for (const phone of this.phones) {
       phone.removeFaults();
       await phone.synchronize();
+      expectEveryActionAppliedOrListed(phone);
+      await phone.discardRejectedOperations();
     }
     const emails = await this.landlord.getSentEmails();
     const records = {};
@@ -63,9 +65,7 @@ export class Simulation {
 
     for (const phone of this.phones) {
       expect(phone.serverErrors).toEqual([]);
-      expectEveryActionAppliedOrListed(phone);
-      for (const { id } of phone.select(selectOperations))
-        await phone.perform(discardOperation(id));
+      expect(phone.orderViolations).toEqual([]);
       await phone.synchronize();
       await phone.restart();
       expectPhoneToMatchServer(phone, records);

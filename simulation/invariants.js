@@ -1,4 +1,4 @@
-import { selectPendingItems, selectRecords } from '../src/sync';
+import { selectOperations, selectPendingItems, selectRecords } from '../src/sync';
 import { findNextOperation } from '../src/sync/dependencies';
 
 export const COLLECTIONS = [
@@ -65,7 +65,7 @@ export function expectEveryActionAppliedOrListed(phone) {
   });
   expect(missing).toEqual([]);
   // What is still listed is rejected, or waits on a rejected operation.
-  expect(findNextOperation(listed)).toBeUndefined();
+  expect(findNextOperation(phone.select(selectOperations))).toBeUndefined();
 }
 
 export function expectPhoneToMatchServer(phone, serverRecords) {

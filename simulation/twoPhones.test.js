@@ -1,5 +1,7 @@
 import { DevServer } from '../e2e/support/DevServer';
+import { sendDocument } from '../src/features/documents/sending';
 import { selectRentPeriods } from '../src/features/leases/periodSelectors';
+import { correctPayment, settlePeriod } from '../src/features/rent/paymentThunks';
 import { CRASH_POINTS } from './crashingStorage';
 import { NETWORK_FAULTS } from './faultyNetwork';
 import { createRandom } from './random';
@@ -53,7 +55,24 @@ test.each(seeds)('nothing is lost or duplicated under the faults of seed %i', as
 
   for (let step = 0; step < STEP_COUNT; step += 1) await runRandomStep(random);
 
-  await simulation.expectInvariants(await simulation.settle());
+  await simulation.expectInvariants(await simulation.drainQueues());
+});
+
+test('the second phone to make a correction emails the receipt that the first reissued', async () => {
+  await simulation.start([{}]);
+  const [firstPhone, secondPhone] = simulation.phones;
+  const [period] = firstPhone.select(selectRentPeriods);
+  const { paymentId } = await firstPhone.perform(settlePeriod(period.id));
+  await simulation.drainQueues();
+
+  await firstPhone.perform(correctPayment(paymentId, { method: 'cash' }));
+  const receipt = await secondPhone.perform(correctPayment(paymentId, { method: 'cash' }));
+  await secondPhone.perform(sendDocument({ documentId: receipt.id }));
+
+  const { emails } = await simulation.drainQueues();
+  expect(emails).toMatchObject([
+    { attachments: [{ filename: expect.stringContaining('Q-2027-0002') }] },
+  ]);
 });
 
 test.each(CRASH_POINTS)(
@@ -70,7 +89,7 @@ test.each(CRASH_POINTS)(
       await phone.synchronize();
 
       hasCrashed = writeCount > crashIndex;
-      const result = await simulation.settle();
+      const result = await simulation.drainQueues();
       expect(result.records.documents).toHaveLength(result.records.payments.length);
       await simulation.expectInvariants(result);
     }

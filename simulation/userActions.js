@@ -5,6 +5,7 @@ import { voidDocument } from '../src/features/documents/voiding';
 import { updateLease } from '../src/features/leases/leaseThunks';
 import { selectRentPeriods } from '../src/features/leases/periodSelectors';
 import { planLeaseUpdate } from '../src/features/leases/updatePlan';
+import { saveAdjustments } from '../src/features/rent/adjustmentThunks';
 import {
   addPayment,
   correctPayment,
@@ -12,10 +13,12 @@ import {
   settlePeriod,
   undoSettlement,
 } from '../src/features/rent/paymentThunks';
+import { selectLiveDocuments } from '../src/features/rent/selectors';
 import { saveTenant } from '../src/features/tenants/tenantThunks';
 import { retryOperation, selectOperations, selectRecords, selectToday } from '../src/sync';
 
 const RENT_INCREASE_CENTS = 1_500;
+const ADJUSTMENTS = [{ label: 'Waste tax', amountCents: 5_000 }];
 
 // Sorted, since ids are random and a seed must make the same choices on each run.
 const sortByCreation = (records) =>
@@ -63,6 +66,11 @@ function raiseRent(phone, lease) {
   return phone.perform(updateLease({ leaseId: lease.id, changes, voidDocumentIds }));
 }
 
+function adjustPeriod(phone, period) {
+  const voidDocumentIds = phone.select(selectLiveDocuments, period.id).map(({ id }) => id);
+  return phone.perform(saveAdjustments({ period, adjustments: ADJUSTMENTS, voidDocumentIds }));
+}
+
 const issueDocument = (kind) => (phone, period) =>
   phone.perform(issueRentDocument({ kind, rentPeriodId: period.id }));
 
@@ -72,6 +80,7 @@ const ACTIONS = [
   [listUnpaidPeriods, swipeAndSend],
   [listUnpaidPeriods, swipeAndUndo],
   [listUnpaidPeriods, payPart],
+  [(phone) => listPeriods(phone, (period) => period.adjustments.length === 0), adjustPeriod],
   [listUnpaidPeriods, issueDocument('notice')],
   [(phone) => listPeriods(phone, (period) => period.balanceCents === 0), issueDocument('receipt')],
   [listRecords('payments'), (phone, { id }) => phone.perform(deletePayment(id))],
