@@ -72,8 +72,17 @@ export function applyTermChange(terms, change) {
   return removeRepeatedTerms(updatedTerms, TERM_FIELDS);
 }
 
-/** Makes the term in force on startDate the first term, starting on that date. */
+/** Whether the rent, the charges or the tenants change on or before date. */
+export function hasTermChangeBy(terms, date) {
+  return terms.length > 1 && terms[1].effectiveDate <= date;
+}
+
+/**
+ * Starts the first term on startDate, unless that would put it on or after the second. No term is
+ * ever dropped, so moving the start back restores the history.
+ */
 export function moveTermsStart(terms, startDate) {
-  const firstTerm = { ...getTermOn({ terms }, startDate), effectiveDate: startDate };
-  return [firstTerm, ...terms.slice(1).filter((term) => term.effectiveDate > startDate)];
+  if (hasTermChangeBy(terms, startDate)) return terms;
+  const [firstTerm, ...laterTerms] = terms;
+  return [{ ...firstTerm, effectiveDate: startDate }, ...laterTerms];
 }

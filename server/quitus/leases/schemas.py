@@ -88,7 +88,8 @@ class LeaseCreate(Schema):
     auto_send_notice: Flag = False
     auto_send_receipt: Flag = False
     created_on: CalendarDate | None = Field(
-        default=None, description="The day on which the lease was entered. Defaults to today."
+        default=None,
+        description="The day on which the lease was entered. Today if omitted or after tomorrow.",
     )
     revision_date: CalendarDate | None = None
     revision_quarter: Quarter | None = None

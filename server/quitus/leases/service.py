@@ -1,5 +1,5 @@
 from collections.abc import Mapping, Sequence
-from datetime import date
+from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -31,6 +31,8 @@ from quitus.tenants.loading import load_tenants
 
 PERIOD_DEFINING_FIELDS = {"start_date", "end_date", "due_day", *TERM_FIELDS}
 NON_COLUMN_FIELDS = {"effective_date", "void_document_ids", *TERM_FIELDS}
+# A phone in another time zone can be a day ahead of the landlord's date.
+MAX_PHONE_DATE_OFFSET = timedelta(days=1)
 HAS_DOCUMENTS = select(
     exists().where(Document.lease_id == bindparam("lease_id"))
     | exists().where(Inspection.lease_id == bindparam("lease_id"))
@@ -122,8 +124,9 @@ def link_parties(landlord: Landlord, lease: Lease, tenant_ids: list[UUID]) -> No
 
 
 def resolve_created_on(landlord: Landlord, created_on: date | None) -> date:
+    """Replace a future `created_on`: it comes from a wrong clock, and would delay the periods."""
     today = landlord.get_today()
-    if created_on is None:
+    if created_on is None or created_on > today + MAX_PHONE_DATE_OFFSET:
         return today
     oldest_month = add_months(get_month(today), -MAX_EARLIER_MONTH_COUNT)
     if get_month(created_on) < oldest_month:

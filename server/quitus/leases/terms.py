@@ -59,9 +59,14 @@ def apply_term_change(
 
 
 def move_terms_start(terms: Sequence[LeaseTerm], start_date: date) -> list[LeaseTerm]:
-    """Make the term in force on `start_date` the first term, starting on that date."""
-    first_term = _derive_term(get_term_on(terms, start_date), start_date, {})
-    return [first_term, *(term for term in terms[1:] if term.effective_date > start_date)]
+    """Start the first term on `start_date`, unless that would put it on or after the second.
+
+    No term is ever dropped, so moving the start back restores the history.
+    """
+    first_term, *later_terms = terms
+    if later_terms and later_terms[0].effective_date <= start_date:
+        return list(terms)
+    return [_derive_term(first_term, start_date, {}), *later_terms]
 
 
 def _derive_term(base: LeaseTerm, effective_date: date, changes: Mapping[str, object]) -> LeaseTerm:

@@ -59,6 +59,30 @@ def test_lease_entered_offline_last_month_keeps_that_month(api: RentApi) -> None
     assert api.list_months(lease) == ["2027-03", "2027-04"]
 
 
+def test_lease_from_a_clock_a_year_ahead_is_entered_today(api: RentApi) -> None:
+    lease = api.create_lease(createdOn="2028-04-02")
+
+    assert (lease["createdOn"], api.list_months(lease)) == ("2027-04-02", ["2027-04"])
+
+
+def test_payment_queued_by_a_clock_a_year_ahead_is_recorded(api: RentApi) -> None:
+    period = api.ensure_period(api.create_lease(createdOn="2028-04-02"), "2028-04")
+
+    api.create_payment(period, paidOn="2028-04-02", settlesBalance=True)
+
+    assert api.reload_period(period)["status"] == "paid"
+
+
+def test_lease_from_a_time_zone_already_in_may_owes_no_april(
+    api: RentApi, clock: FrozenClock
+) -> None:
+    clock.set_now("2027-04-30T20:00+02:00")
+
+    lease = api.create_lease(createdOn="2027-05-01")
+
+    assert api.list_months(lease) == ["2027-05"]
+
+
 def test_repeated_create_returns_the_lease(api: RentApi) -> None:
     lease = api.create_lease()
 
