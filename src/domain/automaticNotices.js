@@ -9,6 +9,7 @@ import {
 import { getDueDate, getNoticeDate, isMonthInLease } from './rentPeriods';
 
 const SEND_TIME = '09:00';
+const BILLED_FIELDS = ['periodStart', 'periodEnd', 'rentCents', 'chargesCents', 'totalCents'];
 
 /** Returns the date of the next 09:00 after the instant now. */
 export function getNextSendDate(now) {
@@ -31,4 +32,12 @@ export function getNextNotice(lease, skippedMonths, nextSendDate) {
     month = addMonthsToMonth(month, 1);
   }
   return null;
+}
+
+/** Whether notice has the present tenants, dates and amounts of period. */
+export function matchesPeriod(notice, period) {
+  return (
+    notice.tenantIds.join() === period.tenantIds.join() &&
+    BILLED_FIELDS.every((field) => notice.snapshot.period[field] === period[field])
+  );
 }

@@ -1,4 +1,5 @@
-import { getNextNotice, getNextSendDate } from './automaticNotices';
+import matchCases from '../../contract/notice-matches.json';
+import { getNextNotice, getNextSendDate, matchesPeriod } from './automaticNotices';
 
 const LEASE = {
   startDate: '2027-01-01',
@@ -44,4 +45,8 @@ describe('getNextNotice', () => {
   test('returns null after the last due date', () => {
     expect(getNextNotice({ ...LEASE, endDate: '2027-04-30' }, NO_MONTHS, '2027-04-11')).toBeNull();
   });
+});
+
+test.each(matchCases)('matchesPeriod: $name', ({ notice, period, expected }) => {
+  expect(matchesPeriod(notice, period)).toBe(expected);
 });

@@ -2,8 +2,7 @@
 import { getLater } from './dates';
 import { getFirstMonth, getLeaseStatus } from './leases';
 import { applyTermChange, moveTermsStart } from './leaseTerms';
-import { sumCents } from './money';
-import { buildRentPeriodRecord } from './rentPeriods';
+import { buildRentPeriodRecord, calculateTotalCents } from './rentPeriods';
 
 /** The period fields that a document prints, and whose change makes that document wrong. */
 const BILLED_FIELDS = ['periodStart', 'periodEnd', 'rentCents', 'chargesCents', 'tenantIds'];
@@ -40,7 +39,7 @@ export function reconcilePeriod(period, lease, hasHistory) {
     ...rebuilt,
     dueDate: hasHistory ? getLater(period.dueDate, rebuilt.periodStart) : rebuilt.dueDate,
     adjustments: period.adjustments,
-    totalCents: rebuilt.totalCents + sumCents(period.adjustments, 'amountCents'),
+    totalCents: calculateTotalCents(rebuilt, period.adjustments),
   };
 }
 

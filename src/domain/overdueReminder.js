@@ -1,7 +1,8 @@
-/** Lists the late periods that every tenant of period owes: a newcomer owes no earlier month. */
+import { isOwedBy } from './rentPeriods';
+
+/** Lists the late periods that the tenants of period owe. */
 export function listReminderPeriods(period, leasePeriods) {
   return leasePeriods.filter(
-    (other) =>
-      other.status === 'late' && period.tenantIds.every((id) => other.tenantIds.includes(id)),
+    (other) => other.status === 'late' && isOwedBy(other, period.tenantIds),
   );
 }

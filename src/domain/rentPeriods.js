@@ -115,6 +115,21 @@ export function getLastOnTimeDate({ dueDate, graceEndDate }) {
   return getLater(dueDate, graceEndDate ?? dueDate);
 }
 
+/** Adds the rent, the charges and the adjustments. Unlike totalCents, it can be negative. */
+export function sumLineCents({ rentCents, chargesCents, adjustments }) {
+  return rentCents + chargesCents + sumCents(adjustments, 'amountCents');
+}
+
+/** A reduction above the rent and charges leaves nothing to pay, and nothing to refund. */
+export function calculateTotalCents(period, adjustments) {
+  return Math.max(sumLineCents({ ...period, adjustments }), 0);
+}
+
+/** Whether every one of tenantIds owes period: a new tenant owes no earlier one. */
+export function isOwedBy(period, tenantIds) {
+  return tenantIds.every((tenantId) => period.tenantIds.includes(tenantId));
+}
+
 /** Returns "paid", "late", "partial" or "due". Late wins over partial. */
 export function getRentPeriodStatus(period, today) {
   if (period.paidCents >= period.totalCents) return 'paid';

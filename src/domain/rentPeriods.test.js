@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import debtorCases from '../../contract/rent-period-debtors.json';
 import statusCases from '../../contract/rent-period-status.json';
 import termCases from '../../contract/rent-period-terms.json';
 import periodCases from '../../contract/rent-periods.json';
@@ -11,6 +12,7 @@ import {
   countOccupiedDays,
   getRentPeriodId,
   getRentPeriodStatus,
+  isOwedBy,
 } from './rentPeriods';
 
 const PROPERTY_OPTIONS = { seed: 2027 };
@@ -99,4 +101,8 @@ describe('applyPayments', () => {
       excessCents: 5000,
     });
   });
+});
+
+test.each(debtorCases)('isOwedBy: $name', ({ periodTenantIds, tenantIds, expected }) => {
+  expect(isOwedBy({ tenantIds: periodTenantIds }, tenantIds)).toBe(expected);
 });

@@ -30,15 +30,14 @@ def void_payment_documents(landlord: Landlord, payment: Payment) -> list[Documen
 
 def void_period_documents(
     landlord: Landlord, period_ids: Collection[UUID], approved_ids: Collection[UUID]
-) -> None:
-    """Void the live documents of `period_ids`; refuse if one is not in `approved_ids`."""
+) -> list[Document]:
+    """Void and return the live documents of `period_ids`, which must all be in `approved_ids`."""
     documents = list_live_documents(landlord, period_ids)
     unapproved_numbers = [item.number for item in documents if item.id not in approved_ids]
     if unapproved_numbers:
         message = f"voidDocumentIds must include {', '.join(unapproved_numbers)}"
         raise ConflictError("documents_affected", message)
-    for document in documents:
-        void_document(document)
+    return [void_document(document) for document in documents]
 
 
 def list_live_documents(landlord: Landlord, period_ids: Collection[UUID]) -> list[Document]:

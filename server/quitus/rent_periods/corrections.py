@@ -49,9 +49,10 @@ def recompute_lease_periods(
 
 
 def update_adjustments(landlord: Landlord, period: RentPeriod, patch: RentPeriodPatch) -> None:
-    total_cents = period.calculate_total_cents(patch.adjustments)
-    if total_cents < 0:
-        message = f"adjustments would make totalCents {total_cents}"
+    sum_cents = period.sum_line_cents(patch.adjustments)
+    # An earlier lease change may have left a negative sum, which an edit need not clear.
+    if sum_cents < min(period.sum_line_cents(period.adjustments), 0):
+        message = f"adjustments would make totalCents {sum_cents}"
         raise InvalidFieldError("adjustments", "total_negative", message)
     changes = {"adjustments": patch.adjustments}
     apply_period_changes(landlord, {period: changes}, patch.void_document_ids)
@@ -78,12 +79,16 @@ def apply_period_changes(
         for period, changes in changes_by_period.items()
         if any(getattr(period, name) != changes[name] for name in DOCUMENTED_FIELDS & set(changes))
     ]
-    void_period_documents(landlord, contradicted_period_ids, void_document_ids)
+    voided_documents = void_period_documents(landlord, contradicted_period_ids, void_document_ids)
+    receipted_period_ids = {
+        document.rent_period_id for document in voided_documents if document.kind == "receipt"
+    }
     for period, changes in changes_by_period.items():
         was_paid = period.is_paid
         update_record(period, changes)
-        period.total_cents = period.calculate_total_cents(period.adjustments)
-        if not was_paid:
+        # A reduction above the rent stays whole, so it applies again if the lease is extended.
+        period.total_cents = max(period.sum_line_cents(period.adjustments), 0)
+        if not was_paid or period.id in receipted_period_ids:
             send_automatic_receipt(landlord, period)
 
 

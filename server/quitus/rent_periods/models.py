@@ -66,6 +66,7 @@ class RentPeriod(SyncedRecord):
         """Whether every one of `tenant_ids` owes this period: a new tenant owes no earlier one."""
         return set(tenant_ids) <= set(self.tenant_ids)
 
-    def calculate_total_cents(self, adjustments: Iterable[Adjustment]) -> int:
+    def sum_line_cents(self, adjustments: Iterable[Adjustment]) -> int:
+        """Add the rent, the charges and `adjustments`. Unlike `total_cents`, it can be negative."""
         adjustment_cents = sum(adjustment.amount_cents for adjustment in adjustments)
         return self.rent_cents + self.charges_cents + adjustment_cents

@@ -4,7 +4,7 @@ from datetime import date
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import exists, select
+from sqlalchemy import and_, exists, select
 
 from quitus.database import db
 from quitus.documents.eligibility import find_profile_blocker
@@ -16,6 +16,7 @@ from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
 from quitus.notifications.service import notify_once_about_period
 from quitus.properties.models import Property
+from quitus.records import list_records
 from quitus.rent_periods.debts import load_debts
 from quitus.rent_periods.models import RentPeriod
 from quitus.schedules.times import NOTICE_TIME, get_instant
@@ -24,6 +25,11 @@ from quitus.sends.models import SendLog
 from quitus.sends.service import build_send
 from quitus.subscriptions.service import has_active_subscription
 from quitus.tenants.loading import load_tenants
+
+IS_SENT_NOTICE = and_(
+    Document.kind == "notice",
+    exists().where(SendLog.document_id == Document.id, SendLog.state != "cancelled"),
+)
 
 
 @dataclass(frozen=True)
@@ -80,11 +86,8 @@ def queue_notices(landlord: Landlord, due_notices: Sequence[DueNotice]) -> None:
 
 def list_due_notices(landlord: Landlord, notice_day: date) -> list[DueNotice]:
     notice_instant = get_instant(notice_day, NOTICE_TIME, ZoneInfo(landlord.time_zone))
-    has_sent_notice = exists().where(
-        Document.rent_period_id == RentPeriod.id,
-        Document.kind == "notice",
-        SendLog.document_id == Document.id,
-        SendLog.state != "cancelled",
+    has_live_sent_notice = exists().where(
+        Document.rent_period_id == RentPeriod.id, IS_SENT_NOTICE, Document.voided_at.is_(None)
     )
     statement = (
         select(RentPeriod, Lease, Property)
@@ -95,14 +98,44 @@ def list_due_notices(landlord: Landlord, notice_day: date) -> list[DueNotice]:
             RentPeriod.due_date >= landlord.get_today(),
             ~RentPeriod.is_paid,
             ~RentPeriod.backfilled,
-            ~has_sent_notice,
+            ~has_live_sent_notice,
             Lease.auto_send_notice,
             Lease.auto_send_notice_since <= notice_instant,
         )
         .order_by(RentPeriod.due_date, Lease.created_at, Lease.id)
     )
-    return [
+    due_notices = [
         DueNotice(period, lease, rented_property)
         for period, lease, rented_property in db.session.execute(statement)
         if lease.schedule.get_notice_date(period.due_date) <= notice_day
     ]
+    return omit_repeated_notices(landlord, due_notices) if due_notices else []
+
+
+def omit_repeated_notices(landlord: Landlord, due_notices: Sequence[DueNotice]) -> list[DueNotice]:
+    """Omit those that would repeat a sent notice, which the landlord has voided by hand."""
+    periods_by_id = {due_notice.period.id: due_notice.period for due_notice in due_notices}
+    is_in_periods = Document.rent_period_id.in_(list(periods_by_id))
+    notified_period_ids = {
+        notice.rent_period_id
+        for notice in list_records(landlord, Document, IS_SENT_NOTICE, is_in_periods)
+        if notice.rent_period_id and matches_period(notice, periods_by_id[notice.rent_period_id])
+    }
+    return [item for item in due_notices if item.period.id not in notified_period_ids]
+
+
+def matches_period(notice: Document, period: RentPeriod) -> bool:
+    """Whether `notice` has the present tenants, dates and amounts of `period`.
+
+    The app's implementation is in `src/domain/automaticNotices.js`.
+    """
+    billed_values = {
+        "periodStart": period.period_start.isoformat(),
+        "periodEnd": period.period_end.isoformat(),
+        "rentCents": period.rent_cents,
+        "chargesCents": period.charges_cents,
+        "totalCents": period.total_cents,
+    }
+    return notice.tenant_ids == period.tenant_ids and all(
+        notice.snapshot["period"][field] == value for field, value in billed_values.items()
+    )

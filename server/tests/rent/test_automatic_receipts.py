@@ -99,3 +99,34 @@ def test_reduction_that_settles_the_period_sends_the_receipt(api: RentApi) -> No
     api.patch_period(period, adjustments=[{"label": "Charges refund", "amountCents": -5_000}])
 
     assert list_send_states() == ["queued"]
+
+
+def test_receipt_voided_by_an_earlier_end_is_replaced(api: RentApi) -> None:
+    lease = api.create_lease(autoSendReceipt=True)
+    api.create_payment(api.ensure_period(lease, "2027-04"))
+    [receipt] = api.list_records("/documents")
+
+    api.patch_lease(lease, endDate="2027-04-15", voidDocumentIds=[receipt["id"]])
+
+    [replacement] = [item for item in api.list_records("/documents") if not item["voidedAt"]]
+    assert replacement["snapshot"]["period"]["totalCents"] == 42_500
+    assert list_send_states() == ["cancelled", "queued"]
+
+
+def test_receipt_voided_by_a_reduction_is_replaced(api: RentApi) -> None:
+    period = api.create_paid_period(autoSendReceipt=True)
+    [receipt] = api.list_records("/documents")
+    adjustments = [{"label": "Works", "amountCents": -5_000}]
+
+    api.patch_period(period, adjustments=adjustments, voidDocumentIds=[receipt["id"]])
+
+    assert list_send_states() == ["cancelled", "queued"]
+
+
+def test_corrected_period_that_had_no_receipt_gets_none(api: RentApi) -> None:
+    lease = api.create_lease()
+    api.create_payment(api.ensure_period(lease, "2027-04"))
+
+    get_json(api.patch_lease(lease, endDate="2027-04-15", autoSendReceipt=True))
+
+    assert api.list_records("/documents") == []

@@ -121,7 +121,7 @@ class RentMachine(RuleBasedStateMachine):
         for period in self.periods:
             payments = [item for item in self.payments if item["rentPeriodId"] == period["id"]]
             adjustment_cents = sum(item["amountCents"] for item in period["adjustments"])
-            total_cents = period["rentCents"] + period["chargesCents"] + adjustment_cents
+            total_cents = max(period["rentCents"] + period["chargesCents"] + adjustment_cents, 0)
             assert period["totalCents"] == total_cents
             assert period["paidCents"] == sum(payment["amountCents"] for payment in payments)
             assert (period["status"] == "paid") == (period["paidCents"] >= total_cents)

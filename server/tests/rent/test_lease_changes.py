@@ -171,3 +171,44 @@ def test_documented_lease_cannot_move_to_another_property(api: RentApi, lease: R
     response = api.patch_lease(lease, propertyId=api.create_property()["id"])
 
     assert get_error(response) == (409, "lease_in_use")
+
+
+def create_reduced_period(api: RentApi, lease: Record) -> Record:
+    """Reduce April by 400.00, then end the lease when 283.34 is left to reduce."""
+    [april] = api.list_periods(lease)
+    get_json(api.patch_period(april, adjustments=[{"label": "Works", "amountCents": -40_000}]))
+    get_json(api.patch_lease(lease, endDate="2027-04-10"))
+    return april
+
+
+def test_reduction_above_the_prorated_rent_gives_a_total_of_0(api: RentApi, lease: Record) -> None:
+    april = create_reduced_period(api, lease)
+
+    assert api.reload_period(april)["totalCents"] == 0
+
+
+def test_extension_applies_the_whole_reduction_again(api: RentApi, lease: Record) -> None:
+    april = create_reduced_period(api, lease)
+
+    api.patch_lease(lease, endDate=None)
+
+    assert api.reload_period(april)["totalCents"] == 45_000
+
+
+def test_addition_smaller_than_the_unused_reduction_is_saved(api: RentApi, lease: Record) -> None:
+    april = api.reload_period(create_reduced_period(api, lease))
+    adjustments = [*april["adjustments"], {"label": "Waste tax", "amountCents": 5_000}]
+
+    assert get_json(api.patch_period(april, adjustments=adjustments))["totalCents"] == 0
+
+
+@pytest.mark.parametrize("start_date", ["2027-01-01", "2027-02-01"])
+def test_start_moved_past_a_rent_change_and_back_keeps_the_terms(
+    api: RentApi, start_date: str
+) -> None:
+    lease = api.create_lease(startDate="2026-01-01")
+    lease = get_json(api.patch_lease(lease, rentCents=90_000, effectiveDate="2027-01-01"))
+
+    get_json(api.patch_lease(lease, startDate=start_date))
+
+    assert api.patch_lease(lease, startDate="2026-01-01").json["terms"] == lease["terms"]

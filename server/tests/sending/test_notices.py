@@ -4,7 +4,7 @@ from apiflask import APIFlask
 from quitus.jobs.runner import run_due_jobs
 from quitus.landlords.models import Landlord
 from tests.factories import subscribe_landlord
-from tests.rent_api import RentApi, extract_pdf_text
+from tests.rent_api import Record, RentApi, extract_pdf_text
 from tests.sending.support import (
     list_notification_kinds,
     pull_records,
@@ -252,3 +252,48 @@ def test_notice_is_sent_out_a_former_tenants_debt(api: RentApi, clock: FrozenClo
 
     [notice] = api.list_records("/documents")
     assert notice["snapshot"]["arrears"] == []
+
+
+def send_april_notice(api: RentApi, clock: FrozenClock) -> tuple[Record, Record]:
+    lease = api.create_lease(**DUE_ON_DAY_10)
+    run_jobs_at(clock, "2027-04-05T07:00Z")
+    [notice] = api.list_records("/documents")
+    return lease, notice
+
+
+def test_notice_voided_by_a_new_rent_is_replaced_once_at_the_next_0900(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
+) -> None:
+    lease, notice = send_april_notice(api, clock)
+
+    api.patch_lease(
+        lease, rentCents=90_000, effectiveDate="2027-04-01", voidDocumentIds=[notice["id"]]
+    )
+
+    instants = ["2027-04-06T06:59Z", "2027-04-06T07:00Z", "2027-04-07T07:00Z"]
+    assert count_emails_at(clock, smtp_sink, *instants) == [1, 2, 2]
+    assert "€950.00" in read_attachment_text(smtp_sink)
+
+
+def test_notice_voided_by_a_change_of_tenants_goes_to_the_new_tenant(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
+) -> None:
+    lease, notice = send_april_notice(api, clock)
+    tenant = api.create_tenant(firstName="Hugo", email="hugo@example.com")
+
+    api.patch_lease(
+        lease, tenantIds=[tenant["id"]], effectiveDate="2027-04-01", voidDocumentIds=[notice["id"]]
+    )
+    run_jobs_at(clock, "2027-04-06T07:00Z")
+
+    assert "Hugo Fontaine" in read_attachment_text(smtp_sink)
+
+
+def test_notice_voided_by_hand_is_not_sent_again(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
+) -> None:
+    _, notice = send_april_notice(api, clock)
+
+    api.void_document(notice)
+
+    assert count_emails_at(clock, smtp_sink, "2027-04-06T07:00Z") == [1]

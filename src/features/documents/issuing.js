@@ -1,3 +1,4 @@
+import { isOwedBy } from '../../domain/rentPeriods';
 import { buildRentSnapshot, RENT_DOCUMENT_KINDS } from '../../domain/snapshots/rent';
 import {
   buildCreateOperation,
@@ -62,7 +63,9 @@ export function buildIssueOperation(state, options) {
     rentPeriod,
     payments,
     earlierPeriods: isNotice
-      ? selectLeasePeriods(state, leaseId).filter((period) => period.month < month)
+      ? selectLeasePeriods(state, leaseId).filter(
+          (period) => period.month < month && isOwedBy(period, tenantIds),
+        )
       : [],
   });
   const paymentIds = isNotice ? [] : payments.map((payment) => payment.id);

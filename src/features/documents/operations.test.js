@@ -60,6 +60,21 @@ describe('issuing', () => {
     expect(selectDocument(store.getState(), documentId).snapshot.amountDueCents).toBe(130_000);
   });
 
+  test('a notice leaves out what a former tenant owes', async () => {
+    const { lease, rentPeriod, records } = buildRental();
+    const aprilPeriod = { ...rentPeriod, tenantIds: ['former-tenant'] };
+    const mayPeriod = buildPeriod(lease, '2027-05');
+    const { store } = createTestStore({
+      records: { ...records, rentPeriods: [aprilPeriod, mayPeriod] },
+    });
+
+    const documentId = await store.dispatch(
+      issueRentDocument({ kind: 'notice', rentPeriodId: mayPeriod.id }),
+    );
+
+    expect(selectDocument(store.getState(), documentId).snapshot.amountDueCents).toBe(85_000);
+  });
+
   test('reissuing voids the receipt before it issues another', async () => {
     const { store, receipt } = createStoreWithReceipt();
 

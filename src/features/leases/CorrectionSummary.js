@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Notice, Text, ValueRow } from '../../components';
 import { sumCents } from '../../domain/money';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 
 function Section({ title, children }) {
@@ -16,8 +17,29 @@ function Section({ title, children }) {
   );
 }
 
-/** Shows a plan of planLeaseUpdate: the money at stake, the new amounts and the documents to void. */
-export function CorrectionSummary({ correctedPeriods, documentsToVoid }) {
+function RemovedAdjustments({ adjustments }) {
+  const { t } = useTranslation('leases');
+  const { formatCents, formatMonthTitle } = useFormatters();
+  const count = adjustments.length;
+
+  return (
+    <Section title={t('correction.adjustmentsHeading', { count })}>
+      {adjustments.map(({ month, label, amountCents }, index) => (
+        <ValueRow
+          key={index}
+          label={joinDetails([label, formatMonthTitle(month)])}
+          value={formatCents(amountCents)}
+        />
+      ))}
+      <Text variant="secondary" className="pt-1">
+        {t('correction.adjustmentsHint', { count })}
+      </Text>
+    </Section>
+  );
+}
+
+/** Shows a plan of planLeaseUpdate: the money at stake, the new amounts and all that is lost. */
+export function CorrectionSummary({ correctedPeriods, removedAdjustments, documentsToVoid }) {
   const { t } = useTranslation('leases');
   const { formatCents, formatMonthTitle } = useFormatters();
   const excessCents = sumCents(correctedPeriods, 'excessCents');
@@ -39,11 +61,14 @@ export function CorrectionSummary({ correctedPeriods, documentsToVoid }) {
           title={t('correction.balance', { amount: formatCents(balanceCents) })}
         />
       )}
-      <Section title={t('correction.periodsHeading', { count: correctedPeriods.length })}>
-        {correctedPeriods.map(({ id, month, totalCents }) => (
-          <ValueRow key={id} label={formatMonthTitle(month)} value={formatCents(totalCents)} />
-        ))}
-      </Section>
+      {correctedPeriods.length > 0 && (
+        <Section title={t('correction.periodsHeading', { count: correctedPeriods.length })}>
+          {correctedPeriods.map(({ id, month, totalCents }) => (
+            <ValueRow key={id} label={formatMonthTitle(month)} value={formatCents(totalCents)} />
+          ))}
+        </Section>
+      )}
+      {removedAdjustments.length > 0 && <RemovedAdjustments adjustments={removedAdjustments} />}
       {documentsToVoid.length > 0 && (
         <Section title={t('correction.documentsHeading', { count: documentsToVoid.length })}>
           {documentsToVoid.map(({ id, kind, number }) => (

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { matchesPeriod } from '../../domain/automaticNotices';
 import {
   addMonthsToMonth,
   getEarlier,
@@ -97,11 +98,13 @@ export function selectRejectedUpdate(state, leaseId) {
   );
 }
 
-function selectHasSentNotice(state, rentPeriodId) {
-  return selectPeriodDocuments(state, rentPeriodId).some(
-    ({ id, kind }) =>
-      kind === 'notice' &&
-      selectRecordsBy(state, 'sendLogs', 'documentId', id).some(
+/** A void notice counts too, unless a correction has changed the period since. */
+function selectHasSentNotice(state, period) {
+  return selectPeriodDocuments(state, period.id).some(
+    (document) =>
+      document.kind === 'notice' &&
+      (!document.voidedAt || matchesPeriod(document, period)) &&
+      selectRecordsBy(state, 'sendLogs', 'documentId', document.id).some(
         (sendLog) => sendLog.state !== 'cancelled',
       ),
   );
@@ -110,6 +113,6 @@ function selectHasSentNotice(state, rentPeriodId) {
 /** Selects the months that get no automatic notice: paid, or already notified. */
 export function selectMonthsWithoutNotice(state, leaseId) {
   return selectLeasePeriods(state, leaseId)
-    .filter((period) => period.status === 'paid' || selectHasSentNotice(state, period.id))
+    .filter((period) => period.status === 'paid' || selectHasSentNotice(state, period))
     .map((period) => period.month);
 }

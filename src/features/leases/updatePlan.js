@@ -1,3 +1,4 @@
+import { isMonthInLease } from '../../domain/rentPeriods';
 import { applyLeaseChanges, hasBilledField, reconcilePeriod } from '../../domain/leaseUpdates';
 import {
   getChangedFields,
@@ -8,7 +9,12 @@ import {
   upsertRecord,
 } from '../../sync';
 import { selectLease, selectRejectedUpdate } from './leaseSelectors';
-import { selectPeriodDocuments, selectPeriodPayments, selectRentPeriod } from './periodSelectors';
+import {
+  selectLeasePeriods,
+  selectPeriodDocuments,
+  selectPeriodPayments,
+  selectRentPeriod,
+} from './periodSelectors';
 
 function selectHasPeriodHistory(state, rentPeriodId) {
   return (
@@ -54,9 +60,18 @@ function listCorrectedPeriods(state, periodChanges) {
   return [...periodsById.values()].sort((first, second) => (first.month < second.month ? -1 : 1));
 }
 
+/** Lists { month, label, amountCents } for the adjustments of the months outside updatedLease. */
+function listRemovedAdjustments(state, updatedLease) {
+  return selectLeasePeriods(state, updatedLease.id)
+    .filter(({ month }) => !isMonthInLease(updatedLease, month))
+    .flatMap(({ month, adjustments }) =>
+      adjustments.map((adjustment) => ({ month, ...adjustment })),
+    );
+}
+
 /**
- * Predicts what the server does with changes: { recordChanges, correctedPeriods, documentsToVoid }.
- * The landlord confirms the last two before the update is queued.
+ * Predicts what the server does with changes: its recordChanges, and the correctedPeriods,
+ * removedAdjustments and documentsToVoid that the landlord confirms before the update is queued.
  */
 export function planLeaseUpdate(state, leaseId, changes) {
   const lease = selectLease(state, leaseId);
@@ -81,6 +96,7 @@ export function planLeaseUpdate(state, leaseId, changes) {
       ...periodChanges,
     ],
     correctedPeriods,
+    removedAdjustments: listRemovedAdjustments(state, updatedLease),
     documentsToVoid: correctedPeriods
       .flatMap(({ id }) => selectPeriodDocuments(state, id))
       .filter((document) => !document.voidedAt && isInvalidated(document)),

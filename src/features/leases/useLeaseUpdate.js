@@ -8,25 +8,34 @@ import { selectRejectedUpdate } from './leaseSelectors';
 import { updateLease } from './leaseThunks';
 import { planLeaseUpdate } from './updatePlan';
 
+function getTitle({ correctedPeriods, removedAdjustments }, t) {
+  return correctedPeriods.length > 0
+    ? t('correction.title', { count: correctedPeriods.length })
+    : t('correction.adjustmentsTitle', { count: removedAdjustments.length });
+}
+
+function getConfirmLabel({ documentsToVoid, removedAdjustments }, t) {
+  if (documentsToVoid.length > 0) {
+    return t('correction.voidAndSave', { count: documentsToVoid.length });
+  }
+  return t(removedAdjustments.length > 0 ? 'correction.removeAndSave' : 'common:actions.save');
+}
+
 function buildConfirmation(plan, t) {
-  const documentCount = plan.documentsToVoid.length;
   return {
-    title: t('correction.title', { count: plan.correctedPeriods.length }),
+    title: getTitle(plan, t),
     content: <CorrectionSummary {...plan} />,
-    confirmLabel:
-      documentCount > 0
-        ? t('correction.voidAndSave', { count: documentCount })
-        : t('common:actions.save'),
+    confirmLabel: getConfirmLabel(plan, t),
     cancelLabel: t('correction.cancel'),
-    destructive: documentCount > 0,
+    destructive: plan.documentsToVoid.length > 0 || plan.removedAdjustments.length > 0,
   };
 }
 
 /**
- * Returns approveCorrections(changes, confirm?), which asks when changes correct a period that has
- * a payment or a document. It resolves to the ids of the documents to void, or to null if the
- * landlord declines. A sheet passes its own confirm. The changes of the rejected operation
- * `replacedOperationId` are left out of the comparison.
+ * Returns approveCorrections(changes, confirm?), which asks when changes remove an adjustment, or
+ * correct a period that has a payment or a document. It resolves to the ids of the documents to
+ * void, or to null if the landlord declines. A sheet passes its own confirm. The changes of the
+ * rejected operation `replacedOperationId` are left out of the comparison.
  */
 export function useCorrectionApproval(leaseId, replacedOperationId) {
   const { t } = useTranslation('leases');
@@ -36,8 +45,8 @@ export function useCorrectionApproval(leaseId, replacedOperationId) {
   return async function approveCorrections(changes, confirm = screenConfirm) {
     const state = omitRejectedOperation(store.getState(), replacedOperationId);
     const plan = planLeaseUpdate(state, leaseId, changes);
-    const isApproved =
-      plan.correctedPeriods.length === 0 || (await confirm(buildConfirmation(plan, t)));
+    const needsApproval = plan.correctedPeriods.length > 0 || plan.removedAdjustments.length > 0;
+    const isApproved = !needsApproval || (await confirm(buildConfirmation(plan, t)));
     return isApproved ? plan.documentsToVoid.map((document) => document.id) : null;
   };
 }

@@ -1,4 +1,4 @@
-import { sumCents } from '../../domain/money';
+import { calculateTotalCents } from '../../domain/rentPeriods';
 import { buildUpdateOperation, enqueueOperations, upsertRecord } from '../../sync';
 import { buildVoidChanges } from '../documents';
 import { buildEnsurePeriodOperations } from '../leases/periodSelectors';
@@ -10,8 +10,8 @@ export const saveAdjustments =
   (dispatch, getState, { adapters: { clock } }) =>
     dispatch(
       enqueueOperations((state) => {
-        const { id, rentCents, chargesCents } = period;
-        const totalCents = rentCents + chargesCents + sumCents(adjustments, 'amountCents');
+        const { id } = period;
+        const totalCents = calculateTotalCents(period, adjustments);
         const operation = {
           ...buildUpdateOperation('rentPeriods', id, { adjustments, voidDocumentIds }),
           inputIds: [id],

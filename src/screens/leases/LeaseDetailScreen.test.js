@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPayment, buildPeriod, buildRental, buildSubscription } from '../../../test/factories';
+import {
+  buildDocument,
+  buildPayment,
+  buildPeriod,
+  buildRental,
+  buildSendLog,
+  buildSubscription,
+} from '../../../test/factories';
 import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { listMonths } from '../../domain/dates';
@@ -28,6 +35,31 @@ test('shows no automatic notice for a paid month', async () => {
   await renderLease(rental, { payments: [buildPayment(rental.rentPeriod)] });
 
   expect(screen.getByText('Next on 5 May at 09:00, for May')).toBeOnTheScreen();
+});
+
+describe('after a sent notice was voided', () => {
+  function renderVoidNotice(printedFields) {
+    const rental = buildRental({ lease: { autoSendNotice: true, dueDay: 10 } });
+    const notice = buildDocument(rental.lease, {
+      kind: 'notice',
+      rentPeriodId: rental.rentPeriod.id,
+      snapshot: { period: { ...rental.rentPeriod, ...printedFields } },
+      voidedAt: '2027-04-02T10:00:00Z',
+    });
+    return renderLease(rental, { documents: [notice], sendLogs: [buildSendLog(notice)] });
+  }
+
+  test('announces a replacement if the rent has changed', async () => {
+    await renderVoidNotice({ rentCents: 70000, totalCents: 75000 });
+
+    expect(screen.getByText('Next on 5 April at 09:00, for April')).toBeOnTheScreen();
+  });
+
+  test('announces no identical notice', async () => {
+    await renderVoidNotice({});
+
+    expect(screen.getByText('Next on 5 May at 09:00, for May')).toBeOnTheScreen();
+  });
 });
 
 test('says that automatic sending is paused after the trial', async () => {

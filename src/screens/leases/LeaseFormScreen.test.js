@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPayment, buildRental } from '../../../test/factories';
+import { buildPayment, buildPeriod, buildRental } from '../../../test/factories';
 import { fillField, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { selectOperations } from '../../sync';
@@ -107,5 +107,43 @@ describe('an edited rent', () => {
     });
 
     expect(body.effectiveDate).toBe('2027-05-01');
+  });
+});
+
+describe('an edited lease', () => {
+  function renderEditForm({ lease, records }, extraRecords) {
+    return renderApp({
+      records: { ...records, ...extraRecords },
+      route: ['LeaseForm', { leaseId: lease.id }],
+    });
+  }
+
+  test('refuses a start date on a later change of rent', async () => {
+    const rental = buildRental();
+    const [firstTerm] = rental.lease.terms;
+    const terms = [firstTerm, { ...firstTerm, effectiveDate: '2027-09-01', rentCents: 90000 }];
+    await renderEditForm(rental, { leases: [{ ...rental.lease, terms }] });
+
+    await pickDate(/^Start date/, '2027-09-01');
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText('Choose a date before the first change in the lease history.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('asks before an end date deletes an adjustment of a later month', async () => {
+    const rental = buildRental();
+    const mayPeriod = {
+      ...buildPeriod(rental.lease, '2027-05'),
+      adjustments: [{ label: 'Charges 2026', amountCents: 30000 }],
+    };
+    const { store } = await renderEditForm(rental, { rentPeriods: [rental.rentPeriod, mayPeriod] });
+
+    await pickDate(/^End date/, '2027-04-30');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Charges 2026 · May 2027')).toBeOnTheScreen();
+    expect(selectOperations(store.getState())).toEqual([]);
   });
 });

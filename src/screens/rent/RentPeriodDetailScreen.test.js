@@ -197,3 +197,28 @@ describe('adjusting the charges', () => {
     expect(screen.getByText('A reduction can’t exceed the month’s total.')).toBeOnTheScreen();
   });
 });
+
+describe('a reduction above the pro-rated rent', () => {
+  function renderReducedPeriod() {
+    const { rentPeriod, records } = buildRental({ lease: { endDate: '2027-04-10' } });
+    const adjustments = [{ label: 'Works', amountCents: -40_000 }];
+    return renderApp({
+      records: { ...records, rentPeriods: [{ ...rentPeriod, adjustments, totalCents: 0 }] },
+      route: ['RentPeriodDetail', { rentPeriodId: rentPeriod.id }],
+    });
+  }
+
+  test('shows its unused part', async () => {
+    await renderReducedPeriod();
+
+    expect(screen.getByText('€116.66')).toBeOnTheScreen();
+  });
+
+  test('announces the pro-rated total on removal', async () => {
+    await renderReducedPeriod();
+
+    await pressButton('Remove: Works');
+
+    expect(await screen.findByText('The month’s total becomes €283.34.')).toBeOnTheScreen();
+  });
+});

@@ -18,7 +18,7 @@ import {
 } from '../leaseSelectors';
 import { useLeaseUpdate } from '../useLeaseUpdate';
 import { LeaseFields } from './LeaseFields';
-import { getAmountValues, leaseSchema, parseAmountValues } from './leaseSchema';
+import { buildLeaseEditSchema, getAmountValues, parseAmountValues } from './leaseSchema';
 import { EffectiveDateField } from './ScheduleFields';
 
 /** Whether the rent, the charges or the tenants in the form's values differ from term. */
@@ -48,7 +48,7 @@ export function EditLeaseForm({ lease }) {
   const isCreateRejected = useSelector((state) => selectIsCreateRejected(state, lease.id));
   // Changes are relative to what the form first showed, so they leave another phone's edits alone.
   const [initialLease] = useState({ ...lease, ...term });
-  const form = useZodForm(leaseSchema, {
+  const form = useZodForm(buildLeaseEditSchema(initialLease), {
     ...initialLease,
     ...getAmountValues(term, formatAmountInput),
     effectiveDate: isCreateRejected ? lease.startDate : effectiveDate,

@@ -10,6 +10,7 @@ import {
   MAX_TENANT_COUNT,
   MIN_DUE_DAY,
 } from '../../../domain/leases';
+import { hasTermChangeBy } from '../../../domain/leaseTerms';
 
 const date = z.iso.date('required');
 
@@ -42,6 +43,13 @@ export const leaseSchema = z
     // Also when another field is invalid, so that one submit shows every error.
     when: () => true,
   });
+
+export function buildLeaseEditSchema(lease) {
+  return leaseSchema.refine(
+    ({ startDate }) => startDate === lease.startDate || !hasTermChangeBy(lease.terms, startDate),
+    { path: ['startDate'], message: 'leases:errors.start_after_change', when: () => true },
+  );
+}
 
 export const rentChangeSchema = z.object({ ...amountFields, effectiveDate: date });
 

@@ -10,6 +10,7 @@ import {
   Text,
   useConfirm,
 } from '../../../components';
+import { calculateTotalCents } from '../../../domain/rentPeriods';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { saveAdjustments } from '../adjustmentThunks';
 import { selectLiveDocuments } from '../selectors';
@@ -25,11 +26,12 @@ export function AdjustmentList({ period, onAdd }) {
   if (period.adjustments.length === 0) return null;
 
   async function removeAdjustment(adjustment) {
-    const totalCents = period.totalCents - adjustment.amountCents;
-    if (totalCents < 0) {
+    if (adjustment.amountCents > period.totalCents) {
       showErrorSnackbar('total_negative', 'rent');
       return;
     }
+    const adjustments = period.adjustments.filter((other) => other !== adjustment);
+    const totalCents = calculateTotalCents(period, adjustments);
     const documents = selectLiveDocuments(store.getState(), period.id);
     const totalText = t('adjustment.newTotal', { amount: formatCents(totalCents) });
     const isConfirmed = await confirm({
@@ -40,7 +42,6 @@ export function AdjustmentList({ period, onAdd }) {
     });
     if (!isConfirmed) return;
 
-    const adjustments = period.adjustments.filter((other) => other !== adjustment);
     const voidDocumentIds = documents.map(({ id }) => id);
     await dispatch(saveAdjustments({ period, adjustments, voidDocumentIds })).catch((error) =>
       showErrorSnackbar(error, 'rent'),

@@ -11,6 +11,7 @@ import {
   Text,
 } from '../../../components';
 import { parseAmountCents } from '../../../domain/money';
+import { calculateTotalCents } from '../../../domain/rentPeriods';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useStateAtMount } from '../../../hooks/useStateAtMount';
 import { useZodForm } from '../../../hooks/useZodForm';
@@ -39,7 +40,9 @@ export function AdjustmentSheet({ rentPeriodId, onClosed }) {
 
   const { direction, amountCents: amountText } = useWatch({ control: form.control });
   const typedCents = parseAmountCents(amountText) ?? 0;
-  const totalCents = period.totalCents + (direction === 'addition' ? typedCents : -typedCents);
+  const amountCents = direction === 'addition' ? typedCents : -typedCents;
+  const isAllowed = period.totalCents + amountCents >= 0;
+  const totalCents = calculateTotalCents(period, [...period.adjustments, { amountCents }]);
 
   function saveAdjustment(adjustment) {
     const adjustments = [...period.adjustments, adjustment];
@@ -79,7 +82,7 @@ export function AdjustmentSheet({ rentPeriodId, onClosed }) {
       <AmountField
         name="amountCents"
         label={t('payment.amount')}
-        hint={totalCents >= 0 && t('adjustment.total', { amount: formatCents(totalCents) })}
+        hint={isAllowed && t('adjustment.total', { amount: formatCents(totalCents) })}
       />
     </FormSheet>
   );

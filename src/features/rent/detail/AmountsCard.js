@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Card, Divider, ProgressBar, RentStatusChip, Text, ValueRow } from '../../../components';
 import { sumCents } from '../../../domain/money';
-import { isWholeMonth } from '../../../domain/rentPeriods';
+import { isWholeMonth, sumLineCents } from '../../../domain/rentPeriods';
 import { joinTenantNames } from '../../../domain/tenants';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNearDate } from '../../../hooks/useNearDate';
@@ -19,6 +19,7 @@ export function AmountsCard({ period }) {
   const names = useSelector((state) => joinTenantNames(selectTenants(state, period.tenantIds)));
   const propertyLabel = useSelector((state) => selectPeriodPropertyLabel(state, period));
   const { periodStart, periodEnd, adjustments, totalCents, paidCents } = period;
+  const unusedReductionCents = totalCents - sumLineCents(period);
   const isPaid = period.status === 'paid';
 
   return (
@@ -47,6 +48,12 @@ export function AmountsCard({ period }) {
             <ValueRow
               label={t('detail.adjustmentTotal', { count: adjustments.length })}
               value={formatCents(sumCents(adjustments, 'amountCents'))}
+            />
+          )}
+          {unusedReductionCents > 0 && (
+            <ValueRow
+              label={t('detail.unusedReduction')}
+              value={formatCents(unusedReductionCents)}
             />
           )}
           <ValueRow label={t('detail.total')} value={formatCents(totalCents)} />
