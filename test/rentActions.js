@@ -19,3 +19,7 @@ export function swipeRow(rentPeriod, distance = 200) {
 export function listQueuedRequests(store) {
   return selectOperations(store.getState()).map(({ method, url }) => `${method} ${url}`);
 }
+
+export function listQueuedBodies(store) {
+  return selectOperations(store.getState()).map(({ body }) => body);
+}

@@ -55,7 +55,7 @@ def build_expected_emails() -> list[Event]:
         for lead in [0, 15]
         for month in MONTHS
     }
-    # After the first outage the notice is sent immediately. After the second its due date has passed.
+    # After the first outage the notice is sent immediately. The second ends after its due date.
     emails -= {("due28lead15", "A", "2027-06-13 09:00"), ("due1lead0", "A", "2027-10-01 09:00")}
     emails |= {("due28lead15", "A", "2027-06-16 08:59")}
     emails |= {

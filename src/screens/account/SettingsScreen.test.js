@@ -4,13 +4,12 @@ import { createScriptedApi } from '../../../test/createScriptedApi';
 import { buildLandlord, buildSubscription } from '../../../test/factories';
 import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
+import { listQueuedBodies } from '../../../test/rentActions';
 import { selectPreferences, selectSessionStatus } from '../../features/session';
-import { selectOperations } from '../../sync';
 
 jest.useFakeTimers();
 
 const renderSettings = (options) => renderApp({ route: ['Settings'], ...options });
-const getQueuedBodies = (store) => selectOperations(store.getState()).map(({ body }) => body);
 
 async function chooseOption(rowName, optionName) {
   await pressButton(rowName);
@@ -23,7 +22,7 @@ test('the document language is the only field queued', async () => {
 
   await chooseOption(/Document language/, 'Français');
 
-  expect(getQueuedBodies(store)).toEqual([{ documentLanguage: 'fr' }]);
+  expect(listQueuedBodies(store)).toEqual([{ documentLanguage: 'fr' }]);
 });
 
 test('the appearance stays on the phone', async () => {
@@ -32,7 +31,7 @@ test('the appearance stays on the phone', async () => {
   await chooseOption(/Appearance/, 'Dark');
 
   expect(selectPreferences(store.getState()).appearance).toBe('dark');
-  expect(getQueuedBodies(store)).toEqual([]);
+  expect(listQueuedBodies(store)).toEqual([]);
 });
 
 test('following the phone sends its language to the server', async () => {
@@ -42,7 +41,7 @@ test('following the phone sends its language to the server', async () => {
 
   await chooseOption(/App language/, 'Same as the phone');
 
-  expect(getQueuedBodies(store)).toEqual([{ appLanguage: 'en' }]);
+  expect(listQueuedBodies(store)).toEqual([{ appLanguage: 'en' }]);
 });
 
 test('a time zone outside the common ones is shown by its city', async () => {

@@ -4,7 +4,7 @@ import { buildReceiptedRental } from '../../../test/documentFactories';
 import { buildSendLog } from '../../../test/factories';
 import { pressButton, pressButtonTwice } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
-import { selectOperations } from '../../sync';
+import { listQueuedBodies } from '../../../test/rentActions';
 
 jest.useFakeTimers();
 
@@ -17,8 +17,7 @@ async function renderViewer({ sendLog, records, ...overrides } = {}) {
     records: { ...rental.records, sendLogs, ...records },
     route: ['DocumentViewer', { documentId: rental.receipt.id }],
   });
-  const listQueuedBodies = () => selectOperations(store.getState()).map(({ body }) => body);
-  return { adapters, listQueuedBodies };
+  return { adapters, store };
 }
 
 // pressButton awaits the button's handler, which here settles only once the sheet has closed.
@@ -33,34 +32,37 @@ test('a send made offline waits, and says why Send is disabled', async () => {
 });
 
 test('a failed send is retried as a resend', async () => {
-  const { listQueuedBodies } = await renderViewer({ sendLog: { state: 'failed' } });
+  const { store } = await renderViewer({ sendLog: { state: 'failed' } });
 
   await pressButton('Try again');
 
-  await waitFor(() => expect(listQueuedBodies()).toMatchObject([{ resend: true }]));
+  await waitFor(() => expect(listQueuedBodies(store)).toMatchObject([{ resend: true }]));
 });
 
 test('a missing address is asked for and saved before the send', async () => {
-  const { listQueuedBodies } = await renderViewer({ tenant: { email: null } });
+  const { store } = await renderViewer({ tenant: { email: null } });
 
   await openRecipientSheet('Send');
   fireEvent.changeText(await screen.findByLabelText('Email of Léa Fontaine'), ' lea@example.com ');
   await pressButton('Save and send');
 
   await waitFor(() =>
-    expect(listQueuedBodies()).toMatchObject([{ email: 'lea@example.com' }, { resend: false }]),
+    expect(listQueuedBodies(store)).toMatchObject([
+      { email: 'lea@example.com' },
+      { resend: false },
+    ]),
   );
 });
 
 test('a malformed address queues nothing', async () => {
-  const { listQueuedBodies } = await renderViewer({ tenant: { email: null } });
+  const { store } = await renderViewer({ tenant: { email: null } });
 
   await openRecipientSheet('Send');
   fireEvent.changeText(await screen.findByLabelText('Email of Léa Fontaine'), 'lea@');
   await pressButton('Save and send');
 
   expect(await screen.findByText('Enter an address like name@example.com.')).toBeOnTheScreen();
-  expect(listQueuedBodies()).toEqual([]);
+  expect(listQueuedBodies(store)).toEqual([]);
 });
 
 test('a double tap on Share opens one share sheet', async () => {
@@ -81,7 +83,7 @@ test('Share is the alternative to a missing address', async () => {
 });
 
 test('keeping a bounced address confirms it and resends', async () => {
-  const { listQueuedBodies } = await renderViewer({
+  const { store } = await renderViewer({
     tenant: { emailSuspect: true },
     sendLog: { state: 'bounced', bouncedEmails: ['lea.fontaine@example.com'] },
   });
@@ -90,7 +92,7 @@ test('keeping a bounced address confirms it and resends', async () => {
   await pressButton('Save and send');
 
   await waitFor(() =>
-    expect(listQueuedBodies()).toEqual([
+    expect(listQueuedBodies(store)).toEqual([
       { emailSuspect: false },
       { id: expect.any(String), resend: true },
     ]),

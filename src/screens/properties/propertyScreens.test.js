@@ -3,11 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildLease, buildProperty, buildRental } from '../../../test/factories';
 import { fillField, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
-import { selectOperations } from '../../sync';
+import { listQueuedBodies } from '../../../test/rentActions';
 
 jest.useFakeTimers();
-
-const getBodies = (store) => selectOperations(store.getState()).map(({ body }) => body);
 
 function renderForm(overrides, options) {
   const property = buildProperty(overrides);
@@ -24,7 +22,7 @@ test('an edit sends only the changed field, read with a decimal comma', async ()
 
   await pressButton('Save');
 
-  expect(getBodies(store)).toEqual([{ surfaceM2: 44.5 }]);
+  expect(listQueuedBodies(store)).toEqual([{ surfaceM2: 44.5 }]);
 });
 
 test('saving an unchanged form in French queues nothing', async () => {
@@ -32,7 +30,7 @@ test('saving an unchanged form in French queues nothing', async () => {
 
   await pressButton('Enregistrer');
 
-  expect(getBodies(store)).toEqual([]);
+  expect(listQueuedBodies(store)).toEqual([]);
 });
 
 test('an error under the collapsed details opens them', async () => {
