@@ -32,6 +32,24 @@ test('an earlier end date voids the receipt and shows the refund', async ({
   expect(await landlord.getRecords('documents')).toMatchObject([{ voidedAt: expect.any(String) }]);
 });
 
+test('an end date asks before it removes a later adjustment', async ({ app, page, landlord }) => {
+  const { lease } = await landlord.createRental();
+  const mayPeriod = await landlord.api.post('/rent-periods', {
+    leaseId: lease.id,
+    month: '2027-05',
+  });
+  await landlord.api.patch(`/rent-periods/${mayPeriod.id}`, {
+    adjustments: [{ label: 'Charges 2026', amountCents: 30_000 }],
+  });
+  await openLease(app, landlord, lease);
+
+  await requestEndDate({ app, page }, '2027-04-30');
+  await expect(getSheet(page, 'Remove an adjustment?')).toContainText('Charges 2026 · May 2027');
+  await getButton(page, 'Remove and save').click();
+
+  await pollPeriods(landlord, 'totalCents').toEqual({ '2027-04': 85_000 });
+});
+
 test('undoing a rent change restores the amount', async ({ app, page, landlord }) => {
   const { lease } = await landlord.createRental();
   await landlord.api.patch(`/leases/${lease.id}`, {
