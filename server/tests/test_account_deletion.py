@@ -1,3 +1,4 @@
+from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from typing import Any
 
@@ -43,6 +44,18 @@ def test_deletion_leaves_exactly_the_other_account(app: APIFlask, files_director
     run_due_jobs()
 
     assert read_all_data(files_directory) == expected_data
+
+
+def test_expired_token_reports_the_deletion(
+    app: APIFlask, landlord: Landlord, client: ApiClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    past_expiry = datetime.now(UTC) - timedelta(seconds=1)
+    monkeypatch.setattr("quitus.auth.sessions.get_token_expiry", lambda: past_expiry)
+    second_phone = create_client(app, landlord)
+
+    client.delete("/landlord")
+
+    assert get_error(second_phone.get("/landlord")) == (401, "account_deleted")
 
 
 def test_every_session_ends_at_once(app: APIFlask, landlord: Landlord, client: ApiClient) -> None:

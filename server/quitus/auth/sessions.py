@@ -47,13 +47,15 @@ def authenticate_token(token: str, *, with_lock: bool = False) -> Landlord:
         statement = statement.with_for_update(key_share=True, of=Landlord)
     landlord = db.session.scalar(statement)
     if landlord is None:
-        raise UnauthorizedError("unauthorized" if has_account(token) else "account_deleted")
+        raise build_ended_session_error(token)
     return landlord
 
 
-def has_account(token: str) -> bool:
-    is_subject = Landlord.auth_subject == decode_claims(token)["sub"]
-    return bool(db.session.scalar(select(exists().where(is_subject))))
+def build_ended_session_error(token: str) -> UnauthorizedError:
+    """For a revoked or expired `token`. On `account_deleted` the phone erases its copy."""
+    is_subject = Landlord.auth_subject == decode_claims(token, verify_expiry=False)["sub"]
+    has_account = db.session.scalar(select(exists().where(is_subject)))
+    return UnauthorizedError("unauthorized" if has_account else "account_deleted")
 
 
 def get_token_expiry() -> datetime:
@@ -69,11 +71,16 @@ def encode_token(landlord: Landlord, session: AuthSession) -> str:
     return jwt.encode(claims, get_signing_key(), TOKEN_ALGORITHM)
 
 
-def decode_claims(token: str) -> dict[str, Any]:
+def decode_claims(token: str, *, verify_expiry: bool = True) -> dict[str, Any]:
     try:
         return jwt.decode(
-            token, get_signing_key(), [TOKEN_ALGORITHM], {"require": ["exp", "sid", "sub"]}
+            token,
+            get_signing_key(),
+            [TOKEN_ALGORITHM],
+            {"require": ["exp", "sid", "sub"], "verify_exp": verify_expiry},
         )
+    except jwt.ExpiredSignatureError as error:
+        raise build_ended_session_error(token) from error
     except (jwt.InvalidTokenError, UnicodeEncodeError) as error:
         raise UnauthorizedError from error
 
