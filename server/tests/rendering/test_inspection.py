@@ -67,6 +67,10 @@ def test_parking_report_does_not_cite_the_housing_law() -> None:
     assert "89-462" not in render_html(build_report("entry", property=parking))
 
 
+def test_email_gives_the_visit_date_as_the_date_of_the_report() -> None:
+    assert "de sortie en date du 30 avril 2027" in render_email(build_report("exit")).text
+
+
 def test_email_subject_names_the_kind_of_report() -> None:
     email = render_email(build_report("exit"))
 
