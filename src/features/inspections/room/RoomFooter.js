@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Text } from '../../../components';
+import { useIsShort } from '../../../hooks/useIsShort';
 
 export function RoomFooter({ inspection, room, isFromSummary }) {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
+  const isShort = useIsShort();
   const { id: inspectionId, rooms } = inspection;
   const index = rooms.indexOf(room);
   const nextRoom = rooms[index + 1];
@@ -29,9 +31,11 @@ export function RoomFooter({ inspection, room, isFromSummary }) {
 
   return (
     <View className="flex-row items-center gap-4">
-      <Text variant="secondary">
-        {t('room.position', { number: index + 1, total: rooms.length })}
-      </Text>
+      {!isShort && (
+        <Text variant="secondary">
+          {t('room.position', { number: index + 1, total: rooms.length })}
+        </Text>
+      )}
       <Button className="flex-1" {...getNextStep()} />
     </View>
   );
