@@ -91,6 +91,21 @@ test('skipping a step with typed text asks first', async ({ page, app, server })
   await expectHeading(page, 'Step 2 of 3');
 });
 
+test('a cancelled skip of the last step keeps the back arrow', async ({ page, app, server }) => {
+  await app.open();
+  await signInByEmail(page, server, createEmailAddress());
+  for (const step of [2, 3]) {
+    await pressButton(page, 'Skip');
+    await expectHeading(page, `Step ${step} of 3`);
+  }
+  await page.getByRole('textbox').first().fill('Studio');
+
+  await pressButton(page, 'Skip');
+  await pressButton(page, 'Keep editing');
+
+  await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeVisible();
+});
+
 test('a signature drawn in dark mode reaches the server in dark ink', async ({
   page,
   app,

@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
+import { finishOnboarding } from '../features/session';
 import { tabs } from './routes';
 import { TabBar } from './TabBar';
 
@@ -9,7 +12,13 @@ const Tab = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
 
 export function TabNavigator() {
+  const dispatch = useDispatch();
   useNotificationTaps();
+  // The first run ends here, since a form's guard can cancel the navigation from its last step.
+  useEffect(() => {
+    dispatch(finishOnboarding());
+  }, [dispatch]);
+
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
       {Object.entries(tabs).map(([name, component]) => (

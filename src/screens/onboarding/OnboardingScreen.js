@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
-import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 
 import { HeaderTextButton, Screen } from '../../components';
 import { OnboardingLeaseStep } from '../../features/leases/OnboardingLeaseStep';
@@ -13,7 +13,7 @@ import {
 } from '../../features/onboarding/selectors';
 import { ProfileStep, PropertyStep, TenantStep } from '../../features/onboarding/steps';
 import { LoadFallback } from '../../features/records/LoadFallback';
-import { finishOnboarding, selectIsOnboarding } from '../../features/session';
+import { selectIsOnboarding } from '../../features/session';
 import { selectLandlord } from '../../sync';
 
 function StepProgress({ step }) {
@@ -48,7 +48,6 @@ function useHardwareBack(onBack) {
 export function OnboardingScreen({ navigation, route }) {
   const { step = 1, propertyId } = route.params ?? {};
   const { t } = useTranslation('onboarding');
-  const dispatch = useDispatch();
   const store = useStore();
   const isFirstRun = useSelector(selectIsOnboarding);
   const hasLandlord = useSelector((state) => Boolean(selectLandlord(state)));
@@ -69,7 +68,6 @@ export function OnboardingScreen({ navigation, route }) {
       return;
     }
     navigation.popTo('Tabs');
-    dispatch(finishOnboarding());
   }
 
   const hasPreviousPage = Boolean(propertyId) || (isFirstRun && step > 1);
