@@ -17,7 +17,7 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: { extra: { apiUrl: 'https://api.quitus.test' } } },
 }));
-jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(async () => null) }));
+jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -34,6 +34,7 @@ jest.useFakeTimers();
 
 const [App] = registerRootComponent.mock.lastCall;
 
+beforeEach(() => getItemAsync.mockResolvedValue(null));
 afterEach(() => AsyncStorage.clear());
 
 test('a first start shows Welcome and hides the splash screen', async () => {
@@ -54,7 +55,7 @@ test.each(['Home', 'Properties', 'Tenants', 'Inspections', 'Documents'])(
   'a stored session opens the %s tab offline',
   async (tabName) => {
     const session = JSON.stringify({ token: 'token', landlordId: LANDLORD_ID });
-    getItemAsync.mockResolvedValueOnce(session);
+    getItemAsync.mockImplementation(async (key) => (key === 'session' ? session : null));
     render(<App />);
 
     fireEvent.press(await screen.findByRole('tab', { name: tabName }));

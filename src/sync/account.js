@@ -14,6 +14,8 @@ export const closeAccount =
     const account = dispatch(getAccountRuntime());
     account.abortController.abort();
     await account.activeSync;
+    // A rendering cannot be aborted, and would recreate the account's directory after its erasure.
+    await Promise.allSettled(account.fileWritesByPath.values());
     await account.runExclusive(() => {
       clearTimeout(account.retryTimer);
       account.holdTimersByGroupId.forEach((timer) => clearTimeout(timer));
@@ -38,5 +40,4 @@ export const eraseAccountData =
     const keys = await listKeys(storage, getAccountKeyPrefix(landlordId));
     if (keys.length > 0) await storage.multiRemove(keys);
     await files.removeDirectory(getAccountDirectory(landlordId));
-    await files.clearCache();
   };

@@ -21,12 +21,30 @@ export function describeFile(state, fileUrl) {
   return { id, mimeType: MIME_TYPES[extension], path: getAccountFilePath(state, name) };
 }
 
+/**
+ * Runs `writeFile()`, once for all concurrent callers with this `path`. Every write to the account's
+ * directory goes through here, so that closing the account can wait for it.
+ */
+export const runFileWrite = (path, writeFile) => async (dispatch) => {
+  const { abortController, fileWritesByPath } = dispatch(getAccountRuntime());
+  if (abortController.signal.aborted) {
+    throw new Error(`Cannot write path=${path}, because its account is closing`);
+  }
+  if (!fileWritesByPath.has(path)) {
+    fileWritesByPath.set(
+      path,
+      writeFile().finally(() => fileWritesByPath.delete(path)),
+    );
+  }
+  await fileWritesByPath.get(path);
+};
+
 const saveFile =
   (extension, write) =>
   async (dispatch, getState, { adapters }) => {
     const fileUrl = `/files/${adapters.crypto.createUuid()}.${extension}`;
     const { path } = describeFile(getState(), fileUrl);
-    await writeOrThrow(path, () => write(adapters.files, path));
+    await dispatch(runFileWrite(path, () => writeOrThrow(path, () => write(adapters.files, path))));
     return fileUrl;
   };
 
@@ -40,17 +58,10 @@ export const saveSignatureFile = (base64Png) =>
 export const ensureFile =
   (path, writeFile) =>
   async (dispatch, getState, { adapters: { files } }) => {
-    const { fileWritesByPath } = dispatch(getAccountRuntime());
     async function writeIfMissing() {
       if (!(await files.exists(path))) await writeFile();
     }
-    if (!fileWritesByPath.has(path)) {
-      fileWritesByPath.set(
-        path,
-        writeIfMissing().finally(() => fileWritesByPath.delete(path)),
-      );
-    }
-    await fileWritesByPath.get(path);
+    await dispatch(runFileWrite(path, writeIfMissing));
     return path;
   };
 
@@ -59,10 +70,19 @@ export const ensureLocalFile =
   (fileUrl) =>
   async (dispatch, getState, { adapters: { files, config }, api }) => {
     const { path } = describeFile(getState(), fileUrl);
+    const { signal } = dispatch(getAccountRuntime()).abortController;
     const downloadFile = () =>
-      files.download(config.apiUrl + fileUrl, getAuthorizationHeaders(api), path);
+      files.download(config.apiUrl + fileUrl, getAuthorizationHeaders(api), path, { signal });
     return dispatch(ensureFile(path, downloadFile));
   };
+
+/** Never rejects: a file that cannot be deleted is unused, and sign-out erases it. */
+export const removeLocalFiles =
+  (fileUrls) =>
+  (dispatch, getState, { adapters: { files } }) =>
+    Promise.allSettled(
+      fileUrls.map(async (url) => files.remove(describeFile(getState(), url).path)),
+    );
 
 /** Builds the axios options of `POST /files`. `fields` are the form's text parts. */
 export async function buildUploadOptions(files, { path, mimeType, fields }) {

@@ -6,6 +6,8 @@ export {
   ensureLocalFile,
   getAccountFilePath,
   MIME_TYPES,
+  removeLocalFiles,
+  runFileWrite,
   saveImageFile,
   saveSignatureFile,
 } from './files';

@@ -1,5 +1,5 @@
 import { getAuthorizationHeaders } from '../../api/client';
-import { getAccountFilePath, synchronize } from '../../sync';
+import { ensureFile, getAccountFilePath, synchronize } from '../../sync';
 
 const getDownloadDirectory = (state) => getAccountFilePath(state, 'exports');
 
@@ -28,10 +28,10 @@ export const shareExport =
   ({ createdAt, fileName }, downloadOptions) =>
   async (dispatch, getState, { adapters: { config, files, sharing }, api }) => {
     const path = `${getDownloadDirectory(getState())}/${createdAt.replace(/\D/g, '')}.zip`;
-    if (!(await files.exists(path))) {
-      const url = `${config.apiUrl}/export/archive`;
-      await files.download(url, getAuthorizationHeaders(api), path, downloadOptions);
-    }
+    const url = `${config.apiUrl}/export/archive`;
+    const downloadArchive = () =>
+      files.download(url, getAuthorizationHeaders(api), path, downloadOptions);
+    await dispatch(ensureFile(path, downloadArchive));
     await sharing.shareFile(path, { fileName, mimeType: 'application/zip' });
   };
 

@@ -3,7 +3,7 @@ import { formatMonthTitle } from '../../domain/dates';
 import { formatAmountInput } from '../../domain/money';
 import { joinTenantNames } from '../../domain/tenants';
 import { i18n } from '../../i18n';
-import { getAccountFilePath, selectRecord } from '../../sync';
+import { getAccountFilePath, runFileWrite, selectRecord } from '../../sync';
 import { selectLiveReceipt } from '../documents/selectors';
 import { selectTenants } from '../tenants/selectors';
 import { selectIncomeReport } from './selectors';
@@ -51,7 +51,8 @@ export const sharePaymentsCsv =
     const header = COLUMNS.map((column) => t(`csv.columns.${column}`));
 
     const path = getAccountFilePath(state, 'payments.csv');
-    await files.writeText(path, buildCsv([header, ...rows], language));
+    const csv = buildCsv([header, ...rows], language);
+    await dispatch(runFileWrite(path, () => files.writeText(path, csv)));
     const fileName = t(`csv.fileNames.${filters.basis}`, { year: filters.year });
     await sharing.shareFile(path, { fileName, mimeType: 'text/csv' });
   };

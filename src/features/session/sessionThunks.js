@@ -23,6 +23,7 @@ import {
 
 const SESSION_KEY = 'session';
 const ENDED_SESSION_TOKEN_KEY = 'endedSessionToken';
+const LANDLORD_TO_ERASE_KEY = 'landlordIdToErase';
 const PREFERENCES_KEY = 'preferences';
 
 function storeSession({ secureStore }, { token, landlordId }) {
@@ -44,11 +45,30 @@ const openSession =
     dispatch(requestSync());
   };
 
+/** Erases the account of the last sign-out, unless that is done. Each step can be repeated. */
+const finishSignOut =
+  () =>
+  async (dispatch, getState, { adapters: { files, secureStore }, api }) => {
+    const landlordId = await secureStore.getItem(LANDLORD_TO_ERASE_KEY);
+    if (!landlordId) return;
+    await secureStore.removeItem(SESSION_KEY);
+    await dispatch(closeAccount());
+    setApiToken(api, null);
+    await dispatch(eraseAccountData(landlordId));
+    try {
+      await files.clearCache();
+    } finally {
+      // A cache entry that cannot be deleted must not fail every later start and sign-in.
+      await secureStore.removeItem(LANDLORD_TO_ERASE_KEY);
+    }
+  };
+
 export const restoreSession =
   () =>
   async (dispatch, getState, { adapters: { storage, secureStore } }) => {
     try {
       dispatch(preferencesChanged(parseStoredJson(await storage.getItem(PREFERENCES_KEY))));
+      await dispatch(finishSignOut());
       const session = parseStoredJson(await secureStore.getItem(SESSION_KEY));
       await dispatch(session ? openSession(session) : sessionEnded());
     } catch {
@@ -60,6 +80,7 @@ export const restoreSession =
 export const startSession =
   (session) =>
   async (dispatch, getState, { adapters }) => {
+    await dispatch(finishSignOut());
     await storeSession(adapters, session);
     await dispatch(openSession(session));
   };
@@ -112,17 +133,16 @@ export const revokeEndedSession =
 /** Ends the session and erases the account's records, queue and files from the phone. */
 export const signOut =
   () =>
-  async (dispatch, getState, { adapters: { secureStore }, api }) => {
+  async (dispatch, getState, { adapters: { secureStore } }) => {
     const landlordId = selectLandlordId(getState());
     const token = selectToken(getState());
     // A deletion and the sync that notices it both sign out.
     if (!token) return;
     await secureStore.setItem(ENDED_SESSION_TOKEN_KEY, token);
-    await secureStore.removeItem(SESSION_KEY);
+    // This write commits the sign-out: if the app is killed, the next start finishes it.
+    await secureStore.setItem(LANDLORD_TO_ERASE_KEY, landlordId);
     dispatch(sessionEnded());
-    await dispatch(closeAccount());
-    setApiToken(api, null);
-    await dispatch(eraseAccountData(landlordId));
+    await dispatch(finishSignOut());
     await dispatch(revokeEndedSession());
   };
 

@@ -2,7 +2,16 @@ import { buildErrorReply, LOST_REPLY } from '../../../test/createScriptedApi';
 import { buildTenant, LANDLORD_ID } from '../../../test/factories';
 import { queueCreate } from '../../../test/queueActions';
 import { startPhone } from '../../../test/startPhone';
-import { saveSignatureFile, selectPendingItems, selectRecords, synchronize } from '../../sync';
+import {
+  ensureFile,
+  ensureLocalFile,
+  getAccountFilePath,
+  saveImageFile,
+  saveSignatureFile,
+  selectPendingItems,
+  selectRecords,
+  synchronize,
+} from '../../sync';
 import {
   renewSession,
   revokeEndedSession,
@@ -99,6 +108,70 @@ describe('signOut', () => {
     await phone.dispatch(signOut());
 
     expect(await phone.adapters.files.exists(path)).toBe(false);
+  });
+
+  test('aborts a download', async () => {
+    phone.dispatch(ensureLocalFile('/files/photo.jpg'));
+    await jest.advanceTimersByTimeAsync(0);
+    const [, , , { signal }] = phone.adapters.files.download.mock.lastCall;
+
+    await phone.dispatch(signOut());
+
+    expect(signal.aborted).toBe(true);
+  });
+
+  test('erases a file whose rendering was in progress', async () => {
+    const { files } = phone.adapters;
+    const path = phone.select(getAccountFilePath, 'receipt.pdf');
+    async function renderSlowly() {
+      await new Promise((resolve) => setTimeout(resolve, 5000));
+      await files.writeText(path, 'receipt');
+    }
+    phone.dispatch(ensureFile(path, renderSlowly));
+
+    await Promise.all([phone.dispatch(signOut()), jest.advanceTimersByTimeAsync(5000)]);
+
+    expect(await files.exists(path)).toBe(false);
+  });
+
+  test('refuses a later file write', async () => {
+    await phone.dispatch(signOut());
+
+    await expect(phone.dispatch(saveImageFile('photo.jpg'))).rejects.toThrow('open account');
+  });
+
+  describe('interrupted before the erasure', () => {
+    beforeEach(async () => {
+      await phone.dispatch(queueCreate('tenants', tenant));
+      await phone.dispatch(saveSignatureFile('c2lnbmF0dXJl'));
+      phone.adapters.storage.getAllKeys.mockRejectedValueOnce(new Error('killed'));
+      await expect(phone.dispatch(signOut())).rejects.toThrow('killed');
+    });
+
+    test('erases the account at the next start', async () => {
+      await phone.restart();
+
+      expect(await phone.adapters.storage.getAllKeys()).toEqual([]);
+      expect(phone.adapters.files.contentsByPath.size).toBe(0);
+    });
+
+    test('does not erase the work of a later sign-in', async () => {
+      await phone.dispatch(startSession({ token: 'second-token', landlordId: LANDLORD_ID }));
+      await phone.dispatch(queueCreate('tenants', buildTenant({ id: 'later-tenant' })));
+
+      await phone.restart();
+
+      expect(phone.select(selectRecords, 'tenants')).toMatchObject([{ id: 'later-tenant' }]);
+    });
+  });
+
+  test('a cache that cannot be cleared does not prevent the next start', async () => {
+    phone.adapters.files.clearCache.mockRejectedValue(new Error('I/O error'));
+    await expect(phone.dispatch(signOut())).rejects.toThrow('I/O error');
+
+    await phone.restart();
+
+    expect(phone.select(selectSessionStatus)).toBe('signedOut');
   });
 
   test('revokes the token later when the API is unreachable', async () => {
