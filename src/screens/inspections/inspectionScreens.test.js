@@ -9,6 +9,7 @@ import {
   buildTestRoom,
 } from '../../../test/inspectionFactories';
 import { renderApp } from '../../../test/renderApp';
+import { editInspection } from '../../features/inspections/draftThunks';
 import { selectInspection } from '../../features/inspections/selectors';
 import { navigationRef } from '../../navigation/navigationRef';
 import { selectRecords } from '../../sync';
@@ -24,7 +25,7 @@ async function openDraft(routeName, overrides, otherInspections = []) {
     route: [routeName, { inspectionId: inspection.id, roomId: 'living' }],
   });
   const getDraft = () => selectInspection(store.getState(), inspection.id);
-  return { adapters, getDraft, getFirstItem: () => getDraft().rooms[0].items[0] };
+  return { store, adapters, getDraft, getFirstItem: () => getDraft().rooms[0].items[0] };
 }
 
 /** Fires an event, then lets its write finish and a sheet or dialog open or close. */
@@ -203,6 +204,22 @@ describe('the summary', () => {
       params: { roomId: 'living', itemId: 'walls' },
     });
   });
+});
+
+test('a paper report that changes while it is being locked gives a message', async () => {
+  const paperReport = { format: 'paper', rooms: [], photoUrls: ['/files/page.jpg'] };
+  const { store, adapters, getDraft } = await openDraft('InspectionEditor', paperReport);
+  jest.spyOn(adapters.crypto, 'hashText').mockImplementationOnce(async () => {
+    await store.dispatch(
+      editInspection(getDraft().id, (draft) => ({ ...draft, date: '2027-04-02' })),
+    );
+    return 'hash';
+  });
+
+  await pressButton(/Record the paper report/);
+  await pressButton('Record and lock');
+
+  expect(screen.getByText(/changed before it could be recorded/)).toBeOnTheScreen();
 });
 
 test('an exit cannot start without a signed entry report', async () => {

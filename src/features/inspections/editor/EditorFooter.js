@@ -22,7 +22,8 @@ function PaperFooter({ inspection }) {
     });
     if (!isConfirmed) return;
     try {
-      await dispatch(lockInspection(inspection.id));
+      const isLocked = await dispatch(lockInspection(inspection.id));
+      if (!isLocked) showErrorSnackbar('paper_report_changed', 'inspections');
     } catch (error) {
       showErrorSnackbar(error, 'inspections');
     }
