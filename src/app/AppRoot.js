@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ErrorState } from '../components';
 import { useDeletedAccountErasure } from '../features/accountData/useDeletedAccountErasure';
 import { useEntryPhotoDownload } from '../features/inspections/photos/useEntryPhotoDownload';
+import { useKeptDraftNotice } from '../features/inspections/useKeptDraftNotice';
 import { ReminderScheduler } from '../features/notifications/ReminderScheduler';
 import { restoreSession, selectSessionStatus } from '../features/session';
 import { useSubscriptionSync } from '../features/subscription/useSubscriptionSync';
@@ -34,6 +35,7 @@ function SessionGate() {
   useBackgroundSync();
   useDeletedAccountErasure();
   useEntryPhotoDownload();
+  useKeptDraftNotice();
   useSubscriptionSync();
   if (status === 'restoring') return null;
   return status === 'failed' ? <RestoreFailure /> : <RootNavigator />;

@@ -20,6 +20,7 @@ export {
   getChangedFields,
   getSendUrl,
   isRecovered,
+  isUnapplied,
   removeRecord,
   upsertRecord,
 } from './operations';

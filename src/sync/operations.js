@@ -11,6 +11,7 @@
  * @property {{collection: string, id: string, title: string}} subject
  * @property {string} method
  * @property {string} url
+ * @property {object} [params] The query parameters.
  * @property {object} [body]
  * @property {string} [fileUrl] The local file to upload.
  * @property {string} [mergeKey]
@@ -93,6 +94,11 @@ export function getTargetUrl({ method, url, body }) {
 /** Whether `operation` was flagged for review by the phone, so the server may have applied it. */
 export function isRecovered({ rejection }) {
   return rejection?.code === QUEUE_RECOVERED;
+}
+
+/** Whether the server is certain not to have applied `operation`. */
+export function isUnapplied(operation) {
+  return ['queued', 'rejected'].includes(operation.state) && !isRecovered(operation);
 }
 
 /** Whether the server has replied 500 to `operation` so often that the landlord may discard it. */

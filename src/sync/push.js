@@ -26,13 +26,13 @@ const buildUploadRequest =
 
 /** Resolves to the replied record, if there is one. */
 const sendRequest =
-  ({ id, method, url, body, fileUrl }) =>
+  ({ id, method, url, params, body, fileUrl }) =>
   async (dispatch, getState, { api }) => {
     const { signal } = dispatch(getAccountRuntime()).abortController;
     const payload = fileUrl ? await dispatch(buildUploadRequest(fileUrl)) : { data: body };
     try {
       const headers = { 'Idempotency-Key': id };
-      const response = await api.request({ method, url, headers, signal, ...payload });
+      const response = await api.request({ method, url, params, headers, signal, ...payload });
       // Only the API sets this header: any other 2xx reply has recorded nothing.
       if (!response.headers['sync-version']) throw new ApiError({ code: NETWORK_UNREACHABLE });
       return response.data || null;

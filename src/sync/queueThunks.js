@@ -1,4 +1,5 @@
 import { commitQueue } from './commitQueue';
+import { removeLocalFiles } from './files';
 import { isFailing, replaceId } from './operations';
 import {
   appendOperation,
@@ -9,6 +10,7 @@ import {
 import { selectRecord } from './recordSelectors';
 import { getAccountRuntime } from './runtime';
 import { requestSync } from './syncLoop';
+import { listUnusedFileUrls, removeUploads } from './unusedFiles';
 
 function prepareOperation(state, operation) {
   const resolved = Object.entries(state.sync.resolvedIds).reduce(
@@ -59,11 +61,16 @@ const holdGroup = (groupId, holdMs) => (dispatch) => {
  * `request` is `{subject, operations, groupId?, holdMs?}`, or a function of the state that returns
  * that or null. The function runs after every earlier write has been applied. The rejected operation
  * `replacedOperationId` is discarded in the same write, and the function does not see its changes.
+ *
+ * The request can also list `supersededOperations`, which leave the queue, and `releasedFileUrls`,
+ * which no record refers to any more. Such a file is deleted with its pending upload, unless a
+ * queued request still needs it.
  */
 export const enqueueOperations =
   (request, { replacedOperationId } = {}) =>
   async (dispatch, getState, { adapters }) => {
     let groupId = null;
+    let unusedFileUrls = [];
     await dispatch(
       commitQueue((currentState) => {
         const state = omitRejectedOperation(currentState, replacedOperationId);
@@ -72,6 +79,9 @@ export const enqueueOperations =
         const operationIds = action.operations.map(() => adapters.crypto.createUuid());
         groupId = action.groupId ?? operationIds[0];
         if (action.holdMs) dispatch(holdGroup(groupId, action.holdMs));
+        const earlierOperations = state.sync.operations.filter(
+          (operation) => !action.supersededOperations?.includes(operation),
+        );
         const operations = action.operations
           .map((operation, index) => ({
             ...operation,
@@ -80,11 +90,13 @@ export const enqueueOperations =
             subject: action.subject,
           }))
           .map((operation) => prepareOperation(state, operation))
-          .reduce(appendOperation, state.sync.operations);
-        return { operations };
+          .reduce(appendOperation, earlierOperations);
+        unusedFileUrls = listUnusedFileUrls(operations, action.releasedFileUrls);
+        return { operations: removeUploads(operations, unusedFileUrls) };
       }),
     );
     if (!dispatch(getAccountRuntime()).holdTimersByGroupId.has(groupId)) dispatch(requestSync());
+    await dispatch(removeLocalFiles(unusedFileUrls));
     return groupId;
   };
 

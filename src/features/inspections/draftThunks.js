@@ -1,22 +1,30 @@
 import { buildEmptyDraft, buildEntryDraft, buildExitDraft } from '../../domain/inspections/drafts';
-import { addPhoto } from '../../domain/inspections/photos';
+import { listFileUrls, listRemovedFileUrls, omitFileHashes } from '../../domain/inspections/files';
+import { addPhoto, getPhotoUrls } from '../../domain/inspections/photos';
 import {
-  buildDeleteOperation,
   buildUploadOperation,
   enqueueOperations,
   ensureLocalFile,
+  removeLocalFiles,
   saveImageFile,
   selectLandlord,
+  selectOperations,
 } from '../../sync';
-import { buildSaveOperation, buildStartOperation, buildSubject } from './operations';
+import {
+  buildDraftDeletion,
+  buildSaveOperation,
+  buildStartOperation,
+  buildSubject,
+  selectUnappliedSaves,
+} from './operations';
 import {
   isSigned,
   selectDraft,
-  selectInspection,
   selectLastReport,
   selectLeaseInspections,
   selectLeaseProperty,
   selectSignedEntry,
+  selectUnsharedFileUrls,
 } from './selectors';
 
 // An edit is on disk at once, and is sent after this pause, so that typing makes one request.
@@ -79,9 +87,13 @@ export const editInspection =
         const draft = selectDraft(state, inspectionId);
         if (!draft) return null;
         const edited = { ...edit(draft), signatures: [] };
+        const removedUrls = listRemovedFileUrls(draft, edited);
         return {
           subject: buildSubject(state, draft),
-          operations: [buildSaveOperation(edited, crypto.createUuid())],
+          operations: [
+            buildSaveOperation(omitFileHashes(edited, removedUrls), crypto.createUuid()),
+          ],
+          releasedFileUrls: selectUnsharedFileUrls(state, draft, removedUrls),
           groupId: inspectionId,
           holdMs: SAVE_HOLD_MS,
         };
@@ -101,18 +113,36 @@ export const attachPhoto =
   async (dispatch, getState, { adapters: { images } }) => {
     const url = await dispatch(saveImageFile(await images.resizeToJpeg(uri, PHOTO_FORMAT)));
     const file = await dispatch(hashFile(url));
+    const attachFile = (draft) => addPhoto(draft, target, file);
+    // The draft or its item can have been deleted during the import.
+    const draft = selectDraft(getState(), inspectionId);
+    if (!draft || !getPhotoUrls(attachFile(draft), target).includes(url)) {
+      await dispatch(removeLocalFiles([url]));
+      return;
+    }
     // The upload has its own group: if it is rejected, deleting the photo unblocks the draft.
-    const subject = buildSubject(getState(), selectInspection(getState(), inspectionId));
+    const subject = buildSubject(getState(), draft);
     await dispatch(enqueueOperations({ subject, operations: [buildUploadOperation(url)] }));
-    await dispatch(editInspection(inspectionId, (draft) => addPhoto(draft, target, file)));
+    await dispatch(editInspection(inspectionId, attachFile));
   };
 
+function selectUploadUrls(state, inspectionId) {
+  return selectOperations(state)
+    .filter(({ fileUrl, subject }) => fileUrl && subject.id === inspectionId)
+    .map(({ fileUrl }) => fileUrl);
+}
+
+/** Deletes a draft with its unsent saves and its files. */
 export const deleteInspection = (inspectionId) =>
   enqueueOperations((state) => {
     const draft = selectDraft(state, inspectionId);
     if (!draft) return null;
+    const unappliedSaves = selectUnappliedSaves(state, draft);
+    const fileUrls = new Set([...listFileUrls(draft), ...selectUploadUrls(state, inspectionId)]);
     return {
       subject: buildSubject(state, draft),
-      operations: [buildDeleteOperation('inspections', inspectionId)],
+      operations: buildDraftDeletion(draft, unappliedSaves),
+      supersededOperations: unappliedSaves,
+      releasedFileUrls: selectUnsharedFileUrls(state, draft, [...fileUrls]),
     };
   });

@@ -1,5 +1,12 @@
 import { pickDraft } from '../../domain/inspections/drafts';
-import { buildCreateOperation, buildUpdateOperation, upsertRecord } from '../../sync';
+import {
+  buildCreateOperation,
+  buildDeleteOperation,
+  buildUpdateOperation,
+  isUnapplied,
+  selectOperations,
+  upsertRecord,
+} from '../../sync';
 import { buildLocalDocument } from '../documents';
 import { selectLeaseProperty } from './selectors';
 
@@ -39,6 +46,21 @@ export function buildSaveOperation(inspection, version) {
     body: { ...operation.body, baseVersion: inspection.version },
     mergeKey: getMergeKey(inspection),
   };
+}
+
+/** Lists, oldest first, the creation and saves of `inspection` that the server has not applied. */
+export function selectUnappliedSaves(state, inspection) {
+  return selectOperations(state).filter(
+    (operation) => operation.mergeKey === getMergeKey(inspection) && isUnapplied(operation),
+  );
+}
+
+/** Returns the operations that delete `draft` in place of its `unappliedSaves`. */
+export function buildDraftDeletion(draft, unappliedSaves) {
+  const [firstSave] = unappliedSaves;
+  if (firstSave?.method === 'POST') return [];
+  const baseVersion = firstSave ? firstSave.body.baseVersion : draft.version;
+  return [{ ...buildDeleteOperation('inspections', draft.id), params: { baseVersion } }];
 }
 
 /** Locks `inspection` and issues its document, whose snapshot is the content and the signatures. */

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { listFileUrls } from '../../domain/inspections/files';
 import { getTermOn } from '../../domain/leaseTerms';
 import { summarizeTenantNames } from '../../domain/tenants';
 import {
@@ -39,6 +40,16 @@ export function selectDraft(state, inspectionId) {
 
 export function selectLeaseInspections(state, leaseId) {
   return selectRecordsBy(state, 'inspections', 'leaseId', leaseId);
+}
+
+/** Returns those of `fileUrls` that no other report uses. A conflict copy shares its original's. */
+export function selectUnsharedFileUrls(state, inspection, fileUrls) {
+  if (fileUrls.length === 0) return fileUrls;
+  const others = selectLeaseInspections(state, inspection.leaseId).filter(
+    ({ id }) => id !== inspection.id,
+  );
+  const sharedUrls = new Set(others.flatMap(listFileUrls));
+  return fileUrls.filter((url) => !sharedUrls.has(url));
 }
 
 export function selectLeaseProperty(state, leaseId) {

@@ -1,9 +1,15 @@
 import { buildContent } from '../../domain/inspections/content';
+import { listRemovedFileUrls } from '../../domain/inspections/files';
 import { addSignature, buildSignature, listSigners } from '../../domain/inspections/signing';
-import { buildUploadOperation, enqueueOperations, saveSignatureFile } from '../../sync';
+import {
+  buildUploadOperation,
+  enqueueOperations,
+  removeLocalFiles,
+  saveSignatureFile,
+} from '../../sync';
 import { hashFile } from './draftThunks';
 import { buildSaveOperation, buildSignOperation, buildSubject } from './operations';
-import { selectContentSources, selectDraft } from './selectors';
+import { selectContentSources, selectDraft, selectUnsharedFileUrls } from './selectors';
 
 function isComplete(content, signatures, contentHash) {
   return (
@@ -39,7 +45,9 @@ const commitContent =
             }),
           );
         }
-        return { subject: buildSubject(state, draft), operations };
+        const removedUrls = listRemovedFileUrls(draft, inspection);
+        const releasedFileUrls = selectUnsharedFileUrls(state, draft, removedUrls);
+        return { subject: buildSubject(state, draft), operations, releasedFileUrls };
       }),
     );
     return groupId !== null;
@@ -56,7 +64,11 @@ export const signInspection =
     const file = await dispatch(hashFile(await dispatch(saveSignatureFile(pngBase64))));
     const now = clock.now();
     const signature = buildSignature({ signer, representative, file, contentHash, now });
-    return dispatch(commitContent({ inspectionId, content, contentHash, signature }));
+    const isSaved = await dispatch(
+      commitContent({ inspectionId, content, contentHash, signature }),
+    );
+    if (!isSaved) await dispatch(removeLocalFiles([file.url]));
+    return isSaved;
   };
 
 /** Locks a draft that lacks no signature: a paper report, or one whose signing was discarded. */

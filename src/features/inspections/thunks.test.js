@@ -101,6 +101,25 @@ describe('signing', () => {
     expect(getInspection().signatures).toEqual([]);
   });
 
+  test('an edit cancels the uploads of the signatures that it clears', async () => {
+    const { store, signAs, editDraft } = await startEntry();
+    await signAs(0);
+
+    await editDraft(appendRemark('Late remark'));
+
+    expect(selectOperations(store.getState()).map(({ url }) => url)).toEqual(['/inspections']);
+  });
+
+  test('a refused signature leaves no file', async () => {
+    const { adapters, signAs, editDraft, getContent } = await startEntry();
+    const contentRead = getContent();
+    await editDraft(appendRemark('Late remark'));
+
+    await signAs(0, contentRead);
+
+    expect(adapters.files.contentsByPath.size).toBe(0);
+  });
+
   test('the last signature issues the document', async () => {
     const { store, inspectionId, signAs } = await startEntry();
     await signAs(0);
