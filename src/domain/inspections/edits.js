@@ -1,6 +1,7 @@
 // Each edit takes a draft and returns the next one. Untouched rooms and items keep their
 // references, so that memoised rows do not render again.
-import { MAX_KEY_COUNT, MAX_NAME_LENGTH, MAX_QUANTITY } from './limits';
+import { MAX_NAME_LENGTH } from '../fields';
+import { MAX_KEY_COUNT, MAX_QUANTITY } from './limits';
 import { buildItem, buildUniqueName, copyRoomLayout, isInventory } from './presets';
 import { countKeys, getKeyCount, KEY_KINDS } from './readings';
 

@@ -67,9 +67,3 @@ export function countKeys(keys) {
 export function getKeyCount(keys, kind) {
   return keys.find((key) => key.kind === kind)?.count ?? 0;
 }
-
-/** Formats a reading as the user would type it, without grouping. */
-export function formatMeterInput(reading, language) {
-  const text = String(reading ?? '');
-  return language === 'fr' ? text.replace('.', ',') : text;
-}

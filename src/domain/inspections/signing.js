@@ -1,4 +1,5 @@
 import { addDaysToDate, formatTime, toDateString } from '../dates';
+import { hasCompleteProfile } from '../landlords';
 import { MAX_SIGNED_BYTES_BY_KIND } from './limits';
 import { isInventory } from './presets';
 import { getRoomProgress } from './progress';
@@ -41,7 +42,7 @@ function isTooLargeToSign(inspection, content) {
  */
 export function listBlockers({ inspection, content, landlord, entry }) {
   const blockers = [];
-  if (!landlord.fullName || !landlord.address) blockers.push({ code: 'profileIncomplete' });
+  if (!hasCompleteProfile(landlord)) blockers.push({ code: 'profileIncomplete' });
   if (entry && inspection.date < entry.date) blockers.push({ code: 'dateBeforeEntry' });
   if (inspection.format === 'paper' && inspection.photoUrls.length === 0) {
     blockers.push({ code: 'noPages' });

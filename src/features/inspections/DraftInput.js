@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Input } from '../../components';
-import { MAX_COMMENT_LENGTH } from '../../domain/inspections/limits';
+import { MAX_COMMENT_LENGTH } from '../../domain/fields';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTypedText } from './useTypedText';
 

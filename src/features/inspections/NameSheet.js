@@ -3,10 +3,9 @@ import { z } from 'zod';
 
 import { FormSheet, TextField } from '../../components';
 import { buildRequiredText } from '../../domain/fields';
-import { MAX_NAME_LENGTH } from '../../domain/inspections/limits';
 import { useZodForm } from '../../hooks/useZodForm';
 
-const nameSchema = z.object({ name: buildRequiredText(MAX_NAME_LENGTH) });
+const nameSchema = z.object({ name: buildRequiredText() });
 
 function NameForm({ title, name, onSave, onClosed }) {
   const { t } = useTranslation('inspections');

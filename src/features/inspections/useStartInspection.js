@@ -1,7 +1,7 @@
-import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { showErrorSnackbar } from '../../components';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSubscriptionGate } from '../../hooks/useSubscriptionGate';
 import { startInspection } from './draftThunks';
 
@@ -9,17 +9,14 @@ import { startInspection } from './draftThunks';
 export function useStartInspection(onStarted) {
   const dispatch = useDispatch();
   const ensureSubscription = useSubscriptionGate();
-  const isStarting = useRef(false);
 
-  return async (options) => {
-    if (isStarting.current || !ensureSubscription()) return;
-    isStarting.current = true;
+  const { run } = useAsyncAction(async (options) => {
+    if (!ensureSubscription()) return;
     try {
       onStarted(await dispatch(startInspection(options)));
     } catch (error) {
       showErrorSnackbar(error, 'inspections');
-    } finally {
-      isStarting.current = false;
     }
-  };
+  });
+  return run;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { DateInput, FormCard } from '../../../components';
-import { MAX_ADDRESS_LENGTH } from '../../../domain/inspections/limits';
+import { MAX_ADDRESS_LENGTH } from '../../../domain/fields';
 import { getReportType } from '../../../domain/inspections/reportType';
 import { DraftInput } from '../DraftInput';
 import { selectReferencedEntry } from '../selectors';

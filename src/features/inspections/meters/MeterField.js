@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FieldFrame, Input } from '../../../components';
+import { formatDecimalInput } from '../../../domain/fields';
 import { setMeterReading } from '../../../domain/inspections/edits';
 import { getPhotoUrls } from '../../../domain/inspections/photos';
 import {
-  formatMeterInput,
   getMeterReading,
   parseMeterReading,
   UNIT_BY_METER_KIND,
@@ -23,7 +23,7 @@ export function MeterField({ inspection, kind, entryReading, autoFocus, editDraf
   const reading = getMeterReading(inspection, kind);
   const target = { meterKind: kind };
   // Unreadable text is saved as no reading, so that a truncated number is never signed.
-  const textProps = useTypedText(formatMeterInput(reading, language), (text) =>
+  const textProps = useTypedText(formatDecimalInput(reading, language), (text) =>
     editDraft((draft) => setMeterReading(draft, kind, parseMeterReading(text, unit))),
   );
   const isInvalid =

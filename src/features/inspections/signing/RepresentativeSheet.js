@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormSheet, Text, TextField } from '../../../components';
-import { buildRequiredText } from '../../../domain/fields';
-import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../../domain/inspections/limits';
+import { buildRequiredText, MAX_ADDRESS_LENGTH } from '../../../domain/fields';
 import { useZodForm } from '../../../hooks/useZodForm';
 
 const representativeSchema = z.object({
-  name: buildRequiredText(MAX_NAME_LENGTH),
+  name: buildRequiredText(),
   address: buildRequiredText(MAX_ADDRESS_LENGTH),
 });
 

@@ -19,6 +19,7 @@ import { isInventory } from '../../../domain/inspections/presets';
 import { getProgress } from '../../../domain/inspections/progress';
 import { joinDetails } from '../../../domain/text';
 import { useIsShort } from '../../../hooks/useIsShort';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSheet } from '../useSheet';
 import { RepresentativeSheet } from './RepresentativeSheet';
 
@@ -68,17 +69,14 @@ export function SignatureForm({ inspection, signer, greetingName, isLast, steps,
   const [hasSignature, setHasSignature] = useState(false);
   const [isDrawing, setIsDrawing] = useState(false);
   const [isApproved, setIsApproved] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
 
-  async function submitSignature() {
-    setIsSaving(true);
+  const submission = useAsyncAction(async () => {
     try {
       await onSign({ representative, pngBase64: await padRef.current.exportPng() });
     } catch (error) {
       showErrorSnackbar(error, 'inspections');
-      setIsSaving(false);
     }
-  }
+  });
 
   function changeRepresentative(nextRepresentative) {
     setRepresentative(nextRepresentative);
@@ -100,8 +98,8 @@ export function SignatureForm({ inspection, signer, greetingName, isLast, steps,
             icon={isLast ? 'lock-outline' : undefined}
             label={t(isLast ? 'signature.finish' : 'signature.continue')}
             disabled={!hasSignature || !isApproved}
-            loading={isSaving}
-            onPress={submitSignature}
+            loading={submission.isRunning}
+            onPress={submission.run}
           />
         </FooterActions>
       }
