@@ -39,7 +39,7 @@ const errorCodes = new Set([
 ]);
 const fieldCodes = new Set([
   ...findCodes(serverSource, FIELD_CODE_PATTERN),
-  ...findCodes(handlerSource, PYDANTIC_CODE_PATTERN),
+  ...findCodes(readSource('validation_errors.py'), PYDANTIC_CODE_PATTERN),
 ]);
 
 function isErrorTranslated(code) {
