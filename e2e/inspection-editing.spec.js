@@ -176,6 +176,21 @@ test('edits from two phones are both kept', async ({ page, app, landlord, flow }
   await expect(remarks).toHaveValue('From the other phone');
 });
 
+test('deleting a draft keeps the edit of another phone', async ({ app, landlord, flow }) => {
+  await flow.start(await flow.openRental(landlord));
+  await flow.editOnBothPhones(landlord);
+  await flow.press('More actions');
+  await flow.chooseAction('Delete the draft');
+  await flow.press('Delete');
+
+  await app.goOnline();
+
+  await expect(flow.getText(/the draft wasn’t deleted/)).toBeVisible();
+  expect(await landlord.getRecords('inspections')).toMatchObject([
+    { remarks: 'From the other phone' },
+  ]);
+});
+
 test('a report signed offline stays signed after a conflict', async ({ app, landlord, flow }) => {
   await flow.start(await flow.openRental(landlord));
   await flow.editOnBothPhones(landlord);
