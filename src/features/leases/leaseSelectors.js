@@ -10,6 +10,7 @@ import {
 } from '../../domain/dates';
 import { listEarlierMonths } from '../../domain/leases';
 import { getTermOn } from '../../domain/leaseTerms';
+import { isHousing } from '../../domain/properties';
 import { summarizeTenantNames } from '../../domain/tenants';
 import { joinDetails } from '../../domain/text';
 import {
@@ -25,6 +26,12 @@ import { selectLeasePeriods, selectPeriodDocuments } from './periodSelectors';
 
 export function selectLease(state, leaseId) {
   return selectRecord(state, 'leases', leaseId);
+}
+
+/** Whether the 1989 housing law applies to the lease's property. */
+export function selectIsHousingLease(state, leaseId) {
+  const property = selectRecord(state, 'properties', selectLease(state, leaseId)?.propertyId);
+  return Boolean(property) && isHousing(property);
 }
 
 /** Selects the term in force today, or on the last day of a lease that has ended. */

@@ -14,10 +14,11 @@ import {
   useSendDocument,
 } from '../documents';
 import { getKindIcon } from '../documents/kinds';
+import { selectIsHousingLease } from '../leases/leaseSelectors';
 import { selectLeasePeriods } from '../leases/periodSelectors';
 import { useLeaseFormatters } from '../leases/useLeaseFormatters';
-import { selectLatestLetter } from '../letters/selectors';
 import { issueOverdueReminder } from './reminderThunks';
+import { selectLatestReminder } from './selectors';
 
 /** Returns `sendReminder()`, which issues a reminder unless documentId is given, and emails it. */
 function useReminderSend(rentPeriodId, documentId) {
@@ -45,10 +46,9 @@ export function OverdueReminderCard({ period }) {
   const { formatCents, formatNearDate } = useLeaseFormatters();
   const today = useToday();
   const leasePeriods = useSelector((state) => selectLeasePeriods(state, period.leaseId));
-  const latest = useSelector((state) =>
-    selectLatestLetter(state, period.leaseId, 'overdueReminder'),
-  );
+  const latest = useSelector((state) => selectLatestReminder(state, period));
   const isUnsent = useSelector((state) => selectDocumentSendState(state, latest?.id) === 'unsent');
+  const isHousing = useSelector((state) => selectIsHousingLease(state, period.leaseId));
   const latePeriods = listReminderPeriods(period, leasePeriods);
   const amountDueCents = sumCents(latePeriods, 'balanceCents');
   const isCurrent = latest?.issuedOn === today && latest.snapshot.amountDueCents === amountDueCents;
@@ -82,7 +82,7 @@ export function OverdueReminderCard({ period }) {
         subtitle={
           hasRemindedThisMonth
             ? t('reminder.last', { date: formatNearDate(latest.issuedOn) })
-            : t('reminder.description')
+            : t(isHousing ? 'reminder.housingDescription' : 'reminder.description')
         }
       />
       <Button

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Divider, Icon, Row, SelectField, TextField } from '../../components';
+import { isHousing } from '../../domain/properties';
 import { ENERGY_CLASSES } from './propertyTypes';
 
 const FIELD_NAMES = ['energyClass', 'ownerName', 'ownerAddress'];
@@ -13,6 +14,7 @@ export function PropertyExtraFields() {
   const { t } = useTranslation('properties');
   const { getValues } = useFormContext();
   const { errors } = useFormState({ name: FIELD_NAMES });
+  const type = useWatch({ name: 'type' });
   const [isOpen, setIsOpen] = useState(() => getValues(FIELD_NAMES).some(Boolean));
   if (!isOpen && FIELD_NAMES.some((name) => errors[name])) setIsOpen(true);
 
@@ -35,7 +37,7 @@ export function PropertyExtraFields() {
           <SelectField
             name="energyClass"
             label={t('fields.energyClass')}
-            hint={t('fields.energyHint')}
+            hint={t(isHousing({ type }) ? 'fields.housingEnergyHint' : 'fields.energyHint')}
             options={energyOptions}
             searchable={false}
           />

@@ -68,3 +68,14 @@ test('an archived property is listed on request', async () => {
 
   expect(screen.getByText('Studio Croix-Rousse')).toBeOnTheScreen();
 });
+
+test.each([
+  ['flat', 'From the energy certificate (DPE). The rent of an F or G home can’t be raised.'],
+  ['other', 'From the energy certificate (DPE).'],
+])('gives the energy class hint of the type %s', async (type, expectedHint) => {
+  await renderForm({ type });
+
+  await pressButton(/^More details/);
+
+  expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+});

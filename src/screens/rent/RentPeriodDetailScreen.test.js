@@ -8,8 +8,8 @@ import { selectOperations, selectRecords } from '../../sync';
 
 jest.useFakeTimers();
 
-async function renderDetail({ lease, paidCents, hasReceipt = false } = {}) {
-  const rental = buildRental({ lease });
+async function renderDetail({ lease, property, paidCents, hasReceipt = false } = {}) {
+  const rental = buildRental({ lease, property });
   const { rentPeriod } = rental;
   const payments = paidCents ? [buildPayment(rentPeriod, { amountCents: paidCents })] : [];
   const receipt = buildDocument(rental.lease, {
@@ -41,6 +41,17 @@ describe('adding a payment', () => {
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('450.00');
     expect(screen.getByText('This settles April in full.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['flat', /French law requires an acknowledgment/],
+    ['parking', /An acknowledgment confirms it to your tenant/],
+  ])('explains the acknowledgment of a %s', async (type, expectedMessage) => {
+    await renderDetail({ property: { type } });
+
+    await savePayment('400');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('a partial payment leads to an acknowledgment', async () => {

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { Notice } from '../../../components';
-import { getAddendumDeadline, hasStaleSignatures } from '../../../domain/inspections/signing';
+import { hasStaleSignatures } from '../../../domain/inspections/signing';
 import { RejectedNotice } from '../../sync/RejectedNotice';
 import { selectReferencedEntry, selectInspection, selectSignedAddenda } from '../selectors';
 import { StaleSignaturesNotice } from '../signing/StaleSignaturesNotice';
 import { useContentHash, useDraftContent } from '../signing/useDraftContent';
+import { useAddendumDeadlineText } from '../useAddendumDeadlineText';
 import { useInlineDate } from '../useInlineDate';
 
 function ConflictNotice({ inspection, onOpen }) {
@@ -46,14 +47,13 @@ function SignatureNotice({ inspection }) {
 function AddendumDeadlineNotice({ inspection, entry }) {
   const { t } = useTranslation('inspections');
   const formatDate = useInlineDate();
-  const deadline = getAddendumDeadline(entry);
-  const messageKey = inspection.date > deadline ? 'addendum.late' : 'addendum.open';
+  const deadlineText = useAddendumDeadlineText(entry, inspection.date);
 
   return (
     <Notice
       icon="calendar-clock-outline"
       title={t('addendum.completes', { date: formatDate(entry.date) })}
-      message={t(messageKey, { date: formatDate(deadline) })}
+      message={deadlineText}
     />
   );
 }

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Row, RowGroup } from '../../../components';
-import { getAddendumDeadline } from '../../../domain/inspections/signing';
 import { useToday } from '../../../hooks/useToday';
 import { ICON_BY_REPORT_TYPE } from '../appearance';
 import { selectLatestInspection, selectSignedEntry } from '../selectors';
-import { useInlineDate } from '../useInlineDate';
+import { useAddendumDeadlineText } from '../useAddendumDeadlineText';
 import { useOpenNewInspection } from '../useOpenNewInspection';
 import { useStartInspection } from '../useStartInspection';
 
@@ -15,8 +14,8 @@ import { useStartInspection } from '../useStartInspection';
 export function EntryActions({ inspection }) {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
-  const formatDate = useInlineDate();
   const today = useToday();
+  const deadlineText = useAddendumDeadlineText(inspection, today);
   const openNewInspection = useOpenNewInspection();
   const startInspection = useStartInspection((inspectionId) =>
     navigation.push('InspectionEditor', { inspectionId }),
@@ -29,15 +28,12 @@ export function EntryActions({ inspection }) {
   );
   if (!isCurrentEntry) return null;
 
-  const deadline = getAddendumDeadline(inspection);
   return (
     <RowGroup>
       <Row
         icon={ICON_BY_REPORT_TYPE.addendum}
         title={t('addendum.start')}
-        subtitle={t(today > deadline ? 'addendum.late' : 'addendum.open', {
-          date: formatDate(deadline),
-        })}
+        subtitle={deadlineText}
         chevron
         onPress={() => startInspection({ leaseId, kind: 'entry', format: 'addendum', date: today })}
       />

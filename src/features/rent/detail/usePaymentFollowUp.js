@@ -3,6 +3,7 @@ import { useStore } from 'react-redux';
 
 import { showSnackbar, useConfirm } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { selectIsHousingLease } from '../../leases/leaseSelectors';
 import { selectWillSendReceipt } from '../selectors';
 import { buildSendAction } from '../sendAction';
 import { useIssueDocument } from '../useIssueDocument';
@@ -18,9 +19,12 @@ export function usePaymentFollowUp() {
   const sendReceipts = useSendReceipts();
 
   async function offerAcknowledgment(period, remainingCents) {
+    const messageKey = selectIsHousingLease(store.getState(), period.leaseId)
+      ? 'acknowledgmentOffer.housingMessage'
+      : 'acknowledgmentOffer.message';
     const isAccepted = await confirm({
       title: t('acknowledgmentOffer.title'),
-      message: t('acknowledgmentOffer.message', { amount: formatCents(remainingCents) }),
+      message: t(messageKey, { amount: formatCents(remainingCents) }),
       confirmLabel: t('acknowledgmentOffer.accept'),
       cancelLabel: t('acknowledgmentOffer.decline'),
     });
