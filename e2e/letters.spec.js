@@ -11,6 +11,7 @@ const {
   applyRevision,
   applyRevisionTooLate,
   createArrears,
+  deductPaidRent,
   ENDED_LEASE,
   fillIndexes,
   getText,
@@ -181,6 +182,34 @@ test.describe('deposit', () => {
     await pollPeriods(landlord, 'status').toEqual({ '2027-03': 'paid' });
     await getButton(page, 'Back').click();
     await expect(getText(page, /Deposit to return/)).toHaveCount(0);
+  });
+
+  test.describe('deducting rent that another phone recorded', () => {
+    test('records no payment from the deposit', async ({ page, app, landlord }) => {
+      await deductPaidRent(page, app, landlord);
+
+      await app.synchronize();
+
+      expect(await landlord.getRecords('payments')).toMatchObject([{ amountCents: 10_000 }]);
+    });
+
+    test('is fixed without retyping the other deductions', async ({ page, app, landlord }) => {
+      await deductPaidRent(page, app, landlord);
+      await app.synchronize();
+
+      await getButton(page, 'Fix').click();
+      await getButton(page, 'Create the statement').click();
+
+      const deductions = [
+        { month: '2027-03', amountCents: 31_129 },
+        { label: 'Cleaning', amountCents: 12_050 },
+      ];
+      await pollDocuments(landlord).toMatchObject([
+        { number: 'DG-2027-0001', snapshot: { deductions } },
+      ]);
+      await pollPeriods(landlord, 'status').toEqual({ '2027-03': 'paid' });
+      await expect(getText(page, 'DG-2027-0001').first()).toBeVisible();
+    });
   });
 
   test('suggests the exit report’s worse items, none selected', async ({ page, app, server }) => {

@@ -4,6 +4,7 @@ const {
   applyRevision,
   applyRevisionTooLate,
   createArrears,
+  deductPaidRent,
   ENDED_LEASE,
   fillIndexes,
   REVISABLE_LEASE,
@@ -51,6 +52,14 @@ test.describe('refused letter', () => {
     await getButton(page, 'Fix').click();
     await capture('letters/revision-fix', ['fr']);
   });
+});
+
+test('refused deposit statement', async ({ page, app, landlord, capture }) => {
+  await deductPaidRent(page, app, landlord);
+  await app.synchronize();
+  await capture('letters/deposit-refused', ['fr-narrow']);
+  await getButton(page, 'Fix').click();
+  await capture('letters/deposit-fix', ['fr-tall']);
 });
 
 test('frozen rent', async ({ app, landlord, capture }) => {

@@ -36,6 +36,33 @@ async function applyRevisionTooLate(page, app, landlord) {
   return lease;
 }
 
+/**
+ * Deducts March's rent and 120.50 for cleaning offline, while another phone records 100.00 of that
+ * rent, then reconnects. Ends in the refused statement's viewer.
+ */
+async function deductPaidRent(page, app, landlord) {
+  const { lease, rentPeriod } = await landlord.createRental({
+    lease: { ...ENDED_LEASE, keysReturnedOn: '2027-03-15' },
+  });
+  await app.open(landlord);
+  await app.goOffline();
+  await landlord.api.create('/payments', {
+    rentPeriodId: rentPeriod.id,
+    amountCents: 10_000,
+    paidOn: '2027-03-20',
+    method: 'transfer',
+  });
+  await app.navigate('DepositReturn', { leaseId: lease.id });
+  await page.getByRole('checkbox', { name: /Unpaid rent, March 2027/ }).click();
+  await getButton(page, 'Add a deduction').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Cleaning');
+  await page.getByRole('textbox', { name: 'Amount deducted' }).fill('120,50');
+  await getButton(page, 'Create the statement').click();
+  await page.getByTestId('pdf-page').first().waitFor();
+  await app.goOnline();
+  await getText(page, /deducts more rent than is still unpaid/).waitFor();
+}
+
 /** Creates a rental whose February (400.00 paid) and March are late. Resolves to March. */
 async function createArrears(landlord, overrides = {}) {
   const { lease } = await landlord.createRental({
@@ -61,6 +88,7 @@ module.exports = {
   applyRevision,
   applyRevisionTooLate,
   createArrears,
+  deductPaidRent,
   ENDED_LEASE,
   fillIndexes,
   getText,

@@ -5,6 +5,7 @@ import {
   allocateDepositToRent,
   getDepositCapCents,
   getDepositDeadline,
+  getDepositPaymentId,
   settleDeposit,
 } from './deposit';
 
@@ -60,4 +61,8 @@ test('the deposit pays the oldest deducted rent first', () => {
     { month: '2027-01', amountCents: 45000 },
     { month: '2027-02', amountCents: 35000 },
   ]);
+});
+
+test.each(cases.depositPaymentIds)('getDepositPaymentId: $name', (testCase) => {
+  expect(getDepositPaymentId(testCase.statementId, testCase.month)).toBe(testCase.expected);
 });

@@ -9,6 +9,7 @@ import {
   getYear,
 } from './dates';
 import { prorateCents } from './money';
+import { isHousing } from './properties';
 
 export const MIN_INDEX_HUNDREDTHS = 10_000;
 export const MAX_INDEX_HUNDREDTHS = 99_999;
@@ -20,6 +21,10 @@ const INDEX_PUBLICATION_DAY = 15;
 /** Returns rentCents x new index / previous index, rounded half up. */
 export function calculateRevisedRent(rentCents, { previousIndexHundredths, newIndexHundredths }) {
   return prorateCents(rentCents, newIndexHundredths, previousIndexHundredths);
+}
+
+export function hasFrozenRent(property) {
+  return FROZEN_RENT_ENERGY_CLASSES.includes(property?.energyClass) && isHousing(property);
 }
 
 export function addYearsToDate(date, yearCount) {
@@ -52,7 +57,7 @@ export function getRevision(lease, property, today) {
   const revisionDate = lease.revisionDate && getCurrentRevisionDate(lease.revisionDate, today);
   const earliestDate = getLater(revisionDate ?? today, today);
   if (lease.endDate && lease.endDate < earliestDate) return { status: 'ended' };
-  if (FROZEN_RENT_ENERGY_CLASSES.includes(property?.energyClass)) return { status: 'frozen' };
+  if (hasFrozenRent(property)) return { status: 'frozen' };
   if (!revisionDate) return { status: 'unset' };
 
   const status = getRevisionOpeningDate(revisionDate) <= today ? 'open' : 'scheduled';
@@ -90,4 +95,17 @@ export function listIndexYears(revisionDate, quarter) {
   if (getPublicationMonth(year) < revisionMonth) return [year];
   const isPublished = revisionDate > getDateInMonth(revisionMonth, INDEX_PUBLICATION_DAY);
   return isPublished ? [year, year - 1] : [year - 1, year];
+}
+
+/**
+ * Returns the year of `listIndexYears` that continues `lastRevision` by one index a year, so that
+ * no increase is repeated or left out. Without such a year, returns the likelier one.
+ */
+export function getDefaultIndexYear(revisionDate, quarter, lastRevision) {
+  const indexYears = listIndexYears(revisionDate, quarter);
+  if (!lastRevision) return indexYears[0];
+
+  const elapsedYearCount = getYear(revisionDate) - getYear(lastRevision.revisionDate);
+  const continuedYear = lastRevision.indexYear + elapsedYearCount;
+  return indexYears.includes(continuedYear) ? continuedYear : indexYears[0];
 }

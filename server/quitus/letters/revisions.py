@@ -14,10 +14,10 @@ from quitus.leases.schemas import LeasePatch
 from quitus.leases.service import update_lease
 from quitus.leases.terms import get_term_on
 from quitus.letters.rules import (
-    FROZEN_RENT_ENERGY_CLASSES,
     add_years,
     get_current_revision_date,
     get_revision_opening_date,
+    has_frozen_rent,
 )
 from quitus.letters.schemas import RentRevisionCreate
 from quitus.letters.snapshots import build_revision_snapshot
@@ -62,7 +62,7 @@ def apply_rent_revision(landlord: Landlord, fields: RentRevisionCreate) -> Docum
 
 def check_revision_allowed(landlord: Landlord, lease: Lease, fields: RentRevisionCreate) -> None:
     if is_rent_frozen(landlord, lease):
-        raise ConflictError("rent_frozen", "A property with energyClass F or G has a frozen rent")
+        raise ConflictError("rent_frozen", "Housing with energyClass F or G has a frozen rent")
 
     today = landlord.get_today()
     # This also refuses the second of two phones that applied the same revision.
@@ -78,7 +78,7 @@ def check_revision_allowed(landlord: Landlord, lease: Lease, fields: RentRevisio
 
 def is_rent_frozen(landlord: Landlord, lease: Lease) -> bool:
     rented_property = get_record(landlord, Property, lease.property_id)
-    return rented_property.energy_class in FROZEN_RENT_ENERGY_CLASSES
+    return has_frozen_rent(rented_property.type, rented_property.energy_class)
 
 
 def find_open_revision_date(lease: Lease, today: date) -> date | None:

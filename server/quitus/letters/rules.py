@@ -5,10 +5,16 @@ Both are tested against contract/letter-rules.json.
 """
 
 from datetime import date
+from uuid import UUID, uuid5
 
 from quitus.months import add_months_to_date
 
+HOUSING_TYPES = {"flat", "house", "room"}
 FROZEN_RENT_ENERGY_CLASSES = {"F", "G"}
+
+
+def has_frozen_rent(property_type: str, energy_class: str | None) -> bool:
+    return property_type in HOUSING_TYPES and energy_class in FROZEN_RENT_ENERGY_CLASSES
 
 
 def calculate_revised_rent(
@@ -33,6 +39,11 @@ def get_current_revision_date(stored_date: date, today: date) -> date:
 
 def get_deposit_deadline(keys_returned_on: date, *, exit_matches_entry: bool) -> date:
     return add_months_to_date(keys_returned_on, 1 if exit_matches_entry else 2)
+
+
+def get_deposit_payment_id(statement_id: UUID, month: str) -> UUID:
+    """Return the id of the payment that the app records for a statement's deduction of `month`."""
+    return uuid5(statement_id, month)
 
 
 def add_years(day: date, year_count: int) -> date:

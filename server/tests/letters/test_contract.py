@@ -1,5 +1,6 @@
 from datetime import date
 from typing import Any
+from uuid import UUID
 
 import pytest
 
@@ -47,6 +48,18 @@ def test_current_revision_date(case: Case) -> None:
     )
 
     assert revision_date.isoformat() == case["expected"]
+
+
+@pytest.mark.parametrize("case", RULE_CASES["frozenRents"], ids=get_case_name)
+def test_frozen_rent(case: Case) -> None:
+    assert rules.has_frozen_rent(case["type"], case["energyClass"]) == case["expected"]
+
+
+@pytest.mark.parametrize("case", RULE_CASES["depositPaymentIds"], ids=get_case_name)
+def test_deposit_payment_id(case: Case) -> None:
+    payment_id = rules.get_deposit_payment_id(UUID(case["statementId"]), case["month"])
+
+    assert str(payment_id) == case["expected"]
 
 
 @pytest.mark.parametrize("case", RULE_CASES["depositDeadlines"], ids=get_case_name)

@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID, uuid5
 
 import pytest
 
@@ -20,6 +21,15 @@ def create_lease(api: RentApi, **fields: object) -> Any:
 def post_statement(api: RentApi, lease: Record, *deductions: Record) -> Any:
     body = {"leaseId": lease["id"], "deductions": list(deductions)}
     return api.post_record("/deposit-statements", body)
+
+
+def create_april_lease(api: RentApi) -> Any:
+    """April's rent of 850.00 is unpaid."""
+    return create_lease(api, startDate="2027-04-01", endDate=None, keysReturnedOn="2027-04-02")
+
+
+def build_rent_deduction(amount_cents: int, month: str = "2027-04") -> Record:
+    return {"month": month, "amountCents": amount_cents}
 
 
 def test_statement_is_numbered_and_prints_the_refund(api: RentApi) -> None:
@@ -51,6 +61,57 @@ def test_void_statement_can_be_replaced(api: RentApi) -> None:
     api.void_document(get_json(post_statement(api, lease)))
 
     assert get_json(post_statement(api, lease))["number"] == "DG-2027-0002"
+
+
+def test_balance_of_a_partly_paid_month_can_be_deducted(api: RentApi) -> None:
+    lease = create_april_lease(api)
+    api.create_payment(api.list_periods(lease)[0], amountCents=40_000)
+
+    statement = get_json(post_statement(api, lease, build_rent_deduction(45_000)))
+
+    assert statement["snapshot"]["refundCents"] == 35_000
+
+
+@pytest.mark.parametrize("paid_cents", [1, 85_000, 90_000])
+def test_paid_rent_cannot_be_deducted(api: RentApi, paid_cents: int) -> None:
+    lease = create_april_lease(api)
+    api.create_payment(api.list_periods(lease)[0], amountCents=paid_cents)
+
+    response = post_statement(api, lease, build_rent_deduction(85_000))
+
+    assert get_error(response) == (409, "deduction_exceeds_balance")
+
+
+def test_month_cannot_be_deducted_twice(api: RentApi) -> None:
+    deduction = build_rent_deduction(85_000)
+
+    response = post_statement(api, create_april_lease(api), deduction, deduction)
+
+    assert get_error(response) == (409, "deduction_exceeds_balance")
+
+
+def test_month_outside_the_lease_cannot_be_deducted(api: RentApi) -> None:
+    response = post_statement(api, create_april_lease(api), build_rent_deduction(100, "2027-03"))
+
+    assert get_error(response) == (409, "deduction_exceeds_balance")
+
+
+def test_month_whose_period_is_not_stored_yet_can_be_deducted(api: RentApi) -> None:
+    response = post_statement(api, create_april_lease(api), build_rent_deduction(85_000, "2027-05"))
+
+    assert response.status_code == 201
+
+
+def test_rent_paid_by_a_void_statement_can_be_deducted_again(api: RentApi) -> None:
+    lease = create_april_lease(api)
+    statement = get_json(post_statement(api, lease, build_rent_deduction(85_000)))
+    payment_id = str(uuid5(UUID(statement["id"]), "2027-04"))
+    api.create_payment(api.list_periods(lease)[0], id=payment_id, amountCents=80_000)
+    api.void_document(statement)
+
+    response = post_statement(api, lease, build_rent_deduction(85_000))
+
+    assert response.status_code == 201
 
 
 @pytest.mark.parametrize(

@@ -87,6 +87,12 @@ def test_energy_class_freezes_the_rent(api: RentApi, energy_class: str) -> None:
     assert get_error(post_revision(api, lease)) == (409, "rent_frozen")
 
 
+def test_energy_class_does_not_freeze_other_premises(api: RentApi) -> None:
+    premises = api.create_property(type="other", energyClass="G")
+
+    assert post_revision(api, create_lease(api, propertyId=premises["id"])).status_code == 201
+
+
 @pytest.mark.parametrize(
     ("revision_date", "effective_date"),
     [("2027-02-01", "2027-04-01"), ("2027-05-01", "2027-04-30")],

@@ -8,6 +8,7 @@ import { getDepositDeadline } from '../../domain/deposit';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { useZodForm } from '../../hooks/useZodForm';
+import { selectIsHousingLease } from '../leases/leaseSelectors';
 import { useLeaseFieldsSave } from '../letters/useLeaseFieldsSave';
 import { keysSchema } from './schemas';
 import { selectExitReport } from './selectors';
@@ -17,6 +18,7 @@ export function KeysSheet({ lease, onClosed }) {
   const { formatDate } = useFormatters();
   const today = useToday();
   const report = useSelector((state) => selectExitReport(state, lease.id));
+  const isHousing = useSelector((state) => selectIsHousingLease(state, lease.id));
   const saveFields = useLeaseFieldsSave(lease);
   const form = useZodForm(keysSchema, {
     keysReturnedOn:
@@ -31,6 +33,11 @@ export function KeysSheet({ lease, onClosed }) {
     return report.worseCount > 0
       ? t('keys.worse', { count: report.worseCount })
       : t('keys.noneWorse');
+  }
+
+  function describeDeadline() {
+    if (!isHousing) return t('keys.suggestedDeadline');
+    return t(values.exitMatchesEntry ? 'keys.oneMonth' : 'keys.twoMonths');
   }
 
   return (
@@ -49,7 +56,7 @@ export function KeysSheet({ lease, onClosed }) {
       <Notice
         icon="calendar-clock-outline"
         title={t('deadline', { date: formatDate(getDepositDeadline(values)) })}
-        message={t(values.exitMatchesEntry ? 'keys.oneMonth' : 'keys.twoMonths')}
+        message={describeDeadline()}
       />
     </FormSheet>
   );

@@ -45,13 +45,16 @@ function DeadlineNotice({ lease, hasRefund, onPress }) {
   );
 }
 
-export function StatementForm({ lease, onEditKeys }) {
+/** With `rejectedOperation`, the form corrects that statement and replaces it in the queue. */
+export function StatementForm({ lease, rejectedOperation, onEditKeys }) {
   const { t } = useTranslation('deposit');
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { formatCents } = useFormatters();
   const ensureCanIssue = useDocumentGate();
-  const defaultValues = useStateAtMount((state) => selectStatementFormValues(state, lease.id));
+  const defaultValues = useStateAtMount((state) =>
+    selectStatementFormValues(state, lease.id, rejectedOperation),
+  );
   const form = useZodForm(statementSchema, defaultValues);
   const { deductedCents, refundCents, owedCents } = useSettlement(lease, form.control);
   const caption = t(owedCents > 0 ? 'form.owed' : 'form.refund');
@@ -59,8 +62,10 @@ export function StatementForm({ lease, onEditKeys }) {
 
   async function issueAndOpenStatement(values) {
     if (!(await ensureCanIssue())) return;
-    const documentId = await dispatch(issueDepositStatement({ ...values, leaseId: lease.id }));
-    navigation.replace('DocumentViewer', { documentId });
+    const request = { ...values, leaseId: lease.id, replacedOperationId: rejectedOperation?.id };
+    const documentId = await dispatch(issueDepositStatement(request));
+    // A correction can start from the viewer of the rejected statement, which no longer exists.
+    navigation.popTo('DocumentViewer', { documentId });
   }
 
   return (
@@ -82,6 +87,7 @@ export function StatementForm({ lease, onEditKeys }) {
         <ValueRow label={t('title')} value={formatCents(lease.depositCents)} />
         <ValueRow label={t('form.deductions')} value={formatCents(0 - deductedCents)} />
       </AmountSummaryCard>
+      {rejectedOperation && <Notice tone="partial" message={t('form.correction')} />}
       <DeadlineNotice lease={lease} hasRefund={refundCents > 0} onPress={onEditKeys} />
       <DeductionFields />
       <FormCard>

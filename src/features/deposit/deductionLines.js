@@ -6,7 +6,7 @@ import { sumAllocatedCents } from '../../domain/deposit';
 import { MAX_NAME_LENGTH } from '../../domain/fields';
 import { formatAmountInput, parseAmountCents } from '../../domain/money';
 import { i18n } from '../../i18n';
-import { selectLandlord } from '../../sync';
+import { omitRejectedOperation, selectLandlord } from '../../sync';
 import { selectLeasePeriods } from '../leases/periodSelectors';
 import { selectLetters } from '../letters/selectors';
 import { selectDepositAllocations, selectExitReport } from './selectors';
@@ -28,14 +28,15 @@ function buildReportLines(report, language) {
 }
 
 /** Rent that a void statement paid from the deposit must be deducted again, so its line is locked. */
-function selectRentLines(state, leaseId) {
+function selectRentLines(state, leaseId, earlierDeductions) {
   const allocations = selectDepositAllocations(state, leaseId);
   return selectLeasePeriods(state, leaseId).flatMap(({ month, balanceCents }) => {
     const allocatedCents = sumAllocatedCents(allocations, month);
     if (balanceCents + allocatedCents === 0) return [];
     const isLocked = allocatedCents > 0;
+    const isSelected = isLocked || earlierDeductions.some((deduction) => deduction.month === month);
     const amountCents = formatAmountInput(balanceCents + allocatedCents, i18n.language);
-    return { source: 'rent', isSelected: isLocked, isLocked, label: null, month, amountCents };
+    return { source: 'rent', isSelected, isLocked, label: null, month, amountCents };
   });
 }
 
@@ -51,19 +52,22 @@ function restoreDeductions(reportLines, deductions) {
   return lines;
 }
 
-/** Selects the form's initial values, starting from the lease's last void statement if it has one. */
-export function selectStatementFormValues(state, leaseId) {
+/** Selects the form's initial values, starting from `rejectedOperation` or the last void statement. */
+export function selectStatementFormValues(currentState, leaseId, rejectedOperation) {
+  const state = omitRejectedOperation(currentState, rejectedOperation?.id);
   const report = selectExitReport(state, leaseId);
-  const voidStatement = selectLetters(state, leaseId, 'depositStatement')[0]?.snapshot;
+  const earlierStatement =
+    rejectedOperation?.body ?? selectLetters(state, leaseId, 'depositStatement')[0]?.snapshot;
+  const earlierDeductions = earlierStatement?.deductions ?? [];
   const reportLines = report
     ? buildReportLines(report, selectLandlord(state).documentLanguage)
     : [];
   return {
     lines: [
-      ...selectRentLines(state, leaseId),
-      ...restoreDeductions(reportLines, voidStatement?.deductions ?? []),
+      ...selectRentLines(state, leaseId, earlierDeductions),
+      ...restoreDeductions(reportLines, earlierDeductions),
     ],
-    forwardingAddress: (voidStatement ?? report)?.forwardingAddress ?? '',
+    forwardingAddress: (earlierStatement ?? report)?.forwardingAddress ?? '',
   };
 }
 

@@ -32,18 +32,27 @@ function buildRentPaymentOperations(state, { lease, deductions, statementId, now
   });
 }
 
-/** Resolves to the statement's id. Each deduction is { label, month, amountCents }. */
-export const issueDepositStatement = ({ leaseId, deductions, forwardingAddress }) =>
-  enqueueLetter((state, { id: statementId, now }) => {
-    const lease = selectLease(state, leaseId);
-    const lastDay = getEarlier(lease.keysReturnedOn, lease.endDate ?? lease.keysReturnedOn);
-    const { tenantIds } = getTermOn(lease, lastDay);
-    const parties = selectSnapshotParties(state, leaseId, tenantIds);
-    const snapshot = buildDepositSnapshot({ ...parties, lease, deductions, forwardingAddress });
-    return {
-      url: '/deposit-statements',
-      body: { leaseId, deductions, forwardingAddress },
-      letter: { kind: 'depositStatement', leaseId, tenantIds, snapshot },
-      followUps: buildRentPaymentOperations(state, { lease, deductions, statementId, now }),
-    };
-  });
+function buildStatementRequest(
+  state,
+  { leaseId, deductions, forwardingAddress, statementId, now },
+) {
+  const lease = selectLease(state, leaseId);
+  const lastDay = getEarlier(lease.keysReturnedOn, lease.endDate ?? lease.keysReturnedOn);
+  const { tenantIds } = getTermOn(lease, lastDay);
+  const parties = selectSnapshotParties(state, leaseId, tenantIds);
+  const snapshot = buildDepositSnapshot({ ...parties, lease, deductions, forwardingAddress });
+  return {
+    url: '/deposit-statements',
+    body: { leaseId, deductions, forwardingAddress },
+    letter: { kind: 'depositStatement', leaseId, tenantIds, snapshot },
+    followUps: buildRentPaymentOperations(state, { lease, deductions, statementId, now }),
+  };
+}
+
+/** Resolves to the statement's id. Each of `deductions` is { label, month, amountCents }. */
+export function issueDepositStatement({ replacedOperationId, ...request }) {
+  return enqueueLetter(
+    (state, { id, now }) => buildStatementRequest(state, { ...request, statementId: id, now }),
+    { replacedOperationId },
+  );
+}

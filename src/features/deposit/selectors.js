@@ -1,12 +1,22 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { getDepositPaymentId, isDepositReturnable } from '../../domain/deposit';
-import { selectRecord, selectRecords, selectToday } from '../../sync';
+import { selectOperations, selectRecord, selectRecords, selectToday } from '../../sync';
 import { selectInspectionDocument, selectLatestInspection } from '../inspections/selectors';
 import { selectLatestLetter, selectLetters } from '../letters/selectors';
 
 export function selectDepositStatement(state, leaseId) {
   return selectLatestLetter(state, leaseId, 'depositStatement');
+}
+
+/** Selects the operation of the lease's statement that the server rejected, if there is one. */
+export function selectRejectedStatement(state, leaseId) {
+  return selectOperations(state).find(
+    (operation) =>
+      operation.state === 'rejected' &&
+      operation.url === '/deposit-statements' &&
+      operation.body.leaseId === leaseId,
+  );
 }
 
 /** Selects the { month, amountCents } of each payment that a statement of the lease recorded. */

@@ -6,16 +6,17 @@ import {
   DecimalField,
   FieldRow,
   FormCard,
+  Notice,
   SectionHeader,
-  SegmentedField,
   showErrorSnackbar,
   Text,
 } from '../../components';
+import { IndexYearField } from './IndexYearField';
 import { IndexWarning } from './RevisionPreview';
 
 const INDEX_TABLE_URL = 'https://www.insee.fr/fr/statistiques/serie/001515333';
 
-export function IndexFields({ lease, indexYears }) {
+export function IndexFields({ lease, indexYears, lastRevision }) {
   const { t } = useTranslation('revision');
   const indexYear = useWatch({ name: 'indexYear' });
   const formatIndexName = (year) => t('form.index', { quarter: lease.revisionQuarter, year });
@@ -28,13 +29,7 @@ export function IndexFields({ lease, indexYears }) {
         onAction={() => Linking.openURL(INDEX_TABLE_URL).catch(showErrorSnackbar)}
       />
       <FormCard>
-        {indexYears.length > 1 && (
-          <SegmentedField
-            name="indexYear"
-            label={t('form.indexYear')}
-            options={[...indexYears].sort().map((year) => ({ value: year, label: String(year) }))}
-          />
-        )}
+        {indexYears.length > 1 && <IndexYearField indexYears={indexYears} />}
         <FieldRow>
           <DecimalField
             name="previousIndexHundredths"
@@ -44,6 +39,12 @@ export function IndexFields({ lease, indexYears }) {
           <DecimalField name="newIndexHundredths" label={formatIndexName(indexYear)} />
         </FieldRow>
         <Text variant="secondary">{t('form.indexHint')}</Text>
+        {lastRevision && indexYear <= lastRevision.indexYear && (
+          <Notice
+            tone="partial"
+            message={t('form.repeatWarning', { index: formatIndexName(lastRevision.indexYear) })}
+          />
+        )}
         <IndexWarning lease={lease} />
       </FormCard>
     </>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { Button, DateField, FormCard, FormScreen, Notice } from '../../components';
 import { listIndexYears } from '../../domain/rentRevision';
@@ -9,9 +9,9 @@ import { useToday } from '../../hooks/useToday';
 import { useZodForm } from '../../hooks/useZodForm';
 import { omitRejectedOperation } from '../../sync';
 import { useDocumentGate } from '../documents';
-import { selectLease } from '../leases/leaseSelectors';
+import { selectIsHousingLease, selectLease } from '../leases/leaseSelectors';
 import { useCorrectionApproval } from '../leases/useLeaseUpdate';
-import { selectRevisionFormValues } from './formValues';
+import { selectLastRevision, selectRevisionFormValues } from './formValues';
 import { IndexFields } from './IndexFields';
 import { RevisionPreview } from './RevisionPreview';
 import { applyRevision, buildRevisionChanges } from './revisionThunks';
@@ -30,8 +30,13 @@ export function RevisionForm({ lease, revision, rejectedOperation, onSkipped }) 
   const { revisionDate } = revision;
   const today = useToday();
   const isLate = revisionDate < today;
+  const isHousing = useSelector((state) => selectIsHousingLease(state, lease.id));
+  const dateHintPrefix = isHousing ? 'form.housingDateHint' : 'form.dateHint';
   const earliestDate = isLate ? today : revisionDate;
   const indexYears = listIndexYears(revisionDate, lease.revisionQuarter);
+  const lastRevision = useStateAtMount((state) =>
+    selectLastRevision(state, lease, rejectedOperation),
+  );
   const defaultValues = useStateAtMount((state) =>
     selectRevisionFormValues(state, { lease, revision, rejectedOperation }),
   );
@@ -66,12 +71,12 @@ export function RevisionForm({ lease, revision, rejectedOperation, onSkipped }) 
     >
       <RevisionPreview lease={lease} />
       {rejectedOperation && <Notice tone="partial" message={t('form.correction')} />}
-      <IndexFields lease={lease} indexYears={indexYears} />
+      <IndexFields lease={lease} indexYears={indexYears} lastRevision={lastRevision} />
       <FormCard>
         <DateField
           name="effectiveDate"
           label={t('form.effectiveDate')}
-          hint={t(isLate ? 'form.lateHint' : 'form.effectiveDateHint')}
+          hint={t(`${dateHintPrefix}.${isLate ? 'late' : 'onTime'}`)}
           minimumDate={earliestDate}
           maximumDate={lease.endDate ?? undefined}
         />

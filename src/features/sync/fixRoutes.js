@@ -23,6 +23,7 @@ const LETTER_ROUTE_NAMES_BY_REJECTION_CODE = {
   rent_frozen: 'LeaseDetail',
   deposit_missing: 'LeaseDetail',
   keys_not_returned: 'LeaseDetail',
+  deduction_exceeds_balance: 'DepositReturn',
 };
 
 const RECIPIENT_REJECTION_CODES = ['tenant_email_missing', 'tenant_email_suspect'];

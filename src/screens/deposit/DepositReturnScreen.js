@@ -4,10 +4,11 @@ import { useSelector } from 'react-redux';
 
 import { EmptyState, MissingRecordScreen, Screen } from '../../components';
 import { KeysSheet } from '../../features/deposit/KeysSheet';
-import { selectDepositStatement } from '../../features/deposit/selectors';
+import { selectDepositStatement, selectRejectedStatement } from '../../features/deposit/selectors';
 import { StatementForm } from '../../features/deposit/StatementForm';
 import { selectLease } from '../../features/leases/leaseSelectors';
 import { useStateAtMount } from '../../hooks/useStateAtMount';
+import { omitRejectedOperation } from '../../sync';
 
 function UnavailableScreen({ reason, illustration, onAction }) {
   const { t } = useTranslation('deposit');
@@ -28,8 +29,11 @@ export function DepositReturnScreen({ navigation, route }) {
   const { t } = useTranslation('deposit');
   const { leaseId } = route.params;
   const lease = useSelector((state) => selectLease(state, leaseId));
+  const rejectedOperation = useStateAtMount((state) => selectRejectedStatement(state, leaseId));
   // The statement that this screen issues must not replace the form as it closes.
-  const statement = useStateAtMount((state) => selectDepositStatement(state, leaseId));
+  const statement = useStateAtMount((state) =>
+    selectDepositStatement(omitRejectedOperation(state, rejectedOperation?.id), leaseId),
+  );
   const [isKeysSheetOpen, setIsKeysSheetOpen] = useState(false);
   const openKeysSheet = () => setIsKeysSheetOpen(true);
 
@@ -45,7 +49,11 @@ export function DepositReturnScreen({ navigation, route }) {
   return (
     <>
       {lease.keysReturnedOn ? (
-        <StatementForm lease={lease} onEditKeys={openKeysSheet} />
+        <StatementForm
+          lease={lease}
+          rejectedOperation={rejectedOperation}
+          onEditKeys={openKeysSheet}
+        />
       ) : (
         <UnavailableScreen reason="noKeys" illustration="property" onAction={openKeysSheet} />
       )}

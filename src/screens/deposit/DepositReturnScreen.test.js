@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildRental } from '../../../test/factories';
+import { buildDocument, buildPeriod, buildRental } from '../../../test/factories';
 import { fillField, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { voidDocument } from '../../features/documents';
@@ -9,10 +9,11 @@ import { selectRecords } from '../../sync';
 
 jest.useFakeTimers();
 
+const DEPOSIT = { depositCents: 80000, keysReturnedOn: '2027-04-02', exitMatchesEntry: true };
+
 /** April's rent of 850.00 is unpaid. */
-function renderDepositReturn(leaseFields) {
-  const deposit = { depositCents: 80000, keysReturnedOn: '2027-04-02', exitMatchesEntry: true };
-  const { lease, records } = buildRental({ lease: { ...deposit, ...leaseFields } });
+function renderDepositReturn(leaseFields, property) {
+  const { lease, records } = buildRental({ property, lease: { ...DEPOSIT, ...leaseFields } });
   return renderApp({ records, route: ['DepositReturn', { leaseId: lease.id }] });
 }
 
@@ -75,6 +76,50 @@ describe('after its statement is voided', () => {
   });
 });
 
+describe('with March and April unpaid', () => {
+  const { lease, records } = buildRental({
+    lease: { ...DEPOSIT, startDate: '2027-03-01', createdOn: '2027-03-01' },
+  });
+  const rentPeriods = [...records.rentPeriods, buildPeriod(lease, '2027-04')];
+  const route = ['DepositReturn', { leaseId: lease.id }];
+
+  /** The void statement has no payment left. */
+  function renderAfterVoidStatement(deductions) {
+    const statement = buildDocument(lease, {
+      kind: 'depositStatement',
+      voidedAt: '2027-04-02T10:00:00Z',
+      snapshot: { tenantNames: ['Léa Fontaine'], deductions },
+    });
+    return renderApp({ records: { ...records, rentPeriods, documents: [statement] }, route });
+  }
+
+  test('keeps a deducted month that the void statement’s deposit did not reach', async () => {
+    const { store } = await renderApp({ records: { ...records, rentPeriods }, route });
+    fireEvent.press(screen.getByRole('checkbox', { name: /Unpaid rent, March 2027/ }));
+    fireEvent.press(getRentCheckbox());
+    await pressButton('Create the statement');
+    const [statement] = selectRecords(store.getState(), 'documents');
+    await act(() => store.dispatch(voidDocument(statement.id)));
+
+    await act(async () => navigationRef.navigate(...route));
+
+    expect(screen.getByText('Still owed by the tenant: €900.00')).toBeOnTheScreen();
+  });
+
+  test('a deducted month whose payment was deleted starts selected and unlocked', async () => {
+    await renderAfterVoidStatement([{ label: null, month: '2027-04', amountCents: 85000 }]);
+
+    expect(getRentCheckbox()).toBeChecked();
+    expect(getRentCheckbox()).toBeEnabled();
+  });
+
+  test('a month that the void statement left out stays unselected', async () => {
+    await renderAfterVoidStatement([{ label: null, month: '2027-03', amountCents: 85000 }]);
+
+    expect(getRentCheckbox()).not.toBeChecked();
+  });
+});
+
 test('asks for the reason of a deduction', async () => {
   await renderDepositReturn();
   await pressButton('Add a deduction');
@@ -89,6 +134,17 @@ test('warns of the penalty after the deadline', async () => {
   await renderDepositReturn({ keysReturnedOn: '2027-03-02' });
 
   expect(screen.getByText(/The tenant can claim 10%/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['flat', 'One month after the keys, since the reports match.'],
+  ['parking', /^A suggested date/],
+])('explains the deadline of a %s', async (type, expectedMessage) => {
+  await renderDepositReturn({}, { type });
+
+  await pressButton(/Return by/);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test('asks for the keys first', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildDocument, buildRental, buildSubscription } from '../../../test/factories';
 import { fillField, pressButton } from '../../../test/formActions';
@@ -64,6 +64,97 @@ test('gives the reason for a frozen rent', async () => {
   await renderRevision(buildRevisableRental({ property: { energyClass: 'F' } }));
 
   expect(screen.getByText(/energy class is F/)).toBeOnTheScreen();
+});
+
+test('revises other premises whatever their energy class', async () => {
+  await renderRevision(buildRevisableRental({ property: { type: 'other', energyClass: 'G' } }));
+
+  expect(screen.getByRole('button', { name: 'Apply and create the letter' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['flat', 'Send the letter by this date: a revision is never backdated.'],
+  ['parking', 'Send the letter by this date.'],
+])('gives the start date hint of a %s', async (type, expectedHint) => {
+  await renderRevision(buildRevisableRental({ property: { type } }));
+
+  expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+});
+
+describe('in the month that publishes the index', () => {
+  /** The last letter's new index is 145.47. The form offers Q1 2026 and Q1 2027. */
+  function renderAfterLetter(snapshotFields) {
+    const rental = buildRevisableRental({
+      lease: { revisionDate: '2027-04-15', revisionQuarter: 1 },
+    });
+    const snapshot = {
+      tenantNames: ['Léa Fontaine'],
+      revisionDate: '2026-04-15',
+      indexQuarter: 1,
+      newIndexHundredths: 14_547,
+      ...snapshotFields,
+    };
+    const letter = buildDocument(rental.lease, { kind: 'rentRevision', snapshot });
+    return renderRevision(rental, { documents: [letter] });
+  }
+
+  const chooseYear = (name) =>
+    act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+  const getIndexField = (year) => screen.getByLabelText(`IRL Q1 ${year}`);
+
+  test.each([2025, 2026])('starts from the index of %d in last year’s letter', async (year) => {
+    await renderAfterLetter({ indexYear: year });
+
+    expect(getIndexField(year)).toHaveDisplayValue('145.47');
+    expect(getIndexField(year + 1)).toHaveDisplayValue('');
+  });
+
+  test('keeps the last letter’s choice of year after a skipped revision', async () => {
+    await renderAfterLetter({ revisionDate: '2025-04-15', indexYear: 2025 });
+
+    expect(screen.getByRole('radio', { name: '2027' })).toBeChecked();
+  });
+
+  test('does not move an index to another year', async () => {
+    await renderAfterLetter({ indexYear: 2025 });
+
+    await chooseYear('2027');
+
+    expect(getIndexField(2026)).toHaveDisplayValue('');
+  });
+
+  test('keeps a typed index under its year', async () => {
+    await renderAfterLetter({ indexYear: 2025 });
+    fillField('IRL Q1 2026', '146.60');
+
+    await chooseYear('2027');
+
+    expect(getIndexField(2026)).toHaveDisplayValue('146.60');
+    expect(getIndexField(2027)).toHaveDisplayValue('');
+  });
+
+  test('restores an index when its year is shown again', async () => {
+    await renderAfterLetter({ indexYear: 2025 });
+    await chooseYear('2027');
+
+    await chooseYear('2026');
+
+    expect(getIndexField(2025)).toHaveDisplayValue('145.47');
+  });
+
+  test('warns about a year that the last letter applied', async () => {
+    await renderAfterLetter({ indexYear: 2026 });
+
+    await chooseYear('2026');
+
+    expect(screen.getByText(/already went up to IRL Q1 2026/)).toBeOnTheScreen();
+  });
+
+  test('does not warn about the year after the last letter’s', async () => {
+    await renderAfterLetter({ indexYear: 2025 });
+
+    expect(screen.queryByText(/already went up to/)).toBeNull();
+  });
 });
 
 test('queues nothing after the trial', async () => {
