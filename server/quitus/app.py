@@ -17,7 +17,7 @@ def create_api() -> APIFlask:
     app = APIFlask(
         "quitus",
         title="Quitus",
-        version="1.0.0",
+        version="1.1.0",
         spec_path=None,
         docs_path=None,
         static_folder=None,  # type: ignore[arg-type]  # Flask accepts None.
