@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ErrorState } from '../components';
 import { useDeletedAccountErasure } from '../features/accountData/useDeletedAccountErasure';
 import { useEntryPhotoDownload } from '../features/inspections/photos/useEntryPhotoDownload';
-import { useKeptDraftNotice } from '../features/inspections/useKeptDraftNotice';
+import { useDiscardOutdatedDeletion } from '../features/inspections/useDiscardOutdatedDeletion';
 import { ReminderScheduler } from '../features/notifications/ReminderScheduler';
 import { restoreSession, selectSessionStatus } from '../features/session';
 import { useSubscriptionSync } from '../features/subscription/useSubscriptionSync';
@@ -35,7 +35,7 @@ function SessionGate() {
   useBackgroundSync();
   useDeletedAccountErasure();
   useEntryPhotoDownload();
-  useKeptDraftNotice();
+  useDiscardOutdatedDeletion();
   useSubscriptionSync();
   if (status === 'restoring') return null;
   return status === 'failed' ? <RestoreFailure /> : <RootNavigator />;

@@ -31,7 +31,7 @@ function waitsFor(operation, earlier) {
   return dependsOn(operation, earlier) || readsChangeOf(operation, earlier);
 }
 
-function findWithRelated(operations, isRoot, isRelated) {
+function findRelatedOperations(operations, isRoot, isRelated) {
   const found = [];
   for (const operation of operations) {
     if (operation.state === 'confirmed') continue;
@@ -43,18 +43,18 @@ function findWithRelated(operations, isRoot, isRelated) {
 }
 
 /** Returns the operations that match `isRoot`, and every later one that is invalid without them. */
-export function findWithDependants(operations, isRoot) {
-  return findWithRelated(operations, isRoot, dependsOn);
+export function findDependentOperations(operations, isRoot) {
+  return findRelatedOperations(operations, isRoot, dependsOn);
 }
 
 /** Returns the operations that match `isRoot`, and every later one that must not precede them. */
-export function findWithBlocked(operations, isRoot) {
-  return findWithRelated(operations, isRoot, waitsFor);
+export function findBlockedOperations(operations, isRoot) {
+  return findRelatedOperations(operations, isRoot, waitsFor);
 }
 
 /** Returns the next operation to send, skipping rejected ones and those that they block. */
 export function findNextOperation(operations) {
-  const blocked = findWithBlocked(operations, ({ state }) => state === 'rejected');
+  const blocked = findBlockedOperations(operations, ({ state }) => state === 'rejected');
   return operations.find(
     (operation) => operation.state !== 'confirmed' && !blocked.includes(operation),
   );

@@ -1,5 +1,5 @@
 /** Pure transitions of the operation queue. */
-import { findWithBlocked, findWithDependants } from './dependencies';
+import { findBlockedOperations, findDependentOperations } from './dependencies';
 import { getExpectedReplyId, getSendUrl, getTargetUrl, isRecovered, replaceId } from './operations';
 
 function excludeOperations(operations, excluded) {
@@ -54,7 +54,7 @@ function canCorrect(operation, earlier) {
 
 /** Folds `correction` into `rejected`, and moves it and what it blocks to the end of the queue. */
 function appendCorrection(operations, rejected, correction) {
-  const blocked = findWithBlocked(operations, (operation) => operation === rejected);
+  const blocked = findBlockedOperations(operations, (operation) => operation === rejected);
   const edits = blocked.slice(1).filter((operation) => canCorrect(operation, rejected));
   const corrected = [...edits, correction].reduce(
     (merged, edit) => ({ ...merged, ...mergeRequests(merged, edit) }),
@@ -75,7 +75,7 @@ function canSupersede(operations, operation, rejected) {
     operation.method === 'DELETE' &&
     operation.url === getTargetUrl(rejected) &&
     isRemoval &&
-    findWithDependants(operations, ({ id }) => id === rejected.id).every(
+    findDependentOperations(operations, ({ id }) => id === rejected.id).every(
       ({ subject }) => subject.id === rejected.subject.id,
     )
   );
@@ -91,7 +91,7 @@ function mergeOrAppend(operations, operation) {
     canSupersede(operations, operation, rejected),
   );
   if (superseded) {
-    const remaining = removeWithDependants(operations, superseded.id);
+    const remaining = removeOperationWithDependants(operations, superseded.id);
     // A record whose create was rejected does not exist on the server.
     return superseded.method === 'POST' ? remaining : [...remaining, operation];
   }
@@ -148,16 +148,16 @@ export function updateOperation(operations, operationId, fields) {
   );
 }
 
-export function removeWithDependants(operations, operationId) {
+export function removeOperationWithDependants(operations, operationId) {
   return excludeOperations(
     operations,
-    findWithDependants(operations, ({ id }) => id === operationId),
+    findDependentOperations(operations, ({ id }) => id === operationId),
   );
 }
 
 /** Returns the queue without the group, or null if the group has started or is depended on. */
 export function removeUnsentGroup(operations, groupId) {
-  const affected = findWithDependants(operations, ({ id }) => id === groupId);
+  const affected = findDependentOperations(operations, ({ id }) => id === groupId);
   const canRemove =
     affected.length > 0 &&
     affected.every((operation) => operation.groupId === groupId && operation.state === 'queued');

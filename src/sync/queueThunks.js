@@ -4,7 +4,7 @@ import { isFailing, replaceId } from './operations';
 import {
   appendOperation,
   removeUnsentGroup,
-  removeWithDependants,
+  removeOperationWithDependants,
   requeueOperations,
 } from './queue';
 import { selectRecord } from './recordSelectors';
@@ -30,7 +30,7 @@ export function omitRejectedOperation(state, operationId) {
   if (operations.find(({ id }) => id === operationId)?.state !== 'rejected') return state;
   return {
     ...state,
-    sync: { ...state.sync, operations: removeWithDependants(operations, operationId) },
+    sync: { ...state.sync, operations: removeOperationWithDependants(operations, operationId) },
   };
 }
 
@@ -133,7 +133,9 @@ export const discardOperation = (operationId) => async (dispatch) => {
     commitQueue(({ sync: { operations } }) => {
       const operation = operations.find(({ id }) => id === operationId);
       const canDiscard = operation && (operation.state === 'rejected' || isFailing(operation));
-      return canDiscard ? { operations: removeWithDependants(operations, operationId) } : null;
+      return canDiscard
+        ? { operations: removeOperationWithDependants(operations, operationId) }
+        : null;
     }),
   );
   dispatch(requestSync());

@@ -1,7 +1,10 @@
 /** Pure rules for the files that a queued action stops referring to. */
 import { isUnapplied } from './operations';
 
-/** Returns the `fileUrls` that no request still to be applied refers to. */
+/**
+ * Returns the `fileUrls` that are in the body of no `queued` or `rejected` operation. Attempted,
+ * recovered and confirmed operations are not checked.
+ */
 export function listUnusedFileUrls(operations, fileUrls = []) {
   if (fileUrls.length === 0) return fileUrls;
   const bodiesJson = JSON.stringify(operations.filter(isUnapplied).map(({ body }) => body));

@@ -14,7 +14,7 @@ import { PurchaseButton } from '../../features/subscription/PurchaseButton';
 import { useStoreActions } from '../../features/subscription/useStoreActions';
 import { useStorePlans } from '../../features/subscription/useStorePlans';
 import { useSubscriptionSummary } from '../../features/subscription/useSubscriptionSummary';
-import { useIsShort } from '../../hooks/useIsShort';
+import { useIsShortViewport } from '../../hooks/useIsShortViewport';
 import { requestSync } from '../../sync';
 
 function PaywallFrame({ title, ...screenProps }) {
@@ -49,7 +49,7 @@ function PlanOffer({ state }) {
   const [pickedPlan, setPickedPlan] = useState(null);
   const selectedPlan = pickedPlan ?? plans?.[0].plan ?? 'yearly';
   // The price must be in view whenever the purchase button is.
-  const arePlansFirst = useIsShort() && !hasFailed && !hasPayment;
+  const arePlansFirst = useIsShortViewport() && !hasFailed && !hasPayment;
 
   const footer = (
     <>

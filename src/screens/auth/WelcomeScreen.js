@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Illustration, Logo, Text } from '../../components';
 import { GoogleSignInButton } from '../../features/auth/GoogleSignInButton';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useIsShort } from '../../hooks/useIsShort';
+import { useIsShortViewport } from '../../hooks/useIsShortViewport';
 
 function WelcomeHero({ hasIllustration }) {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function WelcomeScreen({ navigation }) {
   const { WelcomeAccessory } = useAdapters();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isShort = useIsShort();
+  const isShort = useIsShortViewport();
   return (
     <ScrollView className="flex-1 bg-surface" contentContainerClassName="grow" bounces={false}>
       {isFocused && <StatusBar style="auto" />}

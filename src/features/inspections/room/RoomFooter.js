@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Text } from '../../../components';
-import { useIsShort } from '../../../hooks/useIsShort';
+import { useIsShortViewport } from '../../../hooks/useIsShortViewport';
 
 export function RoomFooter({ inspection, room, isFromSummary }) {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
-  const isShort = useIsShort();
+  const isShort = useIsShortViewport();
   const { id: inspectionId, rooms } = inspection;
   const index = rooms.indexOf(room);
   const nextRoom = rooms[index + 1];

@@ -18,7 +18,7 @@ import {
 import { isInventory } from '../../../domain/inspections/presets';
 import { getProgress } from '../../../domain/inspections/progress';
 import { joinDetails } from '../../../domain/text';
-import { useIsShort } from '../../../hooks/useIsShort';
+import { useIsShortViewport } from '../../../hooks/useIsShortViewport';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSheet } from '../useSheet';
 import { RepresentativeSheet } from './RepresentativeSheet';
@@ -29,7 +29,7 @@ const MIN_REGULAR_HEIGHT = 780;
 function ReadReportCard({ inspection }) {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
-  const isShort = useIsShort();
+  const isShort = useIsShortViewport();
   const { itemCount, changedCount } = getProgress(inspection);
   const counts = joinDetails([
     t('counts.rooms', { count: inspection.rooms.filter((room) => !isInventory(room)).length }),

@@ -19,10 +19,10 @@ function selectOutdatedDeletion(state) {
 }
 
 /**
- * Withdraws the deletion of a draft that another phone has changed or signed, and says so.
+ * Discards the deletion of a draft that another phone has changed or signed, and says so.
  * No retry could succeed, and a rejected deletion would block later saves of the draft.
  */
-export function useKeptDraftNotice() {
+export function useDiscardOutdatedDeletion() {
   const dispatch = useDispatch();
   const deletion = useSelector(selectOutdatedDeletion);
 

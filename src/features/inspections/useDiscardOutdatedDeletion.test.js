@@ -7,13 +7,13 @@ import { renderWithStore } from '../../../test/renderApp';
 import { selectPendingItems, synchronize } from '../../sync';
 import { deleteInspection } from './draftThunks';
 import { selectInspection } from './selectors';
-import { useKeptDraftNotice } from './useKeptDraftNotice';
+import { useDiscardOutdatedDeletion } from './useDiscardOutdatedDeletion';
 
 const { lease, records } = buildRental();
 const draft = buildTestInspection({ leaseId: lease.id });
 
 function HookHost() {
-  useKeptDraftNotice();
+  useDiscardOutdatedDeletion();
   return null;
 }
 
