@@ -19,6 +19,7 @@ export {
   buildUploadOperation,
   getChangedFields,
   getSendUrl,
+  getVoidedDocumentIds,
   isRecovered,
   isUnapplied,
   removeRecord,
@@ -36,6 +37,7 @@ export {
   retryRejectedOperations,
 } from './queueThunks';
 export {
+  selectConfirmedRecord,
   selectLandlord,
   selectRecord,
   selectRecords,

@@ -91,6 +91,12 @@ export function getTargetUrl({ method, url, body }) {
   return method === 'POST' && body?.id ? `${url}/${body.id}` : url;
 }
 
+export function getVoidedDocumentIds({ changes }) {
+  return changes
+    .filter(({ collection, fields }) => collection === 'documents' && fields?.voidedAt)
+    .map(({ id }) => id);
+}
+
 /** Whether `operation` was flagged for review by the phone, so the server may have applied it. */
 export function isRecovered({ rejection }) {
   return rejection?.code === QUEUE_RECOVERED;

@@ -1,6 +1,13 @@
 /** Pure transitions of the operation queue. */
 import { findBlockedOperations, findDependentOperations } from './dependencies';
-import { getExpectedReplyId, getSendUrl, getTargetUrl, isRecovered, replaceId } from './operations';
+import {
+  getExpectedReplyId,
+  getSendUrl,
+  getTargetUrl,
+  getVoidedDocumentIds,
+  isRecovered,
+  replaceId,
+} from './operations';
 
 function excludeOperations(operations, excluded) {
   return operations.filter((operation) => !excluded.includes(operation));
@@ -52,6 +59,21 @@ function canCorrect(operation, earlier) {
   );
 }
 
+/**
+ * Returns the creations in `blocked` of the documents that the payment corrections in `merged`
+ * replace, with their dependants. Sent after the merged request, each would issue a second document.
+ */
+function findReplacedIssueOperations(blocked, merged) {
+  const reissues = merged.filter(({ body }) => body.reissuedDocumentId);
+  const replacedIds = [
+    ...reissues.slice(0, -1).map(({ body }) => body.reissuedDocumentId),
+    ...reissues.flatMap(getVoidedDocumentIds),
+  ];
+  // An adjustment or a lease update that lists such an id in `voidDocumentIds` stays valid.
+  const documentOperations = blocked.filter(({ url }) => url.startsWith('/documents'));
+  return findDependentOperations(documentOperations, ({ body }) => replacedIds.includes(body?.id));
+}
+
 /** Folds `correction` into `rejected`, and moves it and what it blocks to the end of the queue. */
 function appendCorrection(operations, rejected, correction) {
   const blocked = findBlockedOperations(operations, (operation) => operation === rejected);
@@ -60,10 +82,11 @@ function appendCorrection(operations, rejected, correction) {
     (merged, edit) => ({ ...merged, ...mergeRequests(merged, edit) }),
     { ...rejected, state: 'queued', rejection: undefined },
   );
+  const replaced = findReplacedIssueOperations(blocked, [rejected, ...edits, correction]);
   return [
     ...excludeOperations(operations, blocked),
     corrected,
-    ...excludeOperations(blocked.slice(1), edits),
+    ...excludeOperations(blocked.slice(1), [...edits, ...replaced]),
   ];
 }
 
@@ -118,9 +141,7 @@ function mergeOrAppend(operations, operation) {
  * receives the void. An attempted send goes too, since the void cancels it if the server has it.
  */
 function removeVoidedSends(operations, operation) {
-  const sendUrls = operation.changes
-    .filter(({ collection, fields }) => collection === 'documents' && fields?.voidedAt)
-    .map(({ id }) => getSendUrl(id));
+  const sendUrls = getVoidedDocumentIds(operation).map(getSendUrl);
   return operations.filter(({ url, state }) => state === 'confirmed' || !sendUrls.includes(url));
 }
 
@@ -155,9 +176,9 @@ export function removeOperationWithDependants(operations, operationId) {
   );
 }
 
-/** Returns the queue without the group, or null if the group has started or is depended on. */
+/** Returns the queue without the group, or null if it has started or another group waits for it. */
 export function removeUnsentGroup(operations, groupId) {
-  const affected = findDependentOperations(operations, ({ id }) => id === groupId);
+  const affected = findBlockedOperations(operations, ({ id }) => id === groupId);
   const canRemove =
     affected.length > 0 &&
     affected.every((operation) => operation.groupId === groupId && operation.state === 'queued');

@@ -122,6 +122,11 @@ export function selectRecord(state, collection, id) {
   return pending.has(id) ? pending.get(id) : selectConfirmed(state)[id];
 }
 
+/** Returns the record as of the last pull, without the changes of the queue. */
+export function selectConfirmedRecord(state, collection, id) {
+  return getSelectors(collection).selectConfirmed(state)[id];
+}
+
 export function selectRecordsById(state, collection) {
   return getSelectors(collection).selectById(state);
 }

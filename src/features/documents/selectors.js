@@ -1,6 +1,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { selectRecord, selectRecordsBy, selectRecordSyncState, selectResolvedId } from '../../sync';
+import {
+  selectConfirmedRecord,
+  selectRecord,
+  selectRecordsBy,
+  selectRecordSyncState,
+  selectResolvedId,
+} from '../../sync';
 import { selectPeriodDocuments, selectRentPeriod } from '../leases/periodSelectors';
 import { selectTenants } from '../tenants/selectors';
 
@@ -13,6 +19,12 @@ const sortSendLogs = weakMapMemoize((sendLogs) =>
 /** Follows documentId when the server has replied to its creation with an existing document. */
 export function selectDocument(state, documentId) {
   return selectRecord(state, 'documents', selectResolvedId(state, documentId));
+}
+
+/** Whether document is numbered and was live at the last pull, even if the queue voids it. */
+export function selectIsLiveOnServer(state, document) {
+  const { number, voidedAt } = selectConfirmedRecord(state, 'documents', document.id) ?? document;
+  return Boolean(number) && !voidedAt;
 }
 
 /** Selects the sends of a document, newest first. */

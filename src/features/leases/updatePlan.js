@@ -8,6 +8,7 @@ import {
   selectToday,
   upsertRecord,
 } from '../../sync';
+import { selectIsLiveOnServer } from '../documents/selectors';
 import { selectLease, selectRejectedUpdate } from './leaseSelectors';
 import {
   selectLeasePeriods,
@@ -80,7 +81,8 @@ export function planLeaseUpdate(state, leaseId, changes) {
 
   // A rejected update is already shown, and this one is merged into it. Its periods count too:
   // another phone may have issued a document for one of them.
-  const rejectedChanges = selectRejectedUpdate(state, leaseId)?.changes ?? [];
+  const rejectedUpdate = selectRejectedUpdate(state, leaseId);
+  const rejectedChanges = rejectedUpdate?.changes ?? [];
   const correctedPeriods = listCorrectedPeriods(state, [
     ...rejectedChanges.filter(({ collection }) => collection === 'rentPeriods'),
     ...periodChanges,
@@ -89,6 +91,11 @@ export function planLeaseUpdate(state, leaseId, changes) {
   // An unnumbered document waits for the rejected update, so only a further change invalidates it.
   const isInvalidated = ({ number, rentPeriodId }) =>
     number !== null || periodChanges.some(({ id }) => id === rentPeriodId);
+  // A queued void can wait for the rejected update too, so the server still needs that approval.
+  const needsApproval = (document) =>
+    document.voidedAt
+      ? Boolean(rejectedUpdate) && selectIsLiveOnServer(state, document)
+      : isInvalidated(document);
 
   return {
     recordChanges: [
@@ -99,6 +106,6 @@ export function planLeaseUpdate(state, leaseId, changes) {
     removedAdjustments: listRemovedAdjustments(state, updatedLease),
     documentsToVoid: correctedPeriods
       .flatMap(({ id }) => selectPeriodDocuments(state, id))
-      .filter((document) => !document.voidedAt && isInvalidated(document)),
+      .filter(needsApproval),
   };
 }

@@ -3,13 +3,16 @@ import { buildReceiptedRental } from '../../../test/documentFactories';
 import { buildLandlord, buildRental, buildSubscription } from '../../../test/factories';
 import { startPhone } from '../../../test/startPhone';
 import { discardOperation, retryOperation, selectOperations, synchronize } from '../../sync';
-import { sendDocument } from '../documents';
+import { issueRentDocument, selectDocumentSendState, sendDocument } from '../documents';
+import { reissueDocument } from '../documents/issuing';
 import { updateLease } from '../leases/leaseThunks';
+import { selectPeriodPayments } from '../leases/periodSelectors';
 import { planLeaseUpdate } from '../leases/updatePlan';
 import { saveProfile } from '../profile/profileThunks';
 import { saveTenant } from '../tenants/tenantThunks';
 import { saveAdjustments } from './adjustmentThunks';
-import { correctPayment, deletePayment, settlePeriod } from './paymentThunks';
+import { addPayment, correctPayment, deletePayment, settlePeriod } from './paymentThunks';
+import { selectLiveDocuments } from './selectors';
 
 const ADJUSTMENTS = [{ label: 'Waste tax', amountCents: 5_000 }];
 const RENT_CHANGES = { rentCents: 85_000, effectiveDate: '2027-04-01' };
@@ -169,6 +172,34 @@ describe('with a numbered receipt', () => {
     ]);
   });
 
+  test('is unsent after the void that dropped its send is discarded', async () => {
+    await sendReceipt();
+    const { id } = await queueRejectedAction(adjustPeriod([rental.receipt.id]));
+    await pushRoutes();
+
+    await phone.dispatch(discardOperation(id));
+
+    expect(phone.select(selectDocumentSendState, rental.receipt.id)).toBe('unsent');
+  });
+
+  test('the review of a rejected lease update lists it after a later void', async () => {
+    await queueRejectedAction(changeRent());
+    await phone.dispatch(correctMethod());
+    await pushRoutes();
+
+    const { documentsToVoid } = phone.select(planLeaseUpdate, rental.lease.id, {});
+
+    expect(documentsToVoid.map(({ id }) => id)).toEqual([rental.receipt.id]);
+  });
+
+  test('a new lease update does not list it after a queued void', async () => {
+    await phone.dispatch(adjustPeriod([rental.receipt.id]));
+
+    const { documentsToVoid } = phone.select(planLeaseUpdate, rental.lease.id, RENT_CHANGES);
+
+    expect(documentsToVoid).toEqual([]);
+  });
+
   test('the send of a corrected receipt follows the id that the server kept', async () => {
     phone.api.scriptReply('POST /documents', { data: { id: 'server-receipt' } });
     const reissuedReceipt = await phone.dispatch(correctMethod());
@@ -200,4 +231,111 @@ describe('deleting the payment of a queued swipe', () => {
 
     expect(await pushRoutes()).toEqual([]);
   });
+});
+
+describe('deleting a queued partial payment with auto-send', () => {
+  let paymentId;
+
+  beforeEach(async () => {
+    await startWithRental(buildRental({ lease: { autoSendReceipt: true } }));
+    const period = rental.rentPeriod;
+    const parts = [{ period, amountCents: 30_000 }];
+    await phone.dispatch(addPayment({ period, parts, paidOn: '2027-04-05', method: 'cash' }));
+    paymentId = phone.select(selectPeriodPayments, period.id)[0].id;
+  });
+
+  const acknowledgePayment = () =>
+    phone.dispatch(
+      issueRentDocument({ kind: 'acknowledgment', rentPeriodId: rental.rentPeriod.id }),
+    );
+
+  test.each([
+    ['its acknowledgment', acknowledgePayment],
+    ['the receipt of a later swipe', swipeAndSend],
+  ])('voids %s', async (_, issueDocument) => {
+    await issueDocument();
+
+    await phone.dispatch(deletePayment(paymentId));
+
+    expect(phone.select(selectLiveDocuments, rental.rentPeriod.id)).toEqual([]);
+  });
+
+  test('drops the send of its acknowledgment', async () => {
+    await phone.dispatch(sendDocument({ documentId: await acknowledgePayment() }));
+
+    await phone.dispatch(deletePayment(paymentId));
+
+    expect(await pushRoutes()).not.toContain('POST /documents/{id}/send');
+  });
+});
+
+describe('fixing a rejected payment correction', () => {
+  const correctAmount = (amountCents) =>
+    phone.dispatch(correctPayment(rental.records.payments[0].id, { amountCents }));
+  let firstDocument;
+
+  beforeEach(async () => {
+    await startWithRental(buildReceiptedRental());
+    const route = `PATCH /payments/${rental.records.payments[0].id}`;
+    phone.api.scriptReply(route, buildErrorReply(422, 'validation_failed'));
+    firstDocument = await correctAmount(30_000);
+  });
+
+  test('issues only the last acknowledgment', async () => {
+    await pushRoutes();
+
+    const { id } = await correctAmount(20_000);
+
+    expect(phone.select(selectOperations)).toMatchObject([
+      { method: 'PATCH', body: { reissuedDocumentId: id } },
+      { url: '/documents', body: { id } },
+    ]);
+  });
+
+  test('shows only the last acknowledgment', async () => {
+    await pushRoutes();
+
+    const { id } = await correctAmount(20_000);
+
+    expect(phone.select(selectLiveDocuments, rental.rentPeriod.id)).toMatchObject([{ id }]);
+  });
+
+  test('drops the acknowledgment of a blocked correction too', async () => {
+    await correctAmount(25_000);
+    await pushRoutes();
+
+    await correctAmount(20_000);
+
+    expect(await pushRoutes()).toEqual(['PATCH /payments/{id}', 'POST /documents']);
+  });
+
+  test('drops the reissue of the replaced acknowledgment', async () => {
+    await phone.dispatch(reissueDocument(firstDocument.id));
+    await pushRoutes();
+
+    await correctAmount(20_000);
+
+    expect(await pushRoutes()).toEqual(['PATCH /payments/{id}', 'POST /documents']);
+  });
+
+  test('keeps an adjustment that voids the replaced acknowledgment', async () => {
+    const secondDocument = await correctAmount(25_000);
+    await phone.dispatch(adjustPeriod([firstDocument.id, secondDocument.id]));
+    await pushRoutes();
+
+    await correctAmount(20_000);
+
+    expect(await pushRoutes()).toContain('PATCH /rent-periods/{id}');
+  });
+});
+
+test('fixing the rejected payment of a swipe issues one receipt', async () => {
+  await startWithRental(buildRental());
+  phone.api.scriptReply('POST /payments', buildErrorReply(422, 'validation_failed'));
+  const { paymentId } = await swipeAndSend();
+  await pushRoutes();
+
+  await phone.dispatch(correctPayment(paymentId, { method: 'cash' }));
+
+  expect(await pushRoutes()).toEqual(['POST /payments', 'POST /documents']);
 });

@@ -4,9 +4,10 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { showErrorSnackbar, useConfirm } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectRecordRejection } from '../../../sync';
+import { selectIsLiveOnServer } from '../../documents/selectors';
+import { selectPeriodDocuments } from '../../leases/periodSelectors';
 import { RejectionNotice } from '../../sync/RejectionNotice';
 import { saveAdjustments } from '../adjustmentThunks';
-import { selectLiveDocuments } from '../selectors';
 import { useVoidWarning } from './useVoidWarning';
 
 function isAdjustmentConflict({ url, rejection }) {
@@ -25,9 +26,11 @@ export function PeriodRejectionNotice({ period }) {
   if (!operation) return null;
 
   async function reviewDocuments() {
-    // An unnumbered document waits for the adjustment, and already includes it.
-    const documents = selectLiveDocuments(store.getState(), period.id).filter(
-      ({ number }) => number,
+    // An unnumbered document waits for the adjustment, and already includes it. A queued void can
+    // wait for it too, so the server's state decides.
+    const state = store.getState();
+    const documents = selectPeriodDocuments(state, period.id).filter((document) =>
+      selectIsLiveOnServer(state, document),
     );
     const totalText = t('adjustment.newTotal', { amount: formatCents(period.totalCents) });
     const isConfirmed = await confirm({
