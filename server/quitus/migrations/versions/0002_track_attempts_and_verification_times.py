@@ -1,4 +1,4 @@
-"""Track attempts and verification times, and rename sign_in_codes.email"""
+"""Track attempts and verification times, rename sign_in_codes.email, and clamp totals to 0"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -18,3 +18,18 @@ def upgrade() -> None:
 
     op.alter_column("sign_in_codes", "email", new_column_name="mailbox_key")
     op.execute("ALTER INDEX ix_sign_in_codes_email RENAME TO ix_sign_in_codes_mailbox_key")
+
+    # Phones pull only the rows whose changed_version is above the last version that they read.
+    op.execute(
+        """
+        UPDATE landlords SET sync_version = sync_version + 1
+        WHERE id IN (SELECT landlord_id FROM rent_periods WHERE total_cents < 0)
+        """
+    )
+    op.execute(
+        """
+        UPDATE rent_periods SET total_cents = 0, changed_version = landlords.sync_version
+        FROM landlords
+        WHERE landlords.id = rent_periods.landlord_id AND total_cents < 0
+        """
+    )
