@@ -19,7 +19,7 @@ from quitus.leases.models import Lease
 from quitus.payments.models import Payment
 from quitus.payments.schemas import PaymentReply
 from quitus.properties.models import Property
-from quitus.records import build_not_found_error, get_record
+from quitus.records import build_not_found_error, get_record, list_records
 from quitus.rent_periods.debts import load_debts
 from quitus.rent_periods.models import RentPeriod
 from quitus.rent_periods.schemas import RentPeriodReply
@@ -57,7 +57,10 @@ def issue_requested_document(landlord: Landlord, fields: DocumentCreate) -> Docu
 def issue_rent_document(
     landlord: Landlord, period: RentPeriod, kind: RentDocumentKind, document_id: UUID | None = None
 ) -> Document:
-    """Issue a document of `period`, or return the one with `document_id` or the live receipt."""
+    """Issue a document of `period`, unless an existing one answers the request.
+
+    That is the one with `document_id`, the live receipt, or an identical live acknowledgment.
+    """
     existing_id = find_existing_id(period, kind, document_id)
     if existing_id is not None:
         return get_record(landlord, Document, existing_id)
@@ -73,6 +76,8 @@ def issue_rent_document(
         parties=load_parties(landlord, lease, period.tenant_ids),
         debts=load_debts(landlord, [period])[period] if kind == "notice" else [],
     )
+    if kind == "acknowledgment" and (duplicate := find_live_duplicate(landlord, document)):
+        return duplicate
     return issue_document(landlord, document)
 
 
@@ -115,6 +120,27 @@ def find_existing_id(
         return None
     parameters = {"document_id": document_id, "period_id": period_id}
     return db.session.scalar(SELECT_EXISTING_ID, parameters)
+
+
+def find_live_duplicate(landlord: Landlord, document: Document) -> Document | None:
+    """Return the period's live document with the kind, payments and snapshot of `document`.
+
+    Comparing the snapshot lets a reissue with a changed name or address take a new number.
+    """
+    live_documents = list_records(
+        landlord,
+        Document,
+        Document.rent_period_id == document.rent_period_id,
+        Document.kind == document.kind,
+        Document.voided_at.is_(None),
+    )
+    for candidate in live_documents:
+        if (
+            candidate.payment_ids == document.payment_ids
+            and candidate.snapshot == document.snapshot
+        ):
+            return candidate
+    return None
 
 
 def list_payments(period: RentPeriod) -> list[Payment]:

@@ -103,6 +103,43 @@ def test_acknowledgment_states_the_amount_still_due(api: RentApi) -> None:
     assert "€450.00" in api.get_pdf_text(api.create_document(period, "acknowledgment"))
 
 
+@pytest.fixture
+def partial_period(api: RentApi) -> Any:
+    period = api.create_period()
+    api.create_payment(period, amountCents=40_000)
+    return period
+
+
+def test_repeated_acknowledgment_returns_the_live_one(api: RentApi, partial_period: Record) -> None:
+    acknowledgment = api.create_document(partial_period, "acknowledgment")
+
+    assert api.create_document(partial_period, "acknowledgment")["id"] == acknowledgment["id"]
+
+
+def test_void_acknowledgment_can_be_reissued(api: RentApi, partial_period: Record) -> None:
+    api.void_document(api.create_document(partial_period, "acknowledgment"))
+
+    assert api.create_document(partial_period, "acknowledgment")["number"] == "R-2027-0002"
+
+
+def test_further_payment_gets_a_new_acknowledgment(api: RentApi, partial_period: Record) -> None:
+    api.create_document(partial_period, "acknowledgment")
+
+    api.create_payment(partial_period, amountCents=10_000)
+
+    assert api.create_document(partial_period, "acknowledgment")["number"] == "R-2027-0002"
+
+
+def test_changed_address_gets_a_new_acknowledgment(
+    api: RentApi, landlord: Landlord, partial_period: Record
+) -> None:
+    api.create_document(partial_period, "acknowledgment")
+
+    commit_record(landlord, {"address": "3 rue Neuve, 69001 Lyon"})
+
+    assert api.create_document(partial_period, "acknowledgment")["number"] == "R-2027-0002"
+
+
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
 def test_document_cannot_be_edited(api: RentApi, receipt: Record, method: str) -> None:
     response = api.client.open(f"/documents/{receipt['id']}", method=method, json={"number": "1"})
@@ -171,7 +208,7 @@ def test_other_landlord_gets_not_found(
     assert get_error(response) == (404, "not_found")
 
 
-def test_notice_is_sent_out_a_former_tenants_debt(api: RentApi) -> None:
+def test_notice_omits_a_former_tenants_debt(api: RentApi) -> None:
     lease = api.create_lease()
     api.patch_lease(lease, tenantIds=[api.create_tenant()["id"]], effectiveDate="2027-05-01")
 
