@@ -9,13 +9,20 @@ const BILLED_FIELDS = ['periodStart', 'periodEnd', 'rentCents', 'chargesCents', 
 
 const EMPTY_AMOUNTS = { rentCents: 0, chargesCents: 0, adjustments: [], totalCents: 0 };
 
+function buildUpdatedTerms(lease, changes) {
+  const startDate = changes.startDate ?? lease.startDate;
+  const movedTerms = changes.startDate ? moveTermsStart(lease.terms, startDate) : lease.terms;
+  if (!changes.effectiveDate) return movedTerms;
+
+  // An earlier date could precede a term that is already in force on startDate.
+  const effectiveDate = getLater(changes.effectiveDate, startDate);
+  return applyTermChange(movedTerms, { ...changes, effectiveDate });
+}
+
 /** Returns lease after changes. Its rentCents, chargesCents and tenantIds are the last term's. */
 export function applyLeaseChanges(lease, changes, today) {
   const { effectiveDate, ...fields } = changes;
-  const movedTerms = changes.startDate
-    ? moveTermsStart(lease.terms, changes.startDate)
-    : lease.terms;
-  const terms = effectiveDate ? applyTermChange(movedTerms, changes) : movedTerms;
+  const terms = buildUpdatedTerms(lease, changes);
   const { rentCents, chargesCents, tenantIds } = terms[terms.length - 1];
   const updatedLease = { ...lease, ...fields, terms, rentCents, chargesCents, tenantIds };
 

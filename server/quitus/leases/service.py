@@ -108,7 +108,9 @@ def build_updated_terms(lease: Lease, patch: LeasePatch) -> list[LeaseTerm]:
     if lease.schedule.has_ended(patch.effective_date):
         message = f"effectiveDate must not be after endDate {lease.end_date}"
         raise InvalidFieldError("effectiveDate", "date_out_of_range", message)
-    return apply_term_change(terms, patch.effective_date, term_changes)
+    # An earlier date could precede a term that is already in force on start_date.
+    effective_date = max(patch.effective_date, lease.start_date)
+    return apply_term_change(terms, effective_date, term_changes)
 
 
 def link_parties(landlord: Landlord, lease: Lease, tenant_ids: list[UUID]) -> None:

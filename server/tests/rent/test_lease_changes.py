@@ -212,3 +212,15 @@ def test_start_moved_past_a_rent_change_and_back_keeps_the_terms(
     get_json(api.patch_lease(lease, startDate=start_date))
 
     assert api.patch_lease(lease, startDate="2026-01-01").json["terms"] == lease["terms"]
+
+
+def test_rent_change_dated_before_the_start_applies_from_the_start(
+    api: RentApi, lease: Record
+) -> None:
+    api.patch_lease(lease, rentCents=90_000, effectiveDate="2027-04-10")
+    api.patch_lease(lease, startDate="2027-04-15")
+
+    updated_lease = get_json(api.patch_lease(lease, rentCents=70_000, effectiveDate="2027-04-01"))
+
+    last_term = updated_lease["terms"][-1]
+    assert (last_term["effectiveDate"], last_term["rentCents"]) == ("2027-04-15", 70_000)
