@@ -71,6 +71,17 @@ def test_tenant_who_left_an_ongoing_lease_is_archived(api: RentApi) -> None:
     assert api.client.delete(f"/tenants/{lease['tenantIds'][0]}").json["archived"] is True
 
 
+def test_tenant_named_only_on_a_rent_period_is_archived(api: RentApi) -> None:
+    lease = api.create_lease()
+    api.create_payment(api.ensure_period(lease, "2027-05"), amountCents=100)
+    api.patch_lease(lease, endDate="2027-04-30")
+    api.patch_lease(lease, tenantIds=[api.create_tenant()["id"]], effectiveDate="2027-04-01")
+
+    response = api.client.delete(f"/tenants/{lease['tenantIds'][0]}")
+
+    assert (response.status_code, response.json["archived"]) == (200, True)
+
+
 def test_tenant_named_only_on_a_document_is_archived(api: RentApi) -> None:
     lease = api.create_lease()
     notice = api.create_document(api.list_periods(lease)[0], "notice")

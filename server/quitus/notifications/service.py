@@ -13,7 +13,7 @@ from quitus.leases.terms import get_term_on
 from quitus.notifications.models import Notification, NotificationKind
 from quitus.records import add_record, list_records
 from quitus.rent_periods.models import RentPeriod
-from quitus.tenants.loading import load_tenants
+from quitus.tenants.loading import load_tenants_by_id
 
 RETENTION = timedelta(days=90)
 
@@ -114,4 +114,7 @@ def add_notification(notification: Notification) -> None:
 
 
 def list_tenant_names(landlord_id: UUID, tenant_ids: list[UUID]) -> list[str]:
-    return [tenant.full_name for tenant in load_tenants(landlord_id, tenant_ids)]
+    tenants_by_id = load_tenants_by_id(landlord_id, tenant_ids)
+    return [
+        tenants_by_id[tenant_id].full_name for tenant_id in tenant_ids if tenant_id in tenants_by_id
+    ]

@@ -11,6 +11,7 @@ from quitus.records import (
     list_records,
     update_record,
 )
+from quitus.rent_periods.models import RentPeriod
 from quitus.tenants.models import Tenant
 from quitus.tenants.schemas import TenantCreate, TenantPatch
 
@@ -30,10 +31,10 @@ def update_tenant(landlord: Landlord, tenant: Tenant, patch: TenantPatch) -> Ten
 
 
 def delete_or_archive_tenant(landlord: Landlord, tenant: Tenant) -> Tenant | None:
-    """Return the tenant if a past lease or a document requires archiving it."""
+    """Return the tenant if a past lease, a rent period or a document requires archiving it."""
     leases = list_tenant_leases(landlord, tenant)
     reject_active_lease(landlord, tenant, leases)
-    if leases or has_documents(landlord, tenant):
+    if leases or has_rent_periods(landlord, tenant) or has_documents(landlord, tenant):
         return update_record(tenant, {"archived": True})
     delete_record(tenant)
     return None
@@ -41,6 +42,11 @@ def delete_or_archive_tenant(landlord: Landlord, tenant: Tenant) -> Tenant | Non
 
 def list_tenant_leases(landlord: Landlord, tenant: Tenant) -> list[Lease]:
     return list_records(landlord, Lease, contains_id(Lease.terms, tenant.id))
+
+
+def has_rent_periods(landlord: Landlord, tenant: Tenant) -> bool:
+    # A period outside its lease's dates keeps its tenant_ids when the terms are corrected.
+    return has_records(landlord, RentPeriod, contains_id(RentPeriod.tenant_ids, tenant.id))
 
 
 def has_documents(landlord: Landlord, tenant: Tenant) -> bool:
