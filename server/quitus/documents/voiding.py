@@ -30,14 +30,15 @@ def void_payment_documents(landlord: Landlord, payment: Payment) -> list[Documen
 
 def void_period_documents(
     landlord: Landlord, period_ids: Collection[UUID], approved_ids: Collection[UUID]
-) -> list[Document]:
-    """Void and return the live documents of `period_ids`, which must all be in `approved_ids`."""
+) -> None:
+    """Void the live documents of `period_ids`, which must all be in `approved_ids`."""
     documents = list_live_documents(landlord, period_ids)
     unapproved_numbers = [item.number for item in documents if item.id not in approved_ids]
     if unapproved_numbers:
         message = f"voidDocumentIds must include {', '.join(unapproved_numbers)}"
         raise ConflictError("documents_affected", message)
-    return [void_document(document) for document in documents]
+    for document in documents:
+        void_document(document)
 
 
 def list_live_documents(landlord: Landlord, period_ids: Collection[UUID]) -> list[Document]:

@@ -5,7 +5,7 @@ from dataclasses import asdict
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from quitus.database import db
 from quitus.documents.automatic_receipts import send_automatic_receipt
@@ -18,6 +18,7 @@ from quitus.records import delete_record, get_record, list_records, update_recor
 from quitus.rent_periods.models import RentPeriod
 from quitus.rent_periods.rules import build_period_values
 from quitus.rent_periods.schemas import RentPeriodPatch
+from quitus.sends.models import SendLog
 
 PeriodChanges = Mapping[str, Any]
 
@@ -79,17 +80,31 @@ def apply_period_changes(
         for period, changes in changes_by_period.items()
         if any(getattr(period, name) != changes[name] for name in DOCUMENTED_FIELDS & set(changes))
     ]
-    voided_documents = void_period_documents(landlord, contradicted_period_ids, void_document_ids)
-    receipted_period_ids = {
-        document.rent_period_id for document in voided_documents if document.kind == "receipt"
-    }
+    # Read before voiding, which cancels the queued sends.
+    sent_period_ids = list_sent_receipt_period_ids(landlord, contradicted_period_ids)
+    void_period_documents(landlord, contradicted_period_ids, void_document_ids)
     for period, changes in changes_by_period.items():
         was_paid = period.is_paid
         update_record(period, changes)
         # A reduction above the rent stays whole, so it applies again if the lease is extended.
         period.total_cents = max(period.sum_line_cents(period.adjustments), 0)
-        if not was_paid or period.id in receipted_period_ids:
+        if not was_paid or period.id in sent_period_ids:
             send_automatic_receipt(landlord, period)
+
+
+def list_sent_receipt_period_ids(landlord: Landlord, period_ids: Collection[UUID]) -> set[UUID]:
+    """Return those of `period_ids` whose live receipt has a send that is not cancelled."""
+    if not period_ids:
+        return set()
+    receipts = list_records(
+        landlord,
+        Document,
+        Document.rent_period_id.in_(period_ids),
+        Document.kind == "receipt",
+        Document.voided_at.is_(None),
+        exists().where(SendLog.document_id == Document.id, SendLog.state != "cancelled"),
+    )
+    return {receipt.rent_period_id for receipt in receipts if receipt.rent_period_id}
 
 
 def list_used_period_ids(periods: list[RentPeriod]) -> set[UUID]:

@@ -24,7 +24,7 @@ from quitus.sends.blockers import count_remaining_sends, find_limit_blocker, fin
 from quitus.sends.models import SendLog
 from quitus.sends.service import build_send
 from quitus.subscriptions.service import has_active_subscription
-from quitus.tenants.loading import load_tenants
+from quitus.tenants.loading import load_tenants_by_id
 
 IS_SENT_NOTICE = and_(
     Document.kind == "notice",
@@ -50,7 +50,7 @@ def issue_due_notices(landlord: Landlord, notice_day: date) -> None:
 def queue_notices(landlord: Landlord, due_notices: Sequence[DueNotice]) -> None:
     periods = [due_notice.period for due_notice in due_notices]
     tenant_ids = [tenant_id for period in periods for tenant_id in period.tenant_ids]
-    tenants_by_id = {tenant.id: tenant for tenant in load_tenants(landlord.id, tenant_ids)}
+    tenants_by_id = load_tenants_by_id(landlord.id, tenant_ids)
     debts_by_period = load_debts(landlord, periods)
     remaining_send_count = count_remaining_sends(landlord)
 
@@ -58,6 +58,9 @@ def queue_notices(landlord: Landlord, due_notices: Sequence[DueNotice]) -> None:
     sends: list[SendLog] = []
     for due_notice in due_notices:
         period = due_notice.period
+        # A document never names a deleted tenant, which delivery relies on.
+        if any(tenant_id not in tenants_by_id for tenant_id in period.tenant_ids):
+            continue
         tenants = [tenants_by_id[tenant_id] for tenant_id in period.tenant_ids]
         # Checked before issuing, so that a notice that cannot be sent takes no number.
         blocker = (
@@ -113,13 +116,18 @@ def list_due_notices(landlord: Landlord, notice_day: date) -> list[DueNotice]:
 
 
 def omit_repeated_notices(landlord: Landlord, due_notices: Sequence[DueNotice]) -> list[DueNotice]:
-    """Omit those that would repeat a sent notice, which the landlord has voided by hand."""
+    """Omit those that would repeat their period's latest sent notice, which is void."""
     periods_by_id = {due_notice.period.id: due_notice.period for due_notice in due_notices}
     is_in_periods = Document.rent_period_id.in_(list(periods_by_id))
-    notified_period_ids = {
-        notice.rent_period_id
+    # The notices come oldest first, so the latest one of each period overwrites the others.
+    latest_notices_by_period_id = {
+        notice.rent_period_id: notice
         for notice in list_records(landlord, Document, IS_SENT_NOTICE, is_in_periods)
-        if notice.rent_period_id and matches_period(notice, periods_by_id[notice.rent_period_id])
+    }
+    notified_period_ids = {
+        period_id
+        for period_id, notice in latest_notices_by_period_id.items()
+        if period_id and matches_period(notice, periods_by_id[period_id])
     }
     return [item for item in due_notices if item.period.id not in notified_period_ids]
 

@@ -130,3 +130,26 @@ def test_corrected_period_that_had_no_receipt_gets_none(api: RentApi) -> None:
     get_json(api.patch_lease(lease, endDate="2027-04-15", autoSendReceipt=True))
 
     assert api.list_records("/documents") == []
+
+
+def test_void_receipt_that_had_no_send_is_not_replaced(api: RentApi) -> None:
+    period = api.create_paid_period()
+    receipt = api.create_document(period)
+    lease = {"id": period["leaseId"]}
+    get_json(api.patch_lease(lease, autoSendReceipt=True))
+
+    get_json(api.patch_lease(lease, endDate="2027-04-15", voidDocumentIds=[receipt["id"]]))
+
+    assert (len(api.list_records("/documents")), list_send_states()) == (1, [])
+
+
+def test_void_receipt_whose_send_was_cancelled_is_not_replaced(api: RentApi) -> None:
+    period = api.create_paid_period(autoSendReceipt=True)
+    [receipt] = api.list_records("/documents")
+    send = db.session.scalars(select(SendLog)).one()
+    commit_record(send, {"state": "cancelled", "next_attempt_at": None})
+    adjustments = [{"label": "Works", "amountCents": -5_000}]
+
+    get_json(api.patch_period(period, adjustments=adjustments, voidDocumentIds=[receipt["id"]]))
+
+    assert list_send_states() == ["cancelled"]

@@ -243,7 +243,7 @@ def test_notice_lists_the_arrears_of_its_own_lease(api: RentApi, clock: FrozenCl
     assert sorted(notice["snapshot"]["amountDueCents"] for notice in notices) == [130_000, 150_000]
 
 
-def test_notice_is_sent_out_a_former_tenants_debt(api: RentApi, clock: FrozenClock) -> None:
+def test_notice_omits_a_former_tenants_debt(api: RentApi, clock: FrozenClock) -> None:
     lease = api.create_lease(startDate="2027-03-01", **DUE_ON_DAY_10)
     api.ensure_period(lease, "2027-03")
     api.patch_lease(lease, tenantIds=[api.create_tenant()["id"]], effectiveDate="2027-04-01")
@@ -275,6 +275,22 @@ def test_notice_voided_by_a_new_rent_is_replaced_once_at_the_next_0900(
     assert "€950.00" in read_attachment_text(smtp_sink)
 
 
+def test_notice_is_replaced_when_the_earlier_rent_is_restored(
+    api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
+) -> None:
+    lease, notice = send_april_notice(api, clock)
+    api.patch_lease(
+        lease, rentCents=90_000, effectiveDate="2027-04-01", voidDocumentIds=[notice["id"]]
+    )
+    run_jobs_at(clock, "2027-04-06T07:00Z")
+    notice_ids = [item["id"] for item in api.list_records("/documents")]
+
+    api.patch_lease(lease, rentCents=80_000, effectiveDate="2027-04-01", voidDocumentIds=notice_ids)
+
+    assert count_emails_at(clock, smtp_sink, "2027-04-07T07:00Z", "2027-04-08T07:00Z") == [3, 3]
+    assert "€850.00" in read_attachment_text(smtp_sink)
+
+
 def test_notice_voided_by_a_change_of_tenants_goes_to_the_new_tenant(
     api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
 ) -> None:
@@ -289,7 +305,7 @@ def test_notice_voided_by_a_change_of_tenants_goes_to_the_new_tenant(
     assert "Hugo Fontaine" in read_attachment_text(smtp_sink)
 
 
-def test_notice_voided_by_hand_is_not_sent_again(
+def test_manually_voided_notice_is_not_sent_again(
     api: RentApi, clock: FrozenClock, smtp_sink: SmtpSink
 ) -> None:
     _, notice = send_april_notice(api, clock)

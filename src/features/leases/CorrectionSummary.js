@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Notice, Text, ValueRow } from '../../components';
 import { sumCents } from '../../domain/money';
 import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { selectHasSend } from './leaseSelectors';
 
 function Section({ title, children }) {
   return (
@@ -38,12 +40,18 @@ function RemovedAdjustments({ adjustments }) {
   );
 }
 
-/** Shows a plan of planLeaseUpdate: the money at stake, the new amounts and all that is lost. */
+/**
+ * Shows a plan of planLeaseUpdate: the excessCents, balanceCents and totalCents of correctedPeriods,
+ * then removedAdjustments and documentsToVoid.
+ */
 export function CorrectionSummary({ correctedPeriods, removedAdjustments, documentsToVoid }) {
   const { t } = useTranslation('leases');
   const { formatCents, formatMonthTitle } = useFormatters();
   const excessCents = sumCents(correctedPeriods, 'excessCents');
   const balanceCents = sumCents(correctedPeriods, 'balanceCents');
+  const voidsEmailedReceipt = useSelector((state) =>
+    documentsToVoid.some(({ id, kind }) => kind === 'receipt' && selectHasSend(state, id)),
+  );
 
   return (
     <View className="gap-2 pt-1">
@@ -78,6 +86,11 @@ export function CorrectionSummary({ correctedPeriods, removedAdjustments, docume
               value={number ?? t('documents:numberPending')}
             />
           ))}
+          {voidsEmailedReceipt && (
+            <Text variant="secondary" className="pt-1">
+              {t('correction.emailedReceiptsHint')}
+            </Text>
+          )}
         </Section>
       )}
     </View>

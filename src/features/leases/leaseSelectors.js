@@ -105,16 +105,22 @@ export function selectRejectedUpdate(state, leaseId) {
   );
 }
 
-/** A void notice counts too, unless a correction has changed the period since. */
-function selectHasSentNotice(state, period) {
-  return selectPeriodDocuments(state, period.id).some(
-    (document) =>
-      document.kind === 'notice' &&
-      (!document.voidedAt || matchesPeriod(document, period)) &&
-      selectRecordsBy(state, 'sendLogs', 'documentId', document.id).some(
-        (sendLog) => sendLog.state !== 'cancelled',
-      ),
+/** Whether the document has a send that is not cancelled. */
+export function selectHasSend(state, documentId) {
+  return selectRecordsBy(state, 'sendLogs', 'documentId', documentId).some(
+    (sendLog) => sendLog.state !== 'cancelled',
   );
+}
+
+/** The latest sent notice counts even if it is void, unless the period has changed since. */
+function selectHasSentNotice(state, period) {
+  const sentNotices = selectPeriodDocuments(state, period.id)
+    .filter(({ id, kind }) => kind === 'notice' && selectHasSend(state, id))
+    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+  if (sentNotices.length === 0) return false;
+
+  const [latestNotice] = sentNotices;
+  return sentNotices.some((notice) => !notice.voidedAt) || matchesPeriod(latestNotice, period);
 }
 
 /** Selects the months that get no automatic notice: paid, or already notified. */

@@ -55,6 +55,26 @@ describe('after a sent notice was voided', () => {
     expect(screen.getByText('Next on 5 April at 09:00, for April')).toBeOnTheScreen();
   });
 
+  test('announces a replacement if the rent of an earlier notice is restored', async () => {
+    const rental = buildRental({ lease: { autoSendNotice: true, dueDay: 10 } });
+    const buildVoidNotice = (createdAt, printedFields) =>
+      buildDocument(rental.lease, {
+        kind: 'notice',
+        rentPeriodId: rental.rentPeriod.id,
+        snapshot: { period: { ...rental.rentPeriod, ...printedFields } },
+        createdAt,
+        voidedAt: createdAt,
+      });
+    const documents = [
+      buildVoidNotice('2027-04-01T07:00:00Z', {}),
+      buildVoidNotice('2027-04-02T07:00:00Z', { rentCents: 90000, totalCents: 95000 }),
+    ];
+
+    await renderLease(rental, { documents, sendLogs: documents.map((item) => buildSendLog(item)) });
+
+    expect(screen.getByText('Next on 5 April at 09:00, for April')).toBeOnTheScreen();
+  });
+
   test('announces no identical notice', async () => {
     await renderVoidNotice({});
 
