@@ -6,14 +6,14 @@ from quitus.schedules.notices import matches_period
 from tests.rent.test_rules import Case, parametrize_cases
 
 
-@parametrize_cases("rent-period-debtors.json")
+@parametrize_cases("rent-period-debtors")
 def test_period_is_owed_by_tenants(case: Case) -> None:
     period = RentPeriod(tenant_ids=case["periodTenantIds"])
 
     assert period.is_owed_by(case["tenantIds"]) is case["expected"]
 
 
-@parametrize_cases("notice-matches.json")
+@parametrize_cases("notice-matches")
 def test_notice_matches_period(case: Case) -> None:
     notice = Document(tenant_ids=case["notice"]["tenantIds"], snapshot=case["notice"]["snapshot"])
     fields = case["period"]
