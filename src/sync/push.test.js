@@ -15,6 +15,7 @@ import {
   selectRecordSyncState,
   selectResolvedId,
   synchronize,
+  upsertRecord,
 } from '.';
 
 const tenant = buildTenant();
@@ -123,6 +124,20 @@ describe('a create that comes back under another id', () => {
     await phone.dispatch(synchronize());
 
     expect(getRoutes(phone).at(-1)).toBe('POST /documents/server-receipt/send');
+  });
+
+  test('does not send the document when the queue voids it under that id', async () => {
+    const voidChange = upsertRecord('documents', { id: 'server-receipt', voidedAt: '2027-04-03' });
+    await phone.dispatch(queueSend());
+    await phone.dispatch(
+      queueAction('server-receipt', [
+        { method: 'POST', url: '/documents/server-receipt/void', changes: [voidChange] },
+      ]),
+    );
+
+    await phone.dispatch(synchronize());
+
+    expect(getRoutes(phone)).toEqual(['POST /documents', 'POST /documents/server-receipt/void']);
   });
 
   test('resolves the id that a screen holds', async () => {

@@ -191,20 +191,28 @@ export function findIdReplacement(operation, reply) {
   return oldId && reply?.id && reply.id !== oldId ? { oldId, newId: reply.id } : null;
 }
 
+/** A send of `oldId` and a void of `newId` now name one document, so that send is rejected. */
+function applyIdReplacement(operations, { oldId, newId }) {
+  const replaced = operations.map((operation) =>
+    operation.state === 'confirmed' ? operation : replaceId(operation, oldId, newId),
+  );
+  if (!replaced.flatMap(getVoidedDocumentIds).includes(newId)) return replaced;
+  return replaced.map((operation) =>
+    operation.state === 'queued' && operation.url === getSendUrl(newId)
+      ? { ...operation, state: 'rejected', rejection: { code: 'document_void', fields: {} } }
+      : operation,
+  );
+}
+
 /** Marks `sent` as confirmed. It shows the server's `reply` until the next pull removes it. */
 export function confirmOperation(operations, sent, reply) {
   const replacement = findIdReplacement(sent, reply);
-  return operations
-    .map((operation) =>
-      replacement && operation.state !== 'confirmed'
-        ? replaceId(operation, replacement.oldId, replacement.newId)
-        : operation,
-    )
-    .map((operation) => {
-      if (operation.id !== sent.id) return operation;
-      const changes = operation.changes.map((change) =>
-        change.id === reply?.id ? { ...change, fields: reply, isUpdate: false } : change,
-      );
-      return { ...operation, state: 'confirmed', changes };
-    });
+  const resolved = replacement ? applyIdReplacement(operations, replacement) : operations;
+  return resolved.map((operation) => {
+    if (operation.id !== sent.id) return operation;
+    const changes = operation.changes.map((change) =>
+      change.id === reply?.id ? { ...change, fields: reply, isUpdate: false } : change,
+    );
+    return { ...operation, state: 'confirmed', changes };
+  });
 }
