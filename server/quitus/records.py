@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, cast, exists, select
+from sqlalchemy import BindParameter, ColumnElement, Select, Text, cast, exists, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from quitus.database import Base, OwnedRecord, db
@@ -72,9 +72,11 @@ def match_fields(model: type[OwnedRecord], **values: object) -> list[ColumnEleme
     return [getattr(model, name) == value for name, value in values.items() if value is not None]
 
 
-def contains_id(json_column: InstrumentedAttribute[Any], record_id: UUID) -> ColumnElement[bool]:
+def contains_id(
+    json_column: InstrumentedAttribute[Any], record_id: str | BindParameter[str]
+) -> ColumnElement[bool]:
     """Match rows whose JSON value holds `record_id` at any depth."""
-    return cast(json_column, Text).contains(str(record_id))
+    return cast(json_column, Text).contains(record_id)
 
 
 def build_not_found_error(model: type[OwnedRecord], record_id: UUID) -> NotFoundError:

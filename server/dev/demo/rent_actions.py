@@ -18,24 +18,24 @@ from quitus.tenants.loading import load_tenants
 
 def pay_in_full(landlord: Landlord, period: RentPeriod) -> None:
     record_transfer(landlord, period, period.total_cents)
-    record_delivery(issue_rent_document(landlord, period, "receipt"))
+    record_delivery(issue_rent_document(landlord, period.id, "receipt"))
 
 
 def pay_in_part(landlord: Landlord, period: RentPeriod) -> None:
     record_transfer(landlord, period, 40_000)
-    issue_rent_document(landlord, period, "acknowledgment")
+    issue_rent_document(landlord, period.id, "acknowledgment")
 
 
 def pay_and_correct_method(landlord: Landlord, period: RentPeriod) -> None:
     """Create a void receipt and its replacement."""
     payment = record_transfer(landlord, period, period.total_cents)
-    issue_rent_document(landlord, period, "receipt")
+    issue_rent_document(landlord, period.id, "receipt")
     update_payment(landlord, payment, PaymentPatch(method="cheque"))
-    record_delivery(issue_rent_document(landlord, period, "receipt"))
+    record_delivery(issue_rent_document(landlord, period.id, "receipt"))
 
 
 def send_notice(landlord: Landlord, period: RentPeriod) -> SendLog:
-    return record_delivery(issue_rent_document(landlord, period, "notice"), automatic=True)
+    return record_delivery(issue_rent_document(landlord, period.id, "notice"), automatic=True)
 
 
 def send_bouncing_notice(landlord: Landlord, period: RentPeriod) -> None:

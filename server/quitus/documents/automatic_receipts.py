@@ -23,4 +23,4 @@ def send_automatic_receipt(landlord: Landlord, period: RentPeriod) -> None:
     if blocker := find_profile_blocker(landlord):
         notify_once_about_period("sendBlocked", period, documentKind="receipt", reason=blocker.code)
         return
-    queue_automatic_send(landlord, issue_rent_document(landlord, period, "receipt"))
+    queue_automatic_send(landlord, issue_rent_document(landlord, period.id, "receipt"))

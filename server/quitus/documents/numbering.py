@@ -34,7 +34,7 @@ def count_documents(landlord: Landlord, kind: DocumentKind, year: int) -> int:
         "first_day": date(year, 1, 1),
         "last_day": date(year, 12, 31),
     }
-    return db.session.execute(COUNT_DOCUMENTS, parameters).scalar_one()
+    return db.session.connection().execute(COUNT_DOCUMENTS, parameters).scalar_one()
 
 
 def format_document_number(kind: DocumentKind, year: int, sequence_number: int) -> str:

@@ -4,13 +4,12 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import Boolean, and_, bindparam, select
 
 from quitus.database import db
 from quitus.documents.eligibility import require_issuing_allowed
 from quitus.documents.issuing import build_document, issue_document
 from quitus.documents.models import IS_LIVE_RECEIPT, Document, RentDocumentKind
-from quitus.documents.schemas import DocumentCreate
 from quitus.documents.snapshot_records import load_parties, serialize_record
 from quitus.documents.snapshots import build_rent_snapshot
 from quitus.errors import ConflictError
@@ -23,20 +22,31 @@ from quitus.records import build_not_found_error, get_record, list_records
 from quitus.rent_periods.debts import load_debts
 from quitus.rent_periods.models import RentPeriod
 from quitus.rent_periods.schemas import RentPeriodReply
+from quitus.subscriptions.models import Subscription
 
 # Every swipe runs these statements, so they are built once.
 HAS_REQUESTED_ID = Document.id == bindparam("document_id")
-IS_PERIOD_RECEIPT = and_(Document.rent_period_id == bindparam("period_id"), IS_LIVE_RECEIPT)
+IS_PERIOD_RECEIPT = and_(
+    bindparam("is_receipt", type_=Boolean),
+    Document.rent_period_id == bindparam("period_id"),
+    IS_LIVE_RECEIPT,
+)
 SELECT_EXISTING_ID = (
     select(Document.id)
     .where(HAS_REQUESTED_ID | IS_PERIOD_RECEIPT)
     .order_by(HAS_REQUESTED_ID.desc())
+    .limit(1)
 )
-SELECT_PERIOD_WITH_PARENTS = (
-    select(RentPeriod, Lease, Property)
+# One row for each payment, or a single row without one.
+SELECT_PERIOD_RECORDS = (
+    select(RentPeriod, Lease, Property, Subscription, Payment)
+    .add_columns(SELECT_EXISTING_ID.label("existing_id"))
     .join(Lease, Lease.id == RentPeriod.lease_id)
     .join(Property, Property.id == Lease.property_id)
+    .join(Subscription, Subscription.id == RentPeriod.landlord_id)
+    .outerjoin(Payment, Payment.rent_period_id == RentPeriod.id)
     .where(RentPeriod.id == bindparam("period_id"), RentPeriod.landlord_id == bindparam("owner_id"))
+    .order_by(Payment.created_at, Payment.id)
 )
 SELECT_PAYMENTS = (
     select(Payment)
@@ -45,35 +55,36 @@ SELECT_PAYMENTS = (
 )
 
 
-def issue_requested_document(landlord: Landlord, fields: DocumentCreate) -> Document:
-    parameters = {"period_id": fields.rent_period_id, "owner_id": landlord.id}
-    # While `row` is referenced, the session finds the lease and the property without a query.
-    row = db.session.execute(SELECT_PERIOD_WITH_PARENTS, parameters).one_or_none()
-    if row is None:
-        raise build_not_found_error(RentPeriod, fields.rent_period_id)
-    return issue_rent_document(landlord, row.RentPeriod, fields.kind, fields.id)
-
-
 def issue_rent_document(
-    landlord: Landlord, period: RentPeriod, kind: RentDocumentKind, document_id: UUID | None = None
+    landlord: Landlord, period_id: UUID, kind: RentDocumentKind, document_id: UUID | None = None
 ) -> Document:
-    """Issue a document of `period`, unless an existing one answers the request.
+    """Issue a document of the period, unless an existing one answers the request.
 
     That is the one with `document_id`, the live receipt, or an identical live acknowledgment.
     """
-    existing_id = find_existing_id(period, kind, document_id)
+    parameters = {
+        "owner_id": landlord.id,
+        "period_id": period_id,
+        "document_id": document_id,
+        "is_receipt": kind == "receipt",
+    }
+    # While `rows` is referenced, the session finds its records without a query.
+    rows = db.session.execute(SELECT_PERIOD_RECORDS, parameters).all()
+    if not rows:
+        raise build_not_found_error(RentPeriod, period_id)
+    period, lease, existing_id = rows[0].RentPeriod, rows[0].Lease, rows[0].existing_id
     if existing_id is not None:
         return get_record(landlord, Document, existing_id)
 
     require_issuing_allowed(landlord)
     check_period_allows_kind(period, kind)
-    lease = get_record(landlord, Lease, period.lease_id)
     document = build_rent_document(
         lease,
         period,
         document_id=document_id or uuid4(),
         kind=kind,
         parties=load_parties(landlord, lease, period.tenant_ids),
+        payments=[row.Payment for row in rows if row.Payment is not None],
         debts=load_debts(landlord, [period])[period] if kind == "notice" else [],
     )
     if kind == "acknowledgment" and (duplicate := find_live_duplicate(landlord, document)):
@@ -88,10 +99,10 @@ def build_rent_document(
     document_id: UUID,
     kind: RentDocumentKind,
     parties: dict[str, Any],
+    payments: Sequence[Payment],
     debts: Sequence[RentPeriod],
 ) -> Document:
     """A notice lists the `debts` that precede `period` as arrears."""
-    payments = list_payments(period)
     records = {
         **parties,
         "rentPeriod": serialize_record(RentPeriodReply, period),
@@ -109,17 +120,6 @@ def build_rent_document(
         rent_period_id=period.id,
         payment_ids=[] if kind == "notice" else [payment.id for payment in payments],
     )
-
-
-def find_existing_id(
-    period: RentPeriod, kind: RentDocumentKind, document_id: UUID | None
-) -> UUID | None:
-    """Return `document_id` if it is in use, or else, for a receipt, the live one's id."""
-    period_id = period.id if kind == "receipt" else None
-    if document_id is None and period_id is None:
-        return None
-    parameters = {"document_id": document_id, "period_id": period_id}
-    return db.session.scalar(SELECT_EXISTING_ID, parameters)
 
 
 def find_live_duplicate(landlord: Landlord, document: Document) -> Document | None:

@@ -9,7 +9,7 @@ from quitus.api.request_cycle import get_current_landlord
 from quitus.documents import voiding
 from quitus.documents.models import Document
 from quitus.documents.pdf import build_document_content, load_document_pdf
-from quitus.documents.rent_documents import issue_requested_document
+from quitus.documents.rent_documents import issue_rent_document
 from quitus.documents.schemas import DocumentCreate, DocumentPage, DocumentQuery, DocumentReply
 from quitus.records import get_record
 from quitus.rendering.file_names import build_file_name
@@ -29,7 +29,9 @@ def list_documents(query_data: DocumentQuery) -> Page[Document]:
 @blueprint.output(DocumentReply, status_code=201)
 def create_document(json_data: DocumentCreate) -> Document:
     """Issue a document. A period's live receipt is returned under its own id."""
-    return issue_requested_document(get_current_landlord(), json_data)
+    return issue_rent_document(
+        get_current_landlord(), json_data.rent_period_id, json_data.kind, json_data.id
+    )
 
 
 @blueprint.get("/<uuid:document_id>")

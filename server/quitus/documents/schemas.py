@@ -52,7 +52,7 @@ class DocumentQuery(PageQuery):
             rent_period_id=self.rent_period_id,
         )
         if self.tenant_id is not None:
-            conditions.append(contains_id(Document.tenant_ids, self.tenant_id))
+            conditions.append(contains_id(Document.tenant_ids, str(self.tenant_id)))
         if self.year is not None:
             conditions.append(extract("year", Document.issued_on) == self.year)
         return conditions

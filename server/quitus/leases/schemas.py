@@ -71,7 +71,7 @@ class LeaseQuery(PageQuery):
     def build_conditions(self) -> list[ColumnElement[bool]]:
         conditions = match_fields(Lease, property_id=self.property_id)
         if self.tenant_id is not None:
-            conditions.append(contains_id(Lease.terms, self.tenant_id))
+            conditions.append(contains_id(Lease.terms, str(self.tenant_id)))
         return conditions
 
 

@@ -19,9 +19,7 @@ from quitus.properties.models import Property
 from quitus.records import (
     add_record,
     delete_record,
-    find_record,
     get_record,
-    list_records,
     update_record,
 )
 from quitus.rent_periods.corrections import recompute_lease_periods
@@ -37,12 +35,13 @@ HAS_DOCUMENTS = select(
     exists().where(Document.lease_id == bindparam("lease_id"))
     | exists().where(Inspection.lease_id == bindparam("lease_id"))
 )
+IS_ID_IN_USE = select(exists().where(Lease.id == bindparam("lease_id")))
+SELECT_PERIODS = select(RentPeriod).where(RentPeriod.lease_id == bindparam("lease_id"))
 
 
 def create_lease(landlord: Landlord, fields: LeaseCreate) -> Lease:
-    existing_lease = find_record(landlord, Lease, fields.id)
-    if existing_lease is not None:
-        return existing_lease
+    if db.session.connection().scalar(IS_ID_IN_USE, {"lease_id": fields.id}):
+        return get_record(landlord, Lease, fields.id)
 
     values = dict(fields)
     term = LeaseTerm(effective_date=fields.start_date, **select_term_fields(values))
@@ -88,7 +87,7 @@ def update_status(landlord: Landlord, lease: Lease) -> None:
 
 def delete_lease(landlord: Landlord, lease: Lease) -> None:
     reject_lease_with_documents(lease)
-    periods = list_records(landlord, RentPeriod, RentPeriod.lease_id == lease.id)
+    periods = db.session.scalars(SELECT_PERIODS, {"lease_id": lease.id}).all()
     if any(period.paid_cents for period in periods):
         raise ConflictError("lease_in_use", f"Lease {lease.id} has payments")
     for period in periods:

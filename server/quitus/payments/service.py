@@ -62,7 +62,7 @@ def reissue_document(landlord: Landlord, period: RentPeriod, document_id: UUID |
     """Issue nothing, instead of refusing, without a plan: payments stay editable."""
     kind: RentDocumentKind = "receipt" if period.is_paid else "acknowledgment"
     if period.total_cents > 0 and can_issue_documents(landlord):
-        issue_rent_document(landlord, period, kind, document_id)
+        issue_rent_document(landlord, period.id, kind, document_id)
 
 
 def delete_payment(landlord: Landlord, payment: Payment) -> None:

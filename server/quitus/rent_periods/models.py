@@ -3,7 +3,7 @@ from datetime import date
 from uuid import UUID
 
 from pydantic import ConfigDict
-from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -13,6 +13,9 @@ from quitus.column_types import TypedJson
 from quitus.database import SyncedRecord, db
 from quitus.landlords.models import Landlord
 from quitus.rent_periods.rules import RentPeriodStatus, get_rent_period_status
+
+# True of a period that is kept outside its lease's dates.
+HAS_NO_RENT = text("rent_cents = 0")
 
 
 class Adjustment(Schema):
@@ -24,7 +27,10 @@ class Adjustment(Schema):
 
 class RentPeriod(SyncedRecord):
     __tablename__ = "rent_periods"
-    __table_args__ = (UniqueConstraint("lease_id", "month"),)
+    __table_args__ = (
+        UniqueConstraint("lease_id", "month"),
+        Index("ix_rent_periods_without_rent", "landlord_id", postgresql_where=HAS_NO_RENT),
+    )
 
     lease_id: Mapped[UUID] = mapped_column(ForeignKey("leases.id"))
     month: Mapped[str]

@@ -10,7 +10,7 @@ from quitus.database import db
 from quitus.documents.eligibility import find_profile_blocker
 from quitus.documents.issuing import issue_documents
 from quitus.documents.models import Document
-from quitus.documents.rent_documents import build_rent_document
+from quitus.documents.rent_documents import build_rent_document, list_payments
 from quitus.documents.snapshot_records import serialize_parties
 from quitus.landlords.models import Landlord
 from quitus.leases.models import Lease
@@ -79,6 +79,7 @@ def queue_notices(landlord: Landlord, due_notices: Sequence[DueNotice]) -> None:
             document_id=uuid4(),
             kind="notice",
             parties=serialize_parties(landlord, due_notice.rented_property, tenants),
+            payments=list_payments(period),
             debts=debts_by_period[period],
         )
         documents.append(document)

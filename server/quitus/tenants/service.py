@@ -1,3 +1,6 @@
+from sqlalchemy import bindparam, exists, select
+
+from quitus.database import db
 from quitus.documents.models import Document
 from quitus.errors import ConflictError
 from quitus.landlords.models import Landlord
@@ -7,13 +10,26 @@ from quitus.records import (
     contains_id,
     delete_record,
     find_record,
-    has_records,
     list_records,
     update_record,
 )
-from quitus.rent_periods.models import RentPeriod
+from quitus.rent_periods.models import HAS_NO_RENT, RentPeriod
 from quitus.tenants.models import Tenant
 from quitus.tenants.schemas import TenantCreate, TenantPatch
+
+# HAS_NO_RENT and the date bound let indexes skip most of the account's history.
+HAS_PERIODS_OR_DOCUMENTS = select(
+    exists().where(
+        RentPeriod.landlord_id == bindparam("landlord_id"),
+        HAS_NO_RENT,
+        contains_id(RentPeriod.tenant_ids, bindparam("tenant_id")),
+    )
+    | exists().where(
+        Document.landlord_id == bindparam("landlord_id"),
+        Document.created_at >= bindparam("created_at"),
+        contains_id(Document.tenant_ids, bindparam("tenant_id")),
+    )
+)
 
 
 def create_tenant(landlord: Landlord, fields: TenantCreate) -> Tenant:
@@ -34,25 +50,24 @@ def delete_or_archive_tenant(landlord: Landlord, tenant: Tenant) -> Tenant | Non
     """Return the tenant if a past lease, a rent period or a document requires archiving it."""
     leases = list_tenant_leases(landlord, tenant)
     reject_active_lease(landlord, tenant, leases)
-    if leases or has_rent_periods(landlord, tenant) or has_documents(landlord, tenant):
+    if leases or has_periods_or_documents(landlord, tenant):
         return update_record(tenant, {"archived": True})
     delete_record(tenant)
     return None
 
 
 def list_tenant_leases(landlord: Landlord, tenant: Tenant) -> list[Lease]:
-    return list_records(landlord, Lease, contains_id(Lease.terms, tenant.id))
+    return list_records(landlord, Lease, contains_id(Lease.terms, str(tenant.id)))
 
 
-def has_rent_periods(landlord: Landlord, tenant: Tenant) -> bool:
-    # A period outside its lease's dates keeps its tenant_ids when the terms are corrected.
-    return has_records(landlord, RentPeriod, contains_id(RentPeriod.tenant_ids, tenant.id))
-
-
-def has_documents(landlord: Landlord, tenant: Tenant) -> bool:
-    # A document outlives a corrected term. The date bound lets an index skip the older ones.
-    is_later = Document.created_at >= tenant.created_at
-    return has_records(landlord, Document, is_later, contains_id(Document.tenant_ids, tenant.id))
+def has_periods_or_documents(landlord: Landlord, tenant: Tenant) -> bool:
+    """Search the records that can name `tenant` after its leases' terms have been corrected."""
+    parameters = {
+        "landlord_id": landlord.id,
+        "tenant_id": str(tenant.id),
+        "created_at": tenant.created_at,
+    }
+    return bool(db.session.scalar(HAS_PERIODS_OR_DOCUMENTS, parameters))
 
 
 def reject_active_lease(landlord: Landlord, tenant: Tenant, leases: list[Lease]) -> None:

@@ -19,6 +19,13 @@ def upgrade() -> None:
     op.alter_column("sign_in_codes", "email", new_column_name="mailbox_key")
     op.execute("ALTER INDEX ix_sign_in_codes_email RENAME TO ix_sign_in_codes_mailbox_key")
 
+    op.create_index(
+        "ix_rent_periods_without_rent",
+        "rent_periods",
+        ["landlord_id"],
+        postgresql_where=sa.text("rent_cents = 0"),
+    )
+
     # Phones pull only the rows whose changed_version is above the last version that they read.
     op.execute(
         """
