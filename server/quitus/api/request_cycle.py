@@ -1,7 +1,7 @@
 """Authentication and the transaction of every request.
 
-A write locks the landlord, replays its stored reply if it is a repeat, and commits on a 2xx
-reply. Any other reply is rolled back when Flask-SQLAlchemy closes the session.
+A write locks the landlord, and replays its stored reply if it is a repeat. A request commits on a
+2xx reply. Any other reply is rolled back when Flask-SQLAlchemy closes the session.
 """
 
 from collections.abc import Callable
@@ -80,23 +80,25 @@ def begin_write() -> Response | None:
 
 
 def commit_request(response: Response) -> Response:
-    if request.method not in WRITE_METHODS or not 200 <= response.status_code < 300:
+    if not 200 <= response.status_code < 300:
         return response
     try:
-        commit_write(response)
+        if request.method in WRITE_METHODS:
+            finish_write(response)
+        # A read commits too, since psycopg discards its prepared statements on a rollback.
+        db.session.commit()
     except OperationalError as error:
         # Flask applies no error handler to an after_request function.
         return handle_database_outage(error)
     return response
 
 
-def commit_write(response: Response) -> None:
+def finish_write(response: Response) -> None:
     if "new_idempotency_key" in g:
         store_response(g.landlord, g.new_idempotency_key, response)
     if "landlord" in g:
         db.session.flush()
         response.headers["Sync-Version"] = str(g.landlord.sync_version)
-    db.session.commit()
 
 
 def set_common_headers(response: Response) -> Response:
