@@ -1,4 +1,5 @@
 from apiflask import APIFlask
+from pydantic_core import from_json
 
 from quitus.adapters import Adapters
 from quitus.api.error_handlers import register_error_handlers
@@ -39,8 +40,13 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     app.extensions.update(settings=settings, adapters=adapters)
     app.config.update(
         SQLALCHEMY_DATABASE_URI=settings.database_url,
-        # hide_parameters keeps users' data out of logged SQL errors.
-        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_pre_ping": True,
+            # Keeps users' data out of logged SQL errors.
+            "hide_parameters": True,
+            # Faster than json.loads, which is a fifth of the cost of a page of documents.
+            "json_deserializer": from_json,
+        },
     )
     db.init_app(app)
     return app

@@ -35,12 +35,21 @@ HAS_DOCUMENTS = select(
     exists().where(Document.lease_id == bindparam("lease_id"))
     | exists().where(Inspection.lease_id == bindparam("lease_id"))
 )
-IS_ID_IN_USE = select(exists().where(Lease.id == bindparam("lease_id")))
+SELECT_LEASE_AND_PROPERTY = (
+    select(Lease, Property)
+    .select_from(Landlord)
+    .outerjoin(Lease, Lease.id == bindparam("lease_id"))
+    .outerjoin(Property, Property.id == bindparam("property_id"))
+    .where(Landlord.id == bindparam("owner_id"))
+)
 SELECT_PERIODS = select(RentPeriod).where(RentPeriod.lease_id == bindparam("lease_id"))
 
 
 def create_lease(landlord: Landlord, fields: LeaseCreate) -> Lease:
-    if db.session.connection().scalar(IS_ID_IN_USE, {"lease_id": fields.id}):
+    parameters = {"owner_id": landlord.id, "lease_id": fields.id, "property_id": fields.property_id}
+    # While `row` is referenced, `get_record` checks the owner of its records without a query.
+    row = db.session.execute(SELECT_LEASE_AND_PROPERTY, parameters).one()
+    if row.Lease is not None:
         return get_record(landlord, Lease, fields.id)
 
     values = dict(fields)
