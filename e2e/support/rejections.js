@@ -26,6 +26,9 @@ async function payRefusedAdjustment(page, app, landlord) {
   await openAdjustmentSheet(page);
   await fillFields(page, { Label: 'Waste tax', Amount: '50' });
   await pressButton(page, 'Save adjustment');
+  // The new row moves the button below it, so a tap before the sheet has closed can miss.
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await page.getByRole('button', { name: 'Remove: Waste tax' }).waitFor();
   await page.getByRole('button', { name: /^Mark.* paid/ }).click();
   await pressButton(getSnackbar(page), 'Send');
   await landlord.api.create('/documents', { kind: 'notice', rentPeriodId: rentPeriod.id });
